@@ -1,0 +1,3 @@
+export {compareNames} from './compareNames';
+export {foldText} from './foldText';
+export {buildSearchIndex, searchGuests, type SearchIndex} from './searchGuests';
