@@ -1,0 +1,11 @@
+const {configure} = require('@testing-library/react-native');
+const {setUpTests} = require('react-native-reanimated');
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+// findBy* queries wait for the emulators, which share the CPU with the tests.
+configure({asyncUtilTimeout: 20_000});
