@@ -1,0 +1,2 @@
+export * from './eventDetails';
+export * from './status';

@@ -1,0 +1,3 @@
+import type {RefusalMessages} from './types';
+
+export const checkInRefusals = {} satisfies RefusalMessages;

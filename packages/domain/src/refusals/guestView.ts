@@ -1,0 +1,3 @@
+import type {RefusalMessages} from './types';
+
+export const guestViewRefusals = {} satisfies RefusalMessages;

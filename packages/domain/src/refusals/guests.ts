@@ -1,0 +1,3 @@
+import type {RefusalMessages} from './types';
+
+export const guestsRefusals = {} satisfies RefusalMessages;

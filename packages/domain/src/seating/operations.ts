@@ -1,0 +1,3 @@
+import type {OperationContracts} from '../operations/contract';
+
+export const seatingOperations = {} satisfies OperationContracts;

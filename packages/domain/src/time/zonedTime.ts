@@ -1,0 +1,87 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Calendar fields as a clock in some time zone shows them. `month` is 1 to 12. */
+export type ZonedFields = {
+  year: number;
+  month: number;
+  day: number;
+  hour: number;
+  minute: number;
+};
+
+// Constructing an Intl.DateTimeFormat is about 100 times slower than using one.
+const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    formattersByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  formattersByTimeZone.set(timeZone, formatter);
+  return formatter;
+}
+
+export function isValidTimeZone(timeZone: string): boolean {
+  try {
+    getFormatter(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function getLocalTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+export function getZonedFields(time: number, timeZone: string): ZonedFields {
+  const parts = getFormatter(timeZone).formatToParts(time);
+  const getField = (type: keyof ZonedFields) =>
+    Number(parts.find(part => part.type === type)?.value);
+  return {
+    year: getField('year'),
+    month: getField('month'),
+    day: getField('day'),
+    // Some engines format midnight as 24.
+    hour: getField('hour') % 24,
+    minute: getField('minute'),
+  };
+}
+
+function convertFieldsToUtc({
+  year,
+  month,
+  day,
+  hour,
+  minute,
+}: ZonedFields): number {
+  return Date.UTC(year, month - 1, day, hour, minute);
+}
+
+/** The offset of `timeZone` from UTC at `time`. */
+export function getOffsetMs(time: number, timeZone: string): number {
+  return (
+    convertFieldsToUtc(getZonedFields(time, timeZone)) -
+    Math.floor(time / MINUTE_MS) * MINUTE_MS
+  );
+}
+
+/** The inverse of `getZonedFields`. */
+export function getTimeFromZonedFields(
+  fields: ZonedFields,
+  timeZone: string,
+): number {
+  const timeAsUtc = convertFieldsToUtc(fields);
+  // The second pass corrects an estimate that fell on the other side of a daylight saving change.
+  const estimate = timeAsUtc - getOffsetMs(timeAsUtc, timeZone);
+  return timeAsUtc - getOffsetMs(estimate, timeZone);
+}
