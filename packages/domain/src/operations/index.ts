@@ -41,3 +41,17 @@ export type OperationOutput<Name extends OperationName> = z.output<
 >;
 
 export type {Access, OperationContract, OperationContracts} from './contract';
+
+export {
+  accountOperations,
+  admissionOperations,
+  attendanceOperations,
+  categoryOperations,
+  eventOperations,
+  exportOperations,
+  fileOperations,
+  guestViewOperations,
+  messageOperations,
+  printOperations,
+  seatingOperations,
+};

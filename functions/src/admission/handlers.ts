@@ -1,0 +1,5 @@
+import type {admissionOperations} from '@foyer/domain/operations';
+import type {OperationHandlers} from '../operations/context';
+
+export const admissionHandlers: OperationHandlers<typeof admissionOperations> =
+  {};

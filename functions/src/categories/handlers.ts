@@ -1,0 +1,5 @@
+import type {categoryOperations} from '@foyer/domain/operations';
+import type {OperationHandlers} from '../operations/context';
+
+export const categoryHandlers: OperationHandlers<typeof categoryOperations> =
+  {};

@@ -1,0 +1,36 @@
+import {
+  paths,
+  type CollectionPath,
+  type DocumentPath,
+  type Event,
+} from '@foyer/domain/model';
+import {RefusalError} from '@foyer/domain/refusals';
+import type {Firestore} from 'firebase-admin/firestore';
+
+export async function readDocument<T>(
+  firestore: Firestore,
+  path: DocumentPath<T>,
+): Promise<T | null> {
+  const snapshot = await firestore.doc(path).get();
+  return snapshot.exists ? (snapshot.data() as T) : null;
+}
+
+export async function readCollection<T>(
+  firestore: Firestore,
+  path: CollectionPath<T>,
+): Promise<T[]> {
+  const snapshot = await firestore.collection(path).get();
+  return snapshot.docs.map(document => document.data() as T);
+}
+
+/** Refuses an event that is missing or marked for deletion. */
+export async function readEvent(
+  firestore: Firestore,
+  eventId: string,
+): Promise<Event> {
+  const event = await readDocument(firestore, paths.event(eventId));
+  if (event === null || event.deletedAt !== null) {
+    throw new RefusalError('event_not_found');
+  }
+  return event;
+}
