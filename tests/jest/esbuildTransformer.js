@@ -1,4 +1,5 @@
 const {createHash} = require('node:crypto');
+const {readFileSync} = require('node:fs');
 const path = require('node:path');
 const {pathToFileURL} = require('node:url');
 const esbuild = require('esbuild');
@@ -13,11 +14,13 @@ const OPTIONS = {
   supported: {'dynamic-import': false},
   target: 'node20',
 };
+const transformerVersion = esbuild.version + readFileSync(__filename, 'utf8');
 
 module.exports = {
   getCacheKey(source, filePath) {
     return createHash('sha1')
-      .update(JSON.stringify([esbuild.version, OPTIONS, filePath]))
+      .update(transformerVersion)
+      .update(filePath)
       .update(source)
       .digest('hex');
   },
