@@ -1,3 +1,9 @@
 import type {RefusalMessages} from './types';
 
-export const guestsRefusals = {} satisfies RefusalMessages;
+export const guestsRefusals = {
+  category_name_taken: ({name}) =>
+    `You already have a category named “${name}”.`,
+  category_not_found: 'This category has been deleted.',
+  category_limit_reached: ({maxCategoryCount}) =>
+    `An event can have ${maxCategoryCount} categories. Delete one to add another.`,
+} satisfies RefusalMessages;
