@@ -1,0 +1,7 @@
+export {solveSeating} from './solveSeating';
+export type {
+  SeatingProblem,
+  SeatingScore,
+  UnseatedGuest,
+  UnseatedReason,
+} from './types';
