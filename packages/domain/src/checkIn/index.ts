@@ -1,1 +1,7 @@
+export * from './attendance';
+export * from './conflicts';
+export * from './frameFilter';
+export * from './queueEntry';
+export * from './scanDecision';
+export * from './scans';
 export * from './ticketPayload';
