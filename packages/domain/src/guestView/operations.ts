@@ -1,3 +1,17 @@
+import {z} from 'zod';
+import {idSchema} from '../model';
 import type {OperationContracts} from '../operations/contract';
+import type {RegistrationView} from './registrationView';
 
-export const guestViewOperations = {} satisfies OperationContracts;
+export const guestViewOperations = {
+  getRegistrationView: {
+    access: 'public',
+    input: z.object({slug: idSchema}),
+    output: z.custom<RegistrationView>(),
+  },
+  getCalendarFile: {
+    access: 'member',
+    input: z.object({eventId: idSchema}),
+    output: z.custom<{fileName: string; mimeType: string; content: string}>(),
+  },
+} satisfies OperationContracts;

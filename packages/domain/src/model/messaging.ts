@@ -44,8 +44,10 @@ export type Notification = {
   /** The guest that it is sent to or, for a host, is about. */
   guestId: string | null;
   recipientRole: Role;
-  /** Null for a guest without an account. */
+  /** Null for an email, so that the in-app list shows each notification once. */
   userId: string | null;
+  /** Set only while an `eventCancelled` email is queued, because it outlives the guest record. */
+  detachedRecipient: {name: string; address: string} | null;
   type: NotificationType;
   channel: 'email' | 'push';
   status: 'queued' | 'sent' | 'failed';

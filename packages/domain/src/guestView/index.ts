@@ -1,0 +1,2 @@
+export * from './guestStatus';
+export * from './registrationView';
