@@ -1,0 +1,111 @@
+import {formatPartyName, type Guest} from '@foyer/domain/model';
+import Check from 'lucide-react-native/icons/check';
+import {memo, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {Avatar} from '../../components/Avatar';
+import {Chip} from '../../components/Chip';
+import {Icon} from '../../components/Icon';
+import {Stack} from '../../components/Stack';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {createThemedStyles, type Tone} from '../../theme';
+
+type Props = {
+  guest: Guest;
+  subtitle: string | null;
+  /** The colour of the guest's category. */
+  colour?: string;
+  statusLabel?: string;
+  statusTone?: Tone;
+  /** Static content after the status chip. */
+  trailing?: ReactNode;
+  /** Makes the row a checkbox. */
+  isSelected?: boolean;
+  onPress: (guest: Guest) => void;
+  onLongPress?: (guest: Guest) => void;
+};
+
+/** Memoized: with stable callbacks, a change to one guest renders one row. */
+export const GuestRow = memo(function GuestRowContent({
+  guest,
+  subtitle,
+  colour,
+  statusLabel,
+  statusTone,
+  trailing,
+  isSelected,
+  onPress,
+  onLongPress,
+}: Props) {
+  const styles = useStyles();
+  const title = formatPartyName(guest);
+  const isSelectable = isSelected !== undefined;
+  return (
+    <Touchable
+      role={isSelectable ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      aria-label={[title, subtitle, statusLabel].filter(Boolean).join(', ')}
+      onPress={() => onPress(guest)}
+      onLongPress={onLongPress && (() => onLongPress(guest))}
+      style={[styles.row, isSelected && styles.selectedRow]}>
+      {isSelectable ? (
+        <View style={[styles.selector, isSelected && styles.checkedSelector]}>
+          {isSelected && <Icon icon={Check} colour="onBrand" />}
+        </View>
+      ) : (
+        <Avatar name={guest.name} colour={colour} />
+      )}
+      <Stack gap="none" isFlexible>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" colour="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </Stack>
+      {!!statusLabel && (
+        <View style={styles.status}>
+          <Chip label={statusLabel} tone={statusTone} />
+        </View>
+      )}
+      {trailing}
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles(
+  ({colours, radii, shadows, sizes, spacing}) => ({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      marginBottom: spacing.sm,
+      padding: spacing.md,
+      borderWidth: 1,
+      borderColor: colours.border,
+      borderRadius: radii.row,
+      backgroundColor: colours.surface,
+      boxShadow: shadows.card,
+    },
+    selectedRow: {
+      borderColor: colours.brandText,
+      backgroundColor: colours.brandTint,
+    },
+    status: {maxWidth: '40%'},
+    selector: {
+      width: sizes.avatar,
+      height: sizes.avatar,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: 1.5,
+      borderColor: colours.inputBorder,
+      borderRadius: radii.full,
+    },
+    checkedSelector: {
+      borderColor: colours.brand,
+      backgroundColor: colours.brand,
+    },
+  }),
+);
