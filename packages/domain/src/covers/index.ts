@@ -1,0 +1,1 @@
+export {COVER_COLOURS, renderCoverSvg, type CoverName} from './renderCoverSvg';

@@ -1,0 +1,43 @@
+import {getErrorMessage} from '@foyer/domain/refusals';
+import type {ReactNode} from 'react';
+import type {Resource} from '../hooks/resource';
+import {EmptyState} from './EmptyState';
+import {SkeletonList} from './Skeleton';
+
+type Props<Data> = {
+  resource: Resource<Data>;
+  /** Defaults to placeholder rows. */
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+};
+
+/** Renders `children` for a ready resource, and the standard view for every other status. */
+export function ResourceView<Data>({
+  resource,
+  skeleton = <SkeletonList />,
+  children,
+}: Props<Data>) {
+  switch (resource.status) {
+    case 'loading':
+      return skeleton;
+    case 'offline':
+      return (
+        <EmptyState
+          illustration="offline"
+          title="You’re offline"
+          message="This will load as soon as you’re back online."
+        />
+      );
+    case 'error':
+      return (
+        <EmptyState
+          illustration="error"
+          title="This didn’t load"
+          message={getErrorMessage(resource.error)}
+          action={{label: 'Try again', onPress: resource.retry}}
+        />
+      );
+    case 'ready':
+      return children(resource.data);
+  }
+}

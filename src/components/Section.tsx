@@ -1,0 +1,33 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {createThemedStyles} from '../theme';
+import {Row, Stack} from './Stack';
+import {Text} from './Text';
+
+type Props = {title: string; action?: ReactNode; children?: ReactNode};
+
+/** A heading, with an optional action at its end, above `children`. */
+export function Section({title, action, children}: Props) {
+  const styles = useStyles();
+  return (
+    <Stack style={styles.section}>
+      <Row>
+        <Text role="heading" variant="subheading" style={styles.title}>
+          {title}
+        </Text>
+        {action}
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+export function Divider() {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = createThemedStyles(({colours, spacing}) => ({
+  section: {marginTop: spacing.sm},
+  title: {flex: 1},
+  divider: {height: 1, backgroundColor: colours.border},
+}));
