@@ -16,12 +16,22 @@ export type SeatingTable = {
   seats: (string | null)[];
   /** Automatic seating skips a reserved table. */
   isReserved: boolean;
+  /** Puts every seat of a long table on one side, as at a head table. Absent means false. */
+  isOneSided?: boolean;
 };
+
+export const LANDMARK_TYPES = [
+  'stage',
+  'entrance',
+  'danceFloor',
+  'other',
+] as const;
+export type LandmarkType = (typeof LANDMARK_TYPES)[number];
 
 export type Landmark = {
   id: string;
   eventId: string;
-  type: 'stage' | 'entrance' | 'danceFloor' | 'other';
+  type: LandmarkType;
   label: string;
   x: number;
   y: number;

@@ -1,0 +1,33 @@
+import type {SeatingRule, SeatLocation} from '../model';
+
+export function getOtherGuestId(rule: SeatingRule, guestId: string): string {
+  return rule.guestIds[0] === guestId ? rule.guestIds[1] : rule.guestIds[0];
+}
+
+/** The ID depends on the pair alone, so a new rule for two guests replaces their old one. */
+export function createSeatingRule(
+  type: SeatingRule['type'],
+  firstGuestId: string,
+  secondGuestId: string,
+): SeatingRule {
+  return {
+    id: [firstGuestId, secondGuestId].sort().join('_'),
+    type,
+    guestIds: [firstGuestId, secondGuestId],
+  };
+}
+
+/** A rule can be broken only once both of its guests are seated. */
+export function isRuleBroken(
+  rule: SeatingRule,
+  seatsByGuestId: ReadonlyMap<string, SeatLocation>,
+): boolean {
+  const [first, second] = rule.guestIds.map(
+    guestId => seatsByGuestId.get(guestId)?.tableId,
+  );
+  return (
+    first !== undefined &&
+    second !== undefined &&
+    (first === second) !== (rule.type === 'together')
+  );
+}
