@@ -7,6 +7,7 @@ import {
   countFreeSeats,
   fillSeats,
   selectPartySeats,
+  selectAdjacentSeats,
 } from './seatSelection';
 
 // Each function returns the next tables and keeps the identity of unchanged ones. The server and
@@ -50,6 +51,13 @@ function requireTable(tables: Tables, tableId: string): SeatingTable {
     throw new RefusalError('plan_item_not_found');
   }
   return table;
+}
+
+function countPartySeats(
+  seats: SeatingTable['seats'],
+  guestId: string,
+): number {
+  return seats.filter(occupantId => occupantId === guestId).length;
 }
 
 function replaceSeats(
@@ -153,59 +161,61 @@ export function applySeatAssignment(
   );
 }
 
-/** Gives a seated party `guest.partySize` seats at its table, keeping as many of its seats as it can. */
-export function resizeParty(tables: Tables, guest: SeatingGuest): Tables {
-  const table = findGuestTable(tables, guest.id);
-  const heldSeatCount = table?.seats.filter(
-    guestId => guestId === guest.id,
-  ).length;
-  if (!table || !heldSeatCount || heldSeatCount === guest.partySize) {
-    return tables;
-  }
-  const firstIndex = table.seats.indexOf(guest.id);
-  // A shrinking party selects among its own seats; a growing one treats them as a free run to extend.
-  const candidateSeats = table.seats.map(guestId =>
-    guestId === guest.id
-      ? null
-      : heldSeatCount > guest.partySize
-        ? ''
-        : guestId,
+function shrinkParty(
+  table: SeatingTable,
+  guest: SeatingGuest,
+): SeatingTable['seats'] {
+  const ownSeats = table.seats.map(guestId =>
+    guestId === guest.id ? null : 'unavailable',
   );
-  const nearestIndexes = (count: number) =>
-    selectPartySeats(
-      candidateSeats,
-      hasCircularSeats(table),
-      firstIndex,
-      count,
-    );
-  if (heldSeatCount > guest.partySize) {
-    return replaceSeats(
-      tables,
-      table,
-      fillSeats(
-        clearSeats(table.seats, [guest.id]),
-        nearestIndexes(guest.partySize) ?? [],
-        guest.id,
-      ),
-    );
-  }
-  let seats = table.seats;
+  const keptIndexes =
+    selectAdjacentSeats(ownSeats, hasCircularSeats(table), guest.partySize) ??
+    [];
+  return fillSeats(clearSeats(table.seats, [guest.id]), keptIndexes, guest.id);
+}
+
+function growParty(
+  table: SeatingTable,
+  guest: SeatingGuest,
+): SeatingTable['seats'] {
+  const availableSeats = clearSeats(table.seats, [guest.id]);
+  let {seats} = table;
+  // Widens the selection around the party's first seat until it has added enough free seats.
   for (
     let count = 1;
-    seats.filter(guestId => guestId === guest.id).length < guest.partySize;
+    countPartySeats(seats, guest.id) < guest.partySize;
     count++
   ) {
-    const seatIndexes = nearestIndexes(count);
+    const seatIndexes = selectPartySeats(
+      availableSeats,
+      hasCircularSeats(table),
+      table.seats.indexOf(guest.id),
+      count,
+    );
     if (!seatIndexes) {
       throw createPartyDoesNotFitError(
         table,
         guest,
-        guest.partySize - heldSeatCount - countFreeSeats(table.seats),
+        guest.partySize - countFreeSeats(availableSeats),
       );
     }
     seats = fillSeats(seats, seatIndexes, guest.id);
   }
-  return replaceSeats(tables, table, seats);
+  return seats;
+}
+
+/** Gives a seated party `guest.partySize` seats at its table, keeping as many of its seats as it can. */
+export function resizeParty(tables: Tables, guest: SeatingGuest): Tables {
+  const table = findGuestTable(tables, guest.id);
+  if (!table || countPartySeats(table.seats, guest.id) === guest.partySize) {
+    return tables;
+  }
+  const isShrinking = countPartySeats(table.seats, guest.id) > guest.partySize;
+  return replaceSeats(
+    tables,
+    table,
+    isShrinking ? shrinkParty(table, guest) : growParty(table, guest),
+  );
 }
 
 /** Seats unseated parties on exactly the given free seats. Any mismatch refuses all of them. */
