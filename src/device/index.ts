@@ -33,7 +33,7 @@ export interface Device {
   sharing: Sharing;
   storage: Storage;
   views: Views;
-  /** A short label, such as "Pixel 8", that tells door phones apart. */
+  /** The model, such as "Pixel 8" or "iPhone"; it is not unique. */
   getDeviceName(): string;
   hideLaunchScreen(): Promise<void>;
 }

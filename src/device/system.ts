@@ -1,5 +1,6 @@
 export interface Storage {
   getItem(key: string): Promise<string | null>;
+  /** Android cannot read back a `value` of more than 2 MB. */
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;

@@ -9,6 +9,8 @@ import type {
 import {createFakeFiles} from './fakeDeviceFiles';
 import {createFakeViews, type FakeViewState} from './fakeDeviceViews';
 
+const MAX_STORED_VALUE_BYTES = 2_000_000;
+
 const DEFAULT_STATE = {
   isOnline: true,
   initialUrl: null as string | null,
@@ -133,6 +135,9 @@ export function createFakeDevice({
     storage: {
       getItem: async key => storedItems.get(key) ?? null,
       async setItem(key, value) {
+        if (Buffer.byteLength(value) > MAX_STORED_VALUE_BYTES) {
+          throw new Error(`The value of "${key}" exceeds Android's 2 MB limit`);
+        }
         storedItems.set(key, value);
       },
       async removeItem(key) {

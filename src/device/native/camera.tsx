@@ -1,0 +1,76 @@
+import {View} from 'react-native';
+import {
+  Camera as CameraView,
+  getDefaultCameraDevice,
+  useCameraDevice,
+  VisionCamera,
+  type PermissionStatus,
+} from 'react-native-vision-camera';
+import {
+  useBarcodeScannerOutput,
+  type TargetBarcodeFormat,
+} from 'react-native-vision-camera-barcode-scanner';
+import type {Camera, CameraPermission, ScannerViewProps} from '../camera';
+
+// A new array on each render would rebuild the camera session.
+const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+
+const PERMISSIONS: Record<PermissionStatus, CameraPermission> = {
+  'not-determined': 'notAsked',
+  authorized: 'granted',
+  denied: 'blocked',
+  restricted: 'blocked',
+};
+
+function ScannerView({
+  isActive,
+  isTorchOn,
+  onCode,
+  onError,
+  style,
+}: ScannerViewProps) {
+  const device = useCameraDevice('back');
+  const output = useBarcodeScannerOutput({
+    barcodeFormats: BARCODE_FORMATS,
+    onBarcodeScanned(barcodes) {
+      // With two tickets in view, alternating codes would check in both.
+      const code = barcodes.length === 1 ? barcodes[0]?.rawValue : undefined;
+      if (code && isActive) {
+        onCode(code);
+      }
+    },
+    onError: error => onError?.(error),
+  });
+
+  if (!device) {
+    return <View style={style} />;
+  }
+  const torchMode = isTorchOn ? 'on' : 'off';
+  return (
+    <CameraView
+      style={style}
+      device={device}
+      outputs={[output]}
+      isActive={isActive}
+      // Setting any mode fails without a torch or a running session.
+      torchMode={device.hasTorch && isActive ? torchMode : undefined}
+      enableNativeTapToFocusGesture
+      onError={onError}
+    />
+  );
+}
+
+async function getPermission(): Promise<CameraPermission> {
+  return (await getDefaultCameraDevice('back'))
+    ? PERMISSIONS[VisionCamera.cameraPermissionStatus]
+    : 'noCamera';
+}
+
+async function requestPermission(): Promise<CameraPermission> {
+  await VisionCamera.requestCameraPermission();
+  const permission = await getPermission();
+  // After a first refusal, Android reports `not-determined` again.
+  return permission === 'notAsked' ? 'denied' : permission;
+}
+
+export const camera: Camera = {getPermission, requestPermission, ScannerView};
