@@ -1,0 +1,86 @@
+import axe from 'axe-core';
+import path from 'node:path';
+import type {Page} from 'playwright-core';
+import {PHONE_VIEWPORT} from '../../support/browser';
+
+/** Longer than any transition, which lasts at most 250 ms. */
+const SETTLE_MS = 400;
+const SMALL_PHONE_VIEWPORT = {width: 320, height: 568};
+
+export interface Variant {
+  colorScheme: 'light' | 'dark';
+  viewport: {width: number; height: number};
+}
+
+export const DEFAULT_VARIANT: Variant = {
+  colorScheme: 'light',
+  viewport: PHONE_VIEWPORT,
+};
+
+export const ALL_VARIANTS: Variant[] = [
+  DEFAULT_VARIANT,
+  {colorScheme: 'dark', viewport: PHONE_VIEWPORT},
+  {colorScheme: 'light', viewport: SMALL_PHONE_VIEWPORT},
+  {colorScheme: 'dark', viewport: SMALL_PHONE_VIEWPORT},
+];
+
+export interface CaptureOptions {
+  /** Overrides the viewport's height, to show a scrolling screen whole. */
+  height?: number;
+  /** Overrides the viewport's width, for a tablet or a desktop page. */
+  width?: number;
+  /** Captures the whole of a web page or an email. */
+  fullPage?: boolean;
+}
+
+export interface CaptureSettings {
+  outputDirectory: string;
+  variants: Variant[];
+  runsAxe: boolean;
+}
+
+export interface Screenshot {
+  name: string;
+  variantName: string;
+  filePath: string;
+}
+
+async function applyVariant(page: Page, {colorScheme, viewport}: Variant) {
+  await page.emulateMedia({colorScheme});
+  await page.setViewportSize(viewport);
+}
+
+async function findAxeViolations(page: Page): Promise<string[]> {
+  await page.evaluate(axe.source);
+  const {violations} = await page.evaluate<axe.AxeResults>(
+    "axe.run({runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa']})",
+  );
+  return violations.map(
+    ({id, nodes}) =>
+      `axe ${id} on ${nodes.length}: ${nodes[0]?.html.replace(/ (class|style)="[^"]*"/g, '')}`,
+  );
+}
+
+/** Writes one PNG file per variant of the page's current state. */
+export async function capturePage(
+  page: Page,
+  name: string,
+  {outputDirectory, variants, runsAxe}: CaptureSettings,
+  {fullPage, ...size}: CaptureOptions,
+) {
+  const screenshots: Screenshot[] = [];
+  const violations = new Set<string>();
+  for (const {colorScheme, viewport} of variants) {
+    const variantName = `${viewport.width}-${colorScheme}`;
+    const filePath = path.join(outputDirectory, `${name}.${variantName}.png`);
+    await applyVariant(page, {colorScheme, viewport: {...viewport, ...size}});
+    await page.waitForTimeout(SETTLE_MS);
+    await page.screenshot({path: filePath, fullPage});
+    screenshots.push({name, variantName, filePath});
+    for (const violation of runsAxe ? await findAxeViolations(page) : []) {
+      violations.add(violation);
+    }
+  }
+  await applyVariant(page, DEFAULT_VARIANT);
+  return {screenshots, violations: [...violations]};
+}
