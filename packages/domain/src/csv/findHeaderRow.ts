@@ -1,0 +1,54 @@
+import {isEmailLike, isPhoneLike} from './cellValues';
+import {classifyHeader} from './classifyHeader';
+import {MAX_CSV_COLUMN_COUNT} from './CsvFileError';
+import type {CsvRow} from './types';
+
+export interface HeaderCandidate {
+  row: CsvRow;
+  fieldCount: number;
+  filledCellCount: number;
+  hasContactDetails: boolean;
+}
+
+function describeRow(row: CsvRow): HeaderCandidate {
+  const filledCells = row.cells.slice(0, MAX_CSV_COLUMN_COUNT).filter(Boolean);
+  const hasContactDetails = filledCells.some(
+    cell => isEmailLike(cell) || isPhoneLike(cell),
+  );
+  const fields = hasContactDetails
+    ? []
+    : filledCells.flatMap(cell => classifyHeader(cell)?.field ?? []);
+  return {
+    row,
+    fieldCount: new Set(fields).size,
+    filledCellCount: filledCells.length,
+    hasContactDetails,
+  };
+}
+
+export function compareHeaderCandidates(
+  left: HeaderCandidate,
+  right: HeaderCandidate,
+): number {
+  return (
+    right.fieldCount - left.fieldCount ||
+    right.filledCellCount - left.filledCellCount
+  );
+}
+
+/** Picks the header among a file's first non-empty `rows`, which may start with a title. */
+export function findHeaderRow(
+  rows: readonly CsvRow[],
+): HeaderCandidate | undefined {
+  const candidates = rows.map(describeRow);
+  // One known word is not enough: a guest's row may hold "Mobile" or "Attending".
+  const [recognized] = candidates
+    .filter(candidate => candidate.fieldCount >= 2)
+    .sort((left, right) => right.fieldCount - left.fieldCount);
+  return (
+    recognized ??
+    candidates.find(candidate => candidate.filledCellCount >= 2) ??
+    candidates.slice(0, 3).find(candidate => candidate.fieldCount === 1) ??
+    candidates[0]
+  );
+}

@@ -1,0 +1,19 @@
+export {CsvFileError, MAX_CSV_SIZE_BYTES} from './CsvFileError';
+export {
+  EMPTY_IMPORT_TARGET,
+  listNewCategoryNames,
+  previewImport,
+  type ImportPreview,
+  type ImportTarget,
+} from './previewImport';
+export {readCsvTable} from './readCsvTable';
+export {formatPartyOwner, SKIP_REASONS} from './skippedRows';
+export {getSampleValues, hasNameColumn, suggestMapping} from './suggestMapping';
+export type {
+  ColumnMapping,
+  CsvField,
+  CsvTable,
+  ImportRow,
+  PartyLead,
+  SkippedRow,
+} from './types';

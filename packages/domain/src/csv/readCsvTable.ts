@@ -1,0 +1,133 @@
+import {utf8toString} from '@exodus/bytes/utf8.js';
+import Papa from 'papaparse';
+
+import {
+  CsvFileError,
+  MAX_CSV_COLUMN_COUNT,
+  MAX_CSV_ROW_COUNT,
+  MAX_CSV_SIZE_BYTES,
+} from './CsvFileError';
+import {compareHeaderCandidates, findHeaderRow} from './findHeaderRow';
+import type {CsvRow, CsvTable} from './types';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_ROW_COUNT = 25;
+// ZIP (.xlsx, .ods, .numbers) and the compound file format (.xls).
+const WORKBOOK_SIGNATURES = [
+  [0x50, 0x4b, 0x03, 0x04],
+  [0xd0, 0xcf, 0x11, 0xe0],
+];
+// Byte order marks, zero-width spaces, and the direction marks that phones put around numbers.
+const INVISIBLE_PATTERN =
+  /[\ufeff\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+
+function decodeText(bytes: Uint8Array): string {
+  try {
+    return utf8toString(bytes);
+  } catch {
+    throw new CsvFileError('not_utf8');
+  }
+}
+
+function normalizeText(text: string): string {
+  return (
+    text
+      .replace(INVISIBLE_PATTERN, '')
+      .replace(/\r\r?\n|\r/g, '\n')
+      // Excel reads this line as a setting and does not number it.
+      .replace(/^"?sep=.?"?\n/i, '')
+      .trimEnd()
+  );
+}
+
+/** Returns up to `maxRowCount` non-empty rows, stopping at the first quoting error. */
+function parseRows(text: string, delimiter: string, maxRowCount: number) {
+  // Papa Parse reads a quote that follows a space as text, which would split `a, "b, c"` in three.
+  const paddedFieldPattern = new RegExp(
+    `(^|[${delimiter}\\n]) *("[^"]*(?:""[^"]*)*")`,
+    'g',
+  );
+  const rows: CsvRow[] = [];
+  let rowNumber = 0;
+  let errorRowNumber: number | undefined;
+  Papa.parse<string[]>(
+    text.includes(' "') ? text.replace(paddedFieldPattern, '$1$2') : text,
+    {
+      delimiter,
+      newline: '\n',
+      step: ({data, errors}, parser) => {
+        rowNumber += 1;
+        const cells = data.map(cell => cell.trim());
+        if (errors.length > 0) {
+          errorRowNumber = rowNumber;
+        } else if (cells.some(Boolean)) {
+          rows.push({rowNumber, cells});
+        }
+        if (errors.length > 0 || rows.length >= maxRowCount) {
+          parser.abort();
+        }
+      },
+    },
+  );
+  return {rows, errorRowNumber};
+}
+
+// Papa Parse guesses the delimiter from row widths, which a title or "Berg, Ola" misleads.
+function findLayout(text: string) {
+  const layouts = DELIMITERS.flatMap(delimiter => {
+    const header = findHeaderRow(
+      parseRows(text, delimiter, HEADER_SEARCH_ROW_COUNT).rows,
+    );
+    return header ? [{...header, delimiter}] : [];
+  });
+  return layouts.sort(compareHeaderCandidates)[0];
+}
+
+/** Parses a guest list file. Throws `CsvFileError` when the file cannot be read faithfully. */
+export function readCsvTable(bytes: Uint8Array): CsvTable {
+  if (bytes.length > MAX_CSV_SIZE_BYTES) {
+    throw new CsvFileError('too_large');
+  }
+  if (
+    WORKBOOK_SIGNATURES.some(signature =>
+      signature.every((byte, index) => bytes[index] === byte),
+    )
+  ) {
+    throw new CsvFileError('workbook');
+  }
+  const text = normalizeText(decodeText(bytes));
+  if (text.includes('\0')) {
+    throw new CsvFileError('not_utf8');
+  }
+  if (text.startsWith('BEGIN:VCARD')) {
+    throw new CsvFileError('vcard');
+  }
+
+  const layout = findLayout(text);
+  const parsed = parseRows(
+    text,
+    layout?.delimiter ?? ',',
+    HEADER_SEARCH_ROW_COUNT + MAX_CSV_ROW_COUNT + 1,
+  );
+  if (parsed.errorRowNumber !== undefined) {
+    throw new CsvFileError('unclosed_quote', parsed.errorRowNumber);
+  }
+  if (!layout) {
+    throw new CsvFileError('no_rows');
+  }
+  if (layout.hasContactDetails) {
+    throw new CsvFileError('no_header');
+  }
+  const {cells: headers, rowNumber: headerRowNumber} = layout.row;
+  const rows = parsed.rows.filter(row => row.rowNumber > headerRowNumber);
+  if (rows.length === 0) {
+    throw new CsvFileError('no_rows');
+  }
+  if (rows.length > MAX_CSV_ROW_COUNT) {
+    throw new CsvFileError('too_many_rows');
+  }
+  if (headers.length > MAX_CSV_COLUMN_COUNT) {
+    throw new CsvFileError('too_many_columns');
+  }
+  return {headers, headerRowNumber, rows};
+}
