@@ -2,9 +2,13 @@ import {z} from 'zod';
 import {
   createTextSchema,
   idSchema,
+  MAX_BANNER_BYTES,
+  MAX_FILE_BYTES,
   MAX_FILE_NAME_LENGTH,
+  MEGABYTE,
   type EventFile,
 } from '../model';
+import {RefusalError} from '../refusals';
 
 export type FileKind =
   'pdf' | 'image' | 'document' | 'spreadsheet' | 'presentation';
@@ -62,6 +66,21 @@ export const uploadParametersSchema = z.discriminatedUnion('purpose', [
 ]);
 
 export type UploadParameters = z.output<typeof uploadParametersSchema>;
+
+export function assertUploadSize(
+  purpose: UploadParameters['purpose'],
+  sizeBytes: number,
+): void {
+  const maxBytes = purpose === 'banner' ? MAX_BANNER_BYTES : MAX_FILE_BYTES;
+  if (sizeBytes === 0) {
+    throw new RefusalError('file_empty');
+  }
+  if (sizeBytes > maxBytes) {
+    throw new RefusalError('file_too_large', {
+      maxMegabytes: maxBytes / MEGABYTE,
+    });
+  }
+}
 
 export function getFileType({mimeType}: Pick<EventFile, 'mimeType'>): FileType {
   const fileType = FILE_TYPES[mimeType];

@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export const BASIC_PLAN_LIMITS = {eventLimit: 3, guestLimitPerEvent: 300};
 

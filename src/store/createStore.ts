@@ -1,0 +1,53 @@
+import {
+  combineSlices,
+  configureStore,
+  createAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import {checkInQueueSlice} from './checkInQueueSlice';
+import {eventsSlice} from './eventsSlice';
+import {networkSlice} from './networkSlice';
+import {rostersSlice} from './rostersSlice';
+import {sessionEnded, sessionSlice} from './sessionSlice';
+import {ticketsSlice} from './ticketsSlice';
+import {unsentMessagesSlice} from './unsentMessagesSlice';
+
+const combinedReducer = combineSlices(
+  checkInQueueSlice,
+  eventsSlice,
+  networkSlice,
+  rostersSlice,
+  sessionSlice,
+  ticketsSlice,
+  unsentMessagesSlice,
+);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+export const slicesRestored =
+  createAction<Partial<RootState>>('slicesRestored');
+
+function reduceRoot(
+  state: RootState | undefined,
+  action: UnknownAction,
+): RootState {
+  if (state && slicesRestored.match(action)) {
+    return {...state, ...action.payload};
+  }
+  // Nothing of an account stays in memory after its session ends.
+  return combinedReducer(
+    sessionEnded.match(action) ? {network: state?.network} : state,
+    action,
+  );
+}
+
+export function createStore() {
+  return configureStore({
+    reducer: reduceRoot,
+    // Both development checks traverse every cached guest on every action.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({immutableCheck: false, serializableCheck: false}),
+  });
+}
+
+export type AppStore = ReturnType<typeof createStore>;

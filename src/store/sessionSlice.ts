@@ -1,0 +1,41 @@
+import type {User} from '@foyer/domain/model';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {Account} from '../api/session';
+
+export type SessionState = {
+  /** False until the cached session has been read. */
+  isRestored: boolean;
+  account: Account | null;
+  profile: User | null;
+  /** The server has confirmed that `account` has no profile: its sign-up is unfinished. */
+  isProfileMissing: boolean;
+};
+
+const initialState: SessionState = {
+  isRestored: false,
+  account: null,
+  profile: null,
+  isProfileMissing: false,
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    sessionStarted: (
+      _state,
+      {payload}: PayloadAction<Pick<SessionState, 'account' | 'profile'>>,
+    ) => ({...initialState, ...payload, isRestored: true}),
+    sessionEnded: () => ({...initialState, isRestored: true}),
+    accountUpdated(state, {payload}: PayloadAction<Account>) {
+      state.account = payload;
+    },
+    profileReceived(state, {payload}: PayloadAction<User | null>) {
+      state.profile = payload;
+      state.isProfileMissing = payload === null;
+    },
+  },
+});
+
+export const {sessionStarted, sessionEnded, accountUpdated, profileReceived} =
+  sessionSlice.actions;
