@@ -57,6 +57,7 @@ module.exports = {
       ...nodeProject,
       displayName: 'server',
       testMatch: ['<rootDir>/tests/**/*.test.ts?(x)'],
+      setupFiles: ['<rootDir>/tests/support/silenceDebugLogs.ts'],
       testPathIgnorePatterns: ['<rootDir>/tests/(acceptance|browser|screens)/'],
     },
     {

@@ -1,3 +1,4 @@
+require('../support/silenceDebugLogs');
 const {configure} = require('@testing-library/react-native');
 const {setUpTests} = require('react-native-reanimated');
 
