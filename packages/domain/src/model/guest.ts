@@ -121,6 +121,9 @@ export type CheckInConflict = {
     | 'refusedScan';
   guestId: string;
   guestName: string;
+  /** The contact details of a refused walk-in. */
+  email: string | null;
+  phone: string | null;
   scannedAt: number;
   arrivedCount: number;
   deviceName: string;

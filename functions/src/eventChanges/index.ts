@@ -1,0 +1,2 @@
+export {commitEventChange} from './commitEventChange';
+export type {EventDraft} from './EventDraft';

@@ -1,0 +1,5 @@
+export * from './answers';
+export * from './formatAnswers';
+export * from './mergeQuestions';
+export * from './questionSchema';
+export * from './summarizeAnswers';
