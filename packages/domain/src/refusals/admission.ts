@@ -10,6 +10,8 @@ export const admissionRefusals = {
   party_too_large: ({maxPartySize}) =>
     `A party can have at most ${maxPartySize} ${maxPartySize === 1 ? 'person' : 'people'}.`,
   waitlist_entry_not_found: 'This party is no longer on the waitlist.',
+  already_admitted:
+    'A place just opened up, so this party is now on the guest list.',
   link_not_found:
     'This link doesn’t work any more. Ask the host for a new one.',
   linked_to_other_account:

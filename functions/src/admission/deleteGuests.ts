@@ -1,0 +1,80 @@
+import {collections, paths} from '@foyer/domain/model';
+import type {ParsedInput} from '@foyer/domain/operations';
+import {commitEventChange, type EventDraft} from '../eventChanges';
+import type {OperationContext} from '../operations/context';
+import {usagePaths} from '../rateLimits';
+import {releaseSeats} from '../seating/partySeats';
+import {revokeTicket} from '../tickets';
+import {releaseCredentials} from './credentials';
+import {countGuest, setGuestNote} from './guestRecords';
+import {admitFromWaitlist} from './waitlist';
+
+async function deleteThreads(
+  draft: EventDraft,
+  guestIds: readonly string[],
+): Promise<void> {
+  const {eventId} = draft;
+  const threads = await draft.getAll(
+    guestIds.map(guestId => paths.thread(eventId, guestId)),
+  );
+  await Promise.all(
+    threads
+      .filter(thread => thread !== null)
+      .map(async thread => {
+        const messages = await draft.list(
+          collections.messages(eventId, thread.id),
+        );
+        messages.forEach(message =>
+          draft.delete(paths.message(eventId, thread.id, message.id)),
+        );
+        draft.delete(paths.thread(eventId, thread.id));
+      }),
+  );
+}
+
+async function deleteSeatingRules(
+  draft: EventDraft,
+  guestIds: ReadonlySet<string>,
+): Promise<void> {
+  for (const rule of await draft.list(
+    collections.seatingRules(draft.eventId),
+  )) {
+    if (rule.guestIds.some(guestId => guestIds.has(guestId))) {
+      draft.delete(paths.seatingRule(draft.eventId, rule.id));
+    }
+  }
+}
+
+/** Removes the guests with everything that refers to them. Skips an unknown ID, so a retry succeeds. */
+export async function removeGuests(
+  draft: EventDraft,
+  guestIds: readonly string[],
+): Promise<void> {
+  const {eventId} = draft;
+  const uniqueIds = new Set(guestIds);
+  const [guests] = await Promise.all([
+    draft.getAll([...uniqueIds].map(guestId => paths.guest(eventId, guestId))),
+    deleteThreads(draft, [...uniqueIds]),
+    deleteSeatingRules(draft, uniqueIds),
+  ]);
+  for (const guest of guests.filter(candidate => candidate !== null)) {
+    await releaseSeats(draft, guest.id);
+    await releaseCredentials(draft, guest);
+    revokeTicket(draft, guest);
+    setGuestNote(draft, guest.id, null);
+    draft.delete(usagePaths.guest(eventId, guest.id));
+    draft.delete(paths.guest(eventId, guest.id));
+    countGuest(draft, guest, -1);
+  }
+}
+
+export function deleteGuests(
+  {eventId, guestIds}: ParsedInput<'deleteGuests'>,
+  context: OperationContext,
+): Promise<null> {
+  return commitEventChange(context, eventId, async draft => {
+    await removeGuests(draft, guestIds);
+    await admitFromWaitlist(draft);
+    return null;
+  });
+}
