@@ -5,6 +5,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import {checkInQueueSlice} from './checkInQueueSlice';
+import {clockSlice} from './clockSlice';
 import {eventsSlice} from './eventsSlice';
 import {networkSlice} from './networkSlice';
 import {rostersSlice} from './rostersSlice';
@@ -14,6 +15,7 @@ import {unsentMessagesSlice} from './unsentMessagesSlice';
 
 const combinedReducer = combineSlices(
   checkInQueueSlice,
+  clockSlice,
   eventsSlice,
   networkSlice,
   rostersSlice,

@@ -16,6 +16,7 @@ import {
 
 /** Slices that are small enough to be stored whole on every change. */
 const PERSISTED_SLICES = [
+  {name: 'clock', buildKey: buildCacheKey},
   {name: 'events', buildKey: buildCacheKey},
   {name: 'tickets', buildKey: buildCacheKey},
   {name: 'unsentMessages', buildKey: buildDurableKey},
