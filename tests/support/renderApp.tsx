@@ -43,7 +43,7 @@ afterEach(async () => {
 
 function waitForRoute(route: RouteName) {
   return waitFor(() =>
-    expect(navigationRef.getRootState()?.routeNames).toContain(route),
+    expect(navigationRef.current?.getRootState()?.routeNames).toContain(route),
   );
 }
 
@@ -105,7 +105,7 @@ export async function renderApp(
     view: undefined,
     navigate,
     goBack: () => act(async () => navigationRef.goBack()),
-    getRouteName: () => navigationRef.getCurrentRoute()?.name,
+    getRouteName: () => navigationRef.current?.getCurrentRoute()?.name,
     /** Only `offline` is reported to the app; an unresponsive server looks online. */
     async setNetwork(state: NetworkState) {
       network.setState(state);
