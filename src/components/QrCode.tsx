@@ -29,10 +29,7 @@ export function QrCode({value, size, label, ref}: Props) {
     exportPng: () =>
       new Promise((resolve, reject) => {
         if (svgRef.current) {
-          // Android inserts line breaks into the base64 text.
-          svgRef.current.toDataURL(base64 =>
-            resolve(base64.replace(/\s/g, '')),
-          );
+          svgRef.current.toDataURL(resolve);
         } else {
           reject(new Error('exportPng was called after QrCode unmounted.'));
         }

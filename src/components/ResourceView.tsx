@@ -1,4 +1,4 @@
-import {getErrorMessage} from '@foyer/domain/refusals';
+import {getErrorMessage, isRefusal} from '@foyer/domain/refusals';
 import type {ReactNode} from 'react';
 import type {Resource} from '../hooks/resource';
 import {EmptyState} from './EmptyState';
@@ -29,6 +29,22 @@ export function ResourceView<Data>({
         />
       );
     case 'error':
+      if (
+        isRefusal(
+          resource.error,
+          'event_not_found',
+          'guest_not_found',
+          'file_not_found',
+        )
+      ) {
+        return (
+          <EmptyState
+            illustration="search"
+            title="No longer available"
+            message={getErrorMessage(resource.error)}
+          />
+        );
+      }
       return (
         <EmptyState
           illustration="error"

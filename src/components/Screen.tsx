@@ -33,12 +33,12 @@ export function Screen({
   children,
   ...headerProps
 }: Props) {
-  const {scheme, spacing} = useTheme();
+  const {isDark, spacing} = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
   const isOverHero = !!hero && !isScrolled;
-  const themeBarStyle = scheme === 'dark' ? 'light-content' : 'dark-content';
+  const themeBarStyle = isDark ? 'light-content' : 'dark-content';
   const heroBarStyle = isOverHero
     ? (statusBarStyle ?? 'light-content')
     : themeBarStyle;

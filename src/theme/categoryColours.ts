@@ -20,8 +20,7 @@ function mixColours(
 }
 
 /** Derives a tint of a category colour and a text colour that reaches 4.5:1 on it. */
-export function getCategoryTone({scheme, colours}: Theme, colour: string) {
-  const isDark = scheme === 'dark';
+export function getCategoryTone({isDark, colours}: Theme, colour: string) {
   return {
     text: mixColours(colour, colours.text, isDark ? 0.4 : 0.85),
     tint: mixColours(colour, colours.surface, isDark ? 0.3 : 0.12),

@@ -15,6 +15,7 @@ function createTheme(scheme: Scheme, colours: Colours) {
   };
   return {
     scheme,
+    isDark: scheme === 'dark',
     colours,
     tones,
     spacing,

@@ -1,0 +1,119 @@
+import {getErrorMessage, RefusalError} from '@foyer/domain/refusals';
+import {FirebaseError} from 'firebase/app';
+import {
+  createUserWithEmailAndPassword,
+  EmailAuthProvider,
+  reauthenticateWithCredential,
+  sendEmailVerification,
+  sendPasswordResetEmail,
+  signInWithEmailAndPassword,
+  signOut as signOutOfAuth,
+  type User,
+} from 'firebase/auth';
+import type {Backend} from './backend';
+import {withTimeout} from './requests';
+
+type Credentials = {email: string; password: string};
+
+const INVALID_CREDENTIAL_MESSAGE =
+  'That email and password don’t match. Try again, or reset your password.';
+
+const MESSAGES_BY_CODE: Record<string, string> = {
+  'auth/invalid-credential': INVALID_CREDENTIAL_MESSAGE,
+  'auth/user-not-found': INVALID_CREDENTIAL_MESSAGE,
+  'auth/wrong-password': INVALID_CREDENTIAL_MESSAGE,
+  'auth/email-already-in-use':
+    'This email already has an account. Sign in instead.',
+  'auth/invalid-email': 'Enter a complete email address.',
+  'auth/weak-password': 'Choose a stronger password.',
+  'auth/password-does-not-meet-requirements': 'Choose a stronger password.',
+  'auth/user-disabled': 'This account has been suspended.',
+  'auth/user-token-expired': 'Sign in again to continue.',
+  'auth/too-many-requests':
+    'That’s too many tries. Wait a few minutes, then try again.',
+  'auth/network-request-failed':
+    'Foyer can’t be reached. Check your connection and try again.',
+};
+
+/** Like `getErrorMessage`, and also covers the errors of this module's functions. */
+export function getAuthErrorMessage(error: unknown): string {
+  return (
+    (error instanceof FirebaseError && MESSAGES_BY_CODE[error.code]) ||
+    getErrorMessage(error)
+  );
+}
+
+export function isInvalidCredentialError(error: unknown): boolean {
+  return getAuthErrorMessage(error) === INVALID_CREDENTIAL_MESSAGE;
+}
+
+function getCurrentUser({auth}: Backend): User {
+  if (auth.currentUser === null) {
+    throw new RefusalError('unauthenticated');
+  }
+  return auth.currentUser;
+}
+
+export async function signIn(
+  {auth}: Backend,
+  {email, password}: Credentials,
+): Promise<void> {
+  await withTimeout(signInWithEmailAndPassword(auth, email, password));
+}
+
+/** Creates the Auth user and signs in. A retry after the user was created succeeds without a second request. */
+export async function createAuthUser(
+  {auth}: Backend,
+  {email, password}: Credentials,
+): Promise<void> {
+  if (auth.currentUser?.email !== email) {
+    await withTimeout(createUserWithEmailAndPassword(auth, email, password));
+  }
+}
+
+export function signOut({auth}: Backend): Promise<void> {
+  return withTimeout(signOutOfAuth(auth));
+}
+
+/** Also resolves for an unknown `email`, so that the result does not reveal who has an account. */
+export async function requestPasswordReset(
+  {auth}: Backend,
+  email: string,
+): Promise<void> {
+  try {
+    await withTimeout(sendPasswordResetEmail(auth, email));
+  } catch (error) {
+    if (!isInvalidCredentialError(error)) {
+      throw error;
+    }
+  }
+}
+
+export async function sendVerificationEmail(backend: Backend): Promise<void> {
+  await withTimeout(sendEmailVerification(getCurrentUser(backend)));
+}
+
+/** Resolves to whether the email is verified. The token's `email_verified` claim is stale until it is refreshed. */
+export async function refreshEmailVerification(
+  backend: Backend,
+): Promise<boolean> {
+  const user = getCurrentUser(backend);
+  await withTimeout(user.reload());
+  if (user.emailVerified) {
+    await withTimeout(user.getIdToken(true));
+  }
+  return user.emailVerified;
+}
+
+export async function reauthenticate(
+  backend: Backend,
+  password: string,
+): Promise<void> {
+  const user = getCurrentUser(backend);
+  await withTimeout(
+    reauthenticateWithCredential(
+      user,
+      EmailAuthProvider.credential(user.email ?? '', password),
+    ),
+  );
+}
