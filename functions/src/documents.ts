@@ -5,7 +5,7 @@ import {
   type Event,
 } from '@foyer/domain/model';
 import {RefusalError} from '@foyer/domain/refusals';
-import type {Firestore} from 'firebase-admin/firestore';
+import type {DocumentReference, Firestore} from 'firebase-admin/firestore';
 
 export async function readDocument<T>(
   firestore: Firestore,
@@ -33,4 +33,15 @@ export async function readEvent(
     throw new RefusalError('event_not_found');
   }
   return event;
+}
+
+export async function deleteDocuments(
+  firestore: Firestore,
+  references: DocumentReference[],
+): Promise<void> {
+  const writer = firestore.bulkWriter();
+  await Promise.all([
+    ...references.map(reference => writer.delete(reference)),
+    writer.close(),
+  ]);
 }

@@ -1,6 +1,7 @@
 import type {Role} from '@foyer/domain/model';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ComponentType} from 'react';
+import type {ComponentType, ReactNode} from 'react';
+import {OverlayHost} from '../components';
 import {accountScreens} from '../screens/Account';
 import {doorScreens} from '../screens/Door';
 import {eventScreens} from '../screens/Events';
@@ -34,13 +35,19 @@ const SIGNED_IN_ROUTES = (Object.keys(screens) as RouteName[]).filter(
 );
 const HOME_ROUTES = {host: 'HostHome', guest: 'GuestHome'} as const;
 
+function renderScreenLayout({children}: {children: ReactNode}) {
+  return <OverlayHost>{children}</OverlayHost>;
+}
+
 /** `role` is null while signed out. Each change of `role` resets the stack to its first screen. */
 export function RootStack({role}: {role: Role | null}) {
   const routeNames = role
     ? [...new Set([HOME_ROUTES[role], ...SIGNED_IN_ROUTES])]
     : SIGNED_OUT_ROUTES;
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator
+      screenOptions={{headerShown: false}}
+      screenLayout={renderScreenLayout}>
       <Stack.Group navigationKey={role ?? 'signedOut'}>
         {routeNames
           .filter(name => name in screens)

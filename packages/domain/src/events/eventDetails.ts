@@ -73,3 +73,13 @@ export function hasScheduleOrVenueChanged(
     field => previous[field] !== next[field],
   );
 }
+
+/** Ignores what phone keyboards change while typing: letter case, spacing and the style of quotes. */
+export function isTitleConfirmed(title: string, typedTitle: string): boolean {
+  const normalizeTitle = (text: string) =>
+    text
+      .normalize()
+      .toLowerCase()
+      .replace(/['‘’"“”\s]/g, '');
+  return normalizeTitle(title) === normalizeTitle(typedTitle);
+}

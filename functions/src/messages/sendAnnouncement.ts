@@ -1,0 +1,73 @@
+import {isReachable, selectAudience} from '@foyer/domain/messages';
+import {collections, paths, type Guest} from '@foyer/domain/model';
+import type {ParsedInput} from '@foyer/domain/operations';
+import {RefusalError} from '@foyer/domain/refusals';
+import {commitEventChange, type EventDraft} from '../eventChanges';
+import {deriveId} from '../identifiers';
+import {consumeRateLimit} from '../rateLimits';
+import type {Services} from '../services';
+import {appendMessage} from './appendMessage';
+
+// A recipient costs up to 20 KB, and a commit holds at most 10 MiB.
+const RECIPIENTS_PER_COMMIT = 300;
+
+async function findPendingRecipients(
+  draft: EventDraft,
+  guests: Guest[],
+  messageId: string,
+): Promise<Guest[]> {
+  const messages = await draft.getAll(
+    guests.map(guest => paths.message(draft.eventId, guest.id, messageId)),
+  );
+  return guests.filter((_, index) => messages[index] === null);
+}
+
+/** The message has one ID in every thread, so a retry reaches only those whom the first attempt missed. */
+export async function sendAnnouncement(
+  {eventId, requestId, audience, body}: ParsedInput<'sendAnnouncement'>,
+  services: Services,
+) {
+  const messageId = deriveId(requestId, audience, body);
+
+  async function sendNextChunk(draft: EventDraft) {
+    const recipients = selectAudience(
+      await draft.list(collections.guests(eventId)),
+      audience,
+    ).filter(isReachable);
+    if (recipients.length === 0) {
+      throw new RefusalError('no_recipients');
+    }
+    const pendingRecipients = await findPendingRecipients(
+      draft,
+      recipients,
+      messageId,
+    );
+    if (pendingRecipients.length === recipients.length) {
+      await consumeRateLimit(draft, 'announcements');
+      await consumeRateLimit(draft, 'guestNotifications', {
+        amount: recipients.length,
+      });
+    }
+    const chunk = pendingRecipients.slice(0, RECIPIENTS_PER_COMMIT);
+    await draft.getAll(chunk.map(guest => paths.thread(eventId, guest.id)));
+    for (const guest of chunk) {
+      await appendMessage(draft, guest, {
+        id: messageId,
+        requestId,
+        senderRole: 'host',
+        body,
+        isAnnouncement: true,
+      });
+    }
+    return {
+      recipientCount: recipients.length,
+      remainingCount: pendingRecipients.length - chunk.length,
+    };
+  }
+
+  let progress = await commitEventChange(services, eventId, sendNextChunk);
+  while (progress.remainingCount > 0) {
+    progress = await commitEventChange(services, eventId, sendNextChunk);
+  }
+  return {recipientCount: progress.recipientCount};
+}
