@@ -4,6 +4,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import {useEffect, useMemo, useState} from 'react';
+import {useCheckInSyncToast} from '../hooks/useCheckInSyncToast';
 import {useAppSelector} from '../store/hooks';
 import {useDevice} from '../services';
 import {useTheme} from '../theme';
@@ -37,6 +38,7 @@ export function AppNavigation() {
   const isSessionRestored = useAppSelector(state => state.session.isRestored);
   const role = useAppSelector(state => state.session.profile?.role ?? null);
   const [isReady, setIsReady] = useState(false);
+  useCheckInSyncToast();
 
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;

@@ -2,7 +2,6 @@ import type {OperationInput} from '@foyer/domain/operations';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 export type UnsentMessage = OperationInput<'sendMessage'> & {
-  createdAt: number;
   /** The user text of a permanent refusal. The message then waits for a retry or a discard. */
   errorMessage: string | null;
 };

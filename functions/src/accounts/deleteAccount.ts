@@ -7,7 +7,7 @@ import {
 import type {ParsedInput} from '@foyer/domain/operations';
 import {RefusalError} from '@foyer/domain/refusals';
 import {MINUTE_MS} from '@foyer/domain/time';
-//PENDING import {removeAccountRegistrations} from '../admission/removeAccountRegistrations';
+import {removeAccountRegistrations} from '../admission/removeAccountRegistrations';
 import {deleteDocuments} from '../documents';
 import {removeEvent} from '../events/deleteEvent';
 import {requireCaller, type OperationContext} from '../operations/context';

@@ -2,7 +2,6 @@ import {isReachable, selectAudience} from '@foyer/domain/messages';
 import {collections} from '@foyer/domain/model';
 import type {EventDraft} from '../eventChanges';
 import {queueGuestNotification} from '../notifications/queueNotification';
-import {consumeRateLimit} from '../rateLimits';
 
 /** Tells every guest who has not declined. A draft has nobody to tell. */
 export async function notifyGuests(
@@ -16,8 +15,5 @@ export async function notifyGuests(
   const recipients = selectAudience(guests, {type: 'everyone'}).filter(
     isReachable,
   );
-  await consumeRateLimit(draft, 'guestNotifications', {
-    amount: recipients.length,
-  });
   recipients.forEach(guest => queueGuestNotification(draft, guest, {type}));
 }

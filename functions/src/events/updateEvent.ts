@@ -1,7 +1,7 @@
 import {hasScheduleOrVenueChanged, isEventEnded} from '@foyer/domain/events';
 import type {ParsedInput} from '@foyer/domain/operations';
 import {RefusalError} from '@foyer/domain/refusals';
-//PENDING import {admitFromWaitlist} from '../admission/waitlist';
+import {admitFromWaitlist} from '../admission/waitlist';
 import {commitEventChange} from '../eventChanges';
 import {consumeRateLimit} from '../rateLimits';
 import type {Services} from '../services';

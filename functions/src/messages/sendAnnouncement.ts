@@ -44,9 +44,6 @@ export async function sendAnnouncement(
     );
     if (pendingRecipients.length === recipients.length) {
       await consumeRateLimit(draft, 'announcements');
-      await consumeRateLimit(draft, 'guestNotifications', {
-        amount: recipients.length,
-      });
     }
     const chunk = pendingRecipients.slice(0, RECIPIENTS_PER_COMMIT);
     await draft.getAll(chunk.map(guest => paths.thread(eventId, guest.id)));

@@ -33,9 +33,6 @@ export function sendMessage(
         role === 'host' ? 'messagesToGuest' : 'messagesFromGuest',
         {guestId},
       );
-      await consumeRateLimit(draft, 'guestNotifications', {
-        amount: role === 'host' ? 1 : 0,
-      });
       await appendMessage(draft, guest, {
         id: messageId,
         requestId,

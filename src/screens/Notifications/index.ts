@@ -1,3 +1,6 @@
 import type {Screens} from '../../navigation/routes';
+import {NotificationsScreen} from './NotificationsScreen';
 
-export const notificationScreens = {} satisfies Screens;
+export const notificationScreens = {
+  Notifications: NotificationsScreen,
+} satisfies Screens;

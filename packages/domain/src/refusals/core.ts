@@ -25,6 +25,8 @@ export const coreRefusals = {
     `${headcount} people are already registered, so capacity can’t be lower than ${headcount}.`,
   title_mismatch: 'Type the event’s title exactly to delete it.',
   file_not_found: 'This file has been removed.',
+  file_unreadable:
+    'This file couldn’t be shown. Try again, or save it to your phone.',
   file_empty: 'This file is empty.',
   file_too_large: ({maxMegabytes}) =>
     `Choose a file of ${maxMegabytes} MB or less.`,

@@ -1,0 +1,47 @@
+import {isReachable} from '@foyer/domain/messages';
+import type {Guest} from '@foyer/domain/model';
+import {buildSearchIndex, searchGuests} from '@foyer/domain/search';
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, useState} from 'react';
+import {Avatar, EmptyState, ListRow, SearchBar, Sheet} from '../../components';
+
+type Props = {
+  guests: Guest[];
+  onSelect: (guest: Guest) => void;
+  onClose: () => void;
+};
+
+export function RecipientSheet({guests, onSelect, onClose}: Props) {
+  const [query, setQuery] = useState('');
+  const searchIndex = useMemo(() => buildSearchIndex(guests), [guests]);
+  return (
+    <Sheet isVisible isScrollable={false} title="New message" onClose={onClose}>
+      <SearchBar
+        value={query}
+        onChangeText={setQuery}
+        placeholder="Name, email or phone"
+      />
+      <FlashList
+        data={searchGuests(searchIndex, query)}
+        keyExtractor={guest => guest.id}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <EmptyState
+            illustration="search"
+            title="No guests found"
+            message="Check the spelling, or search by email or phone."
+          />
+        }
+        renderItem={({item: guest}) => (
+          <ListRow
+            variant="plain"
+            leading={<Avatar name={guest.name} />}
+            title={guest.name}
+            subtitle={isReachable(guest) ? guest.email : 'No email address'}
+            onPress={() => onSelect(guest)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
