@@ -18,16 +18,20 @@ async function updateIfPresent<T>(
 }
 
 /** Stores the status and releases the lease. */
-export function recordStatus(
+export async function recordStatus(
   {firestore}: Services,
-  {id}: Notification,
+  {id, detachedRecipient}: Notification,
   status: Notification['status'],
 ): Promise<void> {
-  return updateIfPresent(firestore, paths.notification(id), {
-    status,
-    leaseExpiresAt: null,
-    ...(status !== 'queued' && {detachedRecipient: null}),
-  });
+  if (detachedRecipient !== null && status !== 'queued') {
+    // It is the last record of a deleted event's guest.
+    await firestore.doc(paths.notification(id)).delete();
+  } else {
+    await updateIfPresent(firestore, paths.notification(id), {
+      status,
+      leaseExpiresAt: null,
+    });
+  }
 }
 
 /** Also shows the host the status of an email to a guest. */

@@ -1,4 +1,3 @@
-import {buildTicketPayload} from '@foyer/domain/checkIn';
 import {
   getNextStepMessage,
   getTicketFields,
@@ -14,8 +13,8 @@ import {
   type NotificationType,
 } from '@foyer/domain/model';
 import {formatDate, formatTimeRange} from '@foyer/domain/time';
-import {toBuffer} from 'qrcode';
 import {buildCalendarFile} from '../../guestView/calendarFile';
+import {renderTicketPng} from '../../guestView/ticketImage';
 import {buildPreviewImageUrl} from '../../pages/previewImageUrl';
 import type {Email} from '../../services';
 import {NOTIFICATION_TEXT} from '../notificationText';
@@ -79,10 +78,7 @@ async function buildTicketAttachment(
   eventId: string,
   ticketCode: string,
 ): Promise<Attachment> {
-  const content = await toBuffer(buildTicketPayload(eventId, ticketCode), {
-    margin: 4,
-    scale: 10,
-  });
+  const content = await renderTicketPng(eventId, ticketCode);
   return {
     filename: 'ticket.png',
     content,

@@ -20,8 +20,8 @@ function Table({
     <table
       role="presentation"
       width="100%"
-      cellPadding={0}
-      cellSpacing={0}
+      cellPadding="0"
+      cellSpacing="0"
       style={style}
       class={className}>
       {children}

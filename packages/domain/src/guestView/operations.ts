@@ -9,6 +9,12 @@ export const guestViewOperations = {
     input: z.object({slug: idSchema}),
     output: z.custom<RegistrationView>(),
   },
+  /** `position` starts at 1, and is null once the party is no longer waiting. */
+  getWaitlistPosition: {
+    access: 'guest',
+    input: z.object({eventId: idSchema, guestId: idSchema}),
+    output: z.custom<{position: number | null}>(),
+  },
   getCalendarFile: {
     access: 'member',
     input: z.object({eventId: idSchema}),

@@ -1,4 +1,5 @@
 import {formatCount, OCCASION_LABELS, type Event} from '../model';
+import {getActiveQuestions} from '../questions';
 
 /** The fields of an event that anyone with its link may read. */
 export type PublicEvent = Pick<
@@ -81,7 +82,7 @@ export function toPublicEvent(event: Event): PublicEvent {
     seatingMode: event.seatingMode,
     maxPartySize: event.maxPartySize,
     waitlistEnabled: event.waitlistEnabled,
-    questions: event.questions.filter(question => !question.isArchived),
+    questions: getActiveQuestions(event.questions),
   };
 }
 

@@ -18,6 +18,8 @@ export type MessageThread = {
 export type Message = {
   id: string;
   threadId: string;
+  /** Lets the sender replace its unsent copy. */
+  requestId: string;
   senderRole: Role;
   body: string;
   isAnnouncement: boolean;

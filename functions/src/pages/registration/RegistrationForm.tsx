@@ -1,0 +1,134 @@
+/** @jsxImportSource preact */
+import {
+  formatRemainingCapacity,
+  REGISTRATION_NOTICES,
+  type PublishedRegistrationView,
+} from '@foyer/domain/guestView';
+import {
+  formatCount,
+  MAX_EMAIL_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_PHONE_LENGTH,
+} from '@foyer/domain/model';
+import {createId} from '../../identifiers';
+import {Notice} from '../components/Notice';
+import {Form, FormFailure, TextField} from '../forms/Fields';
+import type {FormState} from '../forms/formState';
+import {PartyFields} from '../forms/PartyFields';
+
+type Props = {view: PublishedRegistrationView; form: FormState; action: string};
+
+function AlreadyRegistered({form, action}: Props) {
+  return (
+    <Form action={action} intent="resendLink">
+      <input type="hidden" name="linkEmail" value={form.values.email} />
+      <Notice tone="danger" title="Already registered.">
+        {form.values.email} is on the list. Its confirmation email links to your
+        guest page.
+      </Notice>
+      <button class="button outlined">Email me my link again</button>
+    </Form>
+  );
+}
+
+function RegistrationNotice(props: Props) {
+  const {view, form} = props;
+  if (form.failure?.reason === 'already_registered') {
+    return <AlreadyRegistered {...props} />;
+  }
+  if (
+    view.state === 'waitlist' &&
+    (form.failure === null || form.failure.reason === 'event_full')
+  ) {
+    const {title, message} = REGISTRATION_NOTICES.waitlist;
+    return (
+      <Notice tone="neutral" title={title}>
+        {message}
+      </Notice>
+    );
+  }
+  if (form.failure?.reason === 'event_full' && view.remainingCapacity) {
+    return (
+      <Notice tone="danger" title={form.failure.message}>
+        There’s only room for{' '}
+        {formatCount(view.remainingCapacity, 'more person', 'more people')}.
+        Choose a smaller party
+        {view.event.waitlistEnabled && ', or join the waitlist'}.
+      </Notice>
+    );
+  }
+  return <FormFailure form={form} />;
+}
+
+export function RegistrationForm(props: Props) {
+  const {view, form, action} = props;
+  const {event} = view;
+  const isWaitlistOnly = view.state === 'waitlist';
+  const isWaitlistOffered =
+    isWaitlistOnly ||
+    (event.waitlistEnabled && form.failure?.reason === 'event_full');
+  const remainingCapacityLabel = formatRemainingCapacity(view);
+
+  return (
+    <>
+      <div class="row">
+        <h2 class="grow">{isWaitlistOnly ? 'Waitlist' : 'Save your place'}</h2>
+        {remainingCapacityLabel && (
+          <span class="chip">{remainingCapacityLabel}</span>
+        )}
+      </div>
+      <RegistrationNotice {...props} />
+      <Form action={action} intent="register">
+        {/* A second submit of this page carries the same ID and registers nobody again. */}
+        <input
+          type="hidden"
+          name="requestId"
+          value={form.values.requestId ?? createId()}
+        />
+        <TextField
+          form={form}
+          name="name"
+          label="Name"
+          maxLength={MAX_NAME_LENGTH}
+          autocomplete="name"
+        />
+        <TextField
+          form={form}
+          name="email"
+          label="Email"
+          maxLength={MAX_EMAIL_LENGTH}
+          type="email"
+          autocomplete="email"
+        />
+        <TextField
+          form={form}
+          name="phone"
+          label="Phone"
+          maxLength={MAX_PHONE_LENGTH}
+          type="tel"
+          autocomplete="tel"
+          isOptional
+        />
+        <PartyFields
+          form={form}
+          questions={event.questions}
+          maxPartySize={event.maxPartySize}
+        />
+        {!isWaitlistOnly && (
+          <button class="button" type="submit">
+            Register
+          </button>
+        )}
+        {isWaitlistOffered && (
+          <button
+            class={isWaitlistOnly ? 'button' : 'button outlined'}
+            type="submit"
+            name="joinWaitlist"
+            value="true">
+            Join the waitlist
+          </button>
+        )}
+      </Form>
+    </>
+  );
+}

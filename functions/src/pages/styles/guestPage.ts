@@ -1,0 +1,42 @@
+export const guestPageStyles = `
+.ticket{padding:0;overflow:hidden}
+.ticket .hero{min-height:168px;padding-top:56px}
+.ticket h1{font-size:1.5rem}
+.ticket dl{position:relative;display:flex;gap:24px;padding:16px 20px;border-bottom:2px dashed var(--border)}
+.ticket dl:before,.ticket dl:after{content:"";position:absolute;bottom:-13px;left:-12px;width:24px;height:24px;background:var(--border);border-radius:50%}
+.ticket dl:after{left:auto;right:-12px}
+.ticket dl>div{max-width:45%}
+.ticket dl>:first-child{flex:1 1 40%;max-width:none}
+.ticket dt{white-space:nowrap}
+.ticket dd{font-size:1.75rem;font-weight:700;line-height:2.125rem;letter-spacing:-.02em}
+.ticket dd.text{padding-top:6px;font-size:1.125rem;line-height:1.3}
+.ticket .outcome{padding:24px 20px}
+.qr-code{width:264px;max-width:100%;border-radius:16px;overflow:hidden}
+.qr-code svg{display:block}
+.actions{display:flex;gap:8px}
+.actions a{display:grid;flex:1;align-content:start;justify-items:center;gap:4px;padding:12px 4px 10px;background:var(--surface);border:1px solid var(--border);border-radius:16px;font-size:.75rem;font-weight:600;line-height:1.3;text-align:center;overflow-wrap:normal}
+.actions svg,.file>svg:first-child{color:var(--brandText)}
+.actions a:hover,.actions a:active,.file:hover,.file:active{background:var(--brandTint)}
+section{scroll-margin-top:20px}
+section.stack{gap:12px}
+.list{display:grid;gap:8px;padding:0;list-style:none}
+.file{padding:12px 16px;background:var(--surface);border:1px solid var(--border);border-radius:18px}
+.plan{width:100%;max-height:440px;background:var(--canvas);border:1px solid var(--border);border-radius:18px;font-weight:600;text-anchor:middle}
+.plan text{fill:var(--text);dominant-baseline:central}
+.plan .table{fill:var(--surface);stroke:var(--canvasLine);stroke-width:2}
+.plan .landmark{fill:none;stroke-width:1.5;stroke:var(--inputBorder);stroke-dasharray:8 6}
+.plan .seats{stroke:var(--canvasLine);stroke-linecap:round}
+.plan .own-table{fill:var(--brandTint);stroke:var(--brand);stroke-width:4}
+.plan .own-seat circle{fill:var(--brand)}
+.plan .own-seat text{fill:var(--onBrand)}
+.bubble{justify-self:start;max-width:85%;padding:10px 14px;background:var(--surfaceMuted);border-radius:18px 18px 18px 4px}
+.bubble.own{justify-self:end;background:var(--brandTint);border-radius:18px 18px 4px}
+.bubble small{font-size:.75rem}
+.answers{display:grid;gap:8px}
+@media (min-width:900px){
+.guest-columns{grid-template-columns:400px 1fr;padding-top:8px}
+}
+@media print{
+.guest-columns>:last-child,.actions,footer,form,details{display:none}
+.ticket{max-width:400px;print-color-adjust:exact}
+}`;
