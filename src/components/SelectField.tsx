@@ -1,42 +1,58 @@
 import type {LucideIcon} from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type {StyleProp, ViewStyle} from 'react-native';
 import {createThemedStyles} from '../theme';
 import {Field, useFieldStyles, type FieldProps} from './Field';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-type Props = FieldProps & {
+type SelectProps = {
+  label: string;
   value: string;
   onPress: () => void;
   icon?: LucideIcon;
   isDisabled?: boolean;
 };
 
-/** A field that displays `value` and opens a picker. */
-export function SelectField({
+/** The box of a `SelectField` alone, for several boxes under one `Field`. `label` is not displayed. */
+export function SelectBox({
+  label,
   value,
   onPress,
   icon = ChevronDown,
   isDisabled,
-  ...fieldProps
-}: Props) {
+  isInvalid,
+  style,
+}: SelectProps & {isInvalid: boolean; style?: StyleProp<ViewStyle>}) {
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   return (
-    <Field {...fieldProps}>
-      <Touchable
-        aria-label={`${fieldProps.label}: ${value}`}
-        disabled={isDisabled}
-        onPress={() => onPress()}
-        style={[
-          fieldStyles.box,
-          styles.box,
-          !!fieldProps.error && fieldStyles.invalid,
-        ]}>
-        <Text style={styles.value}>{value}</Text>
-        <Icon icon={icon} colour="textSecondary" />
-      </Touchable>
+    <Touchable
+      aria-label={`${label}: ${value}`}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[
+        fieldStyles.box,
+        styles.box,
+        isInvalid && fieldStyles.invalid,
+        style,
+      ]}>
+      <Text style={styles.value}>{value}</Text>
+      <Icon icon={icon} colour="textSecondary" />
+    </Touchable>
+  );
+}
+
+/** A field that displays `value` and opens a picker. */
+export function SelectField({
+  hint,
+  error,
+  ...selectProps
+}: SelectProps & FieldProps) {
+  return (
+    <Field label={selectProps.label} hint={hint} error={error}>
+      <SelectBox {...selectProps} isInvalid={!!error} />
     </Field>
   );
 }
@@ -47,5 +63,5 @@ const useStyles = createThemedStyles(({spacing}) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  value: {flex: 1},
+  value: {flexGrow: 1, flexShrink: 1},
 }));

@@ -27,7 +27,7 @@ export {Screen} from './Screen';
 export {SearchBar} from './SearchBar';
 export {Divider, Section} from './Section';
 export {SegmentedControl} from './SegmentedControl';
-export {SelectField} from './SelectField';
+export {SelectBox, SelectField} from './SelectField';
 export {Sheet} from './Sheet';
 export {Skeleton, SkeletonList} from './Skeleton';
 export {Row, Stack} from './Stack';

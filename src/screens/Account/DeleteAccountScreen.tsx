@@ -1,0 +1,102 @@
+import {signInSchema} from '@foyer/domain/accounts';
+import {formatCount} from '@foyer/domain/model';
+import {zodResolver} from '@hookform/resolvers/zod';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import TicketX from 'lucide-react-native/icons/ticket-x';
+import UserX from 'lucide-react-native/icons/user-x';
+import {useForm} from 'react-hook-form';
+import {
+  getAuthErrorMessage,
+  isInvalidCredentialError,
+  reauthenticate,
+  signOut,
+} from '../../api/auth';
+import {
+  Button,
+  Card,
+  FormTextField,
+  ListRow,
+  Screen,
+  Text,
+  useToast,
+} from '../../components';
+import {getResourceData} from '../../hooks/resource';
+import {useHostEvents} from '../../hooks/useHostEvents';
+import {useOperationCaller} from '../../hooks/useOperation';
+import {useBackend} from '../../services';
+
+const passwordSchema = signInSchema.pick({password: true});
+
+export function DeleteAccountScreen() {
+  const backend = useBackend();
+  const toast = useToast();
+  const callOperation = useOperationCaller();
+  const eventCount = getResourceData(useHostEvents())?.length ?? 0;
+  const {control, handleSubmit, setError, formState} = useForm({
+    resolver: zodResolver(passwordSchema),
+    defaultValues: {password: ''},
+  });
+
+  const submitForm = handleSubmit(async ({password}) => {
+    try {
+      await reauthenticate(backend, password);
+      await callOperation('deleteAccount', {});
+      await signOut(backend);
+      toast.showSuccess('Your account has been deleted');
+    } catch (error) {
+      if (isInvalidCredentialError(error)) {
+        setError('password', {message: 'That isn’t your password'});
+      } else {
+        // The screen is already gone if the failure came after the profile was removed.
+        toast.showError(getAuthErrorMessage(error));
+      }
+    }
+  });
+
+  return (
+    <Screen
+      title="Delete account"
+      footer={
+        <Button
+          label="Delete my account"
+          variant="danger"
+          isLoading={formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }>
+      <Text role="heading" variant="title">
+        This can’t be undone
+      </Text>
+      <Text colour="textSecondary">Deleting your account removes:</Text>
+      <Card>
+        <ListRow
+          variant="plain"
+          icon={UserX}
+          title="Your profile"
+          subtitle="Your name, email, phone and notifications"
+        />
+        {eventCount > 0 && (
+          <ListRow
+            variant="plain"
+            icon={CalendarX}
+            title={`Your ${formatCount(eventCount, 'event')}`}
+            subtitle="With all guests, tickets, files and messages. Links stop working."
+          />
+        )}
+        <ListRow
+          variant="plain"
+          icon={TicketX}
+          title="Your registrations"
+          subtitle="Your tickets and your messages to hosts"
+        />
+      </Card>
+      <FormTextField
+        control={control}
+        name="password"
+        label="Password"
+        kind="password"
+        hint="Enter your password to confirm it’s you."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import {Card, Icon, Row, Stack, Text} from '../../../components';
+import {useAppNavigation} from '../../../navigation/routes';
+import type {NextStep} from './getNextStep';
+
+export function NextStepCard({
+  eventId,
+  step,
+}: {
+  eventId: string;
+  step: NextStep;
+}) {
+  const navigation = useAppNavigation();
+  return (
+    <Card
+      tone="brand"
+      onPress={() => navigation.navigate(step.route, {eventId})}>
+      <Row>
+        <Stack gap="none" isFlexible>
+          <Text variant="overline" colour="brandText">
+            Next step
+          </Text>
+          <Text variant="bodyStrong">{step.title}</Text>
+          <Text variant="small" colour="textSecondary">
+            {step.description}
+          </Text>
+        </Stack>
+        <Icon icon={ArrowRight} colour="brandText" />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {useWindowDimensions} from 'react-native';
+import {
+  Card,
+  createThemedStyles,
+  Icon,
+  Row,
+  Text,
+  useTheme,
+} from '../../../components';
+import {useAppNavigation} from '../../../navigation/routes';
+import type {Tile} from './buildTiles';
+
+/** Window widths at 100% text size, below which a label needs the space. */
+const MIN_WIDTH_FOR_CHEVRON = 360;
+const MIN_WIDTH_FOR_TWO_COLUMNS = 300;
+
+export function TileGrid({eventId, tiles}: {eventId: string; tiles: Tile[]}) {
+  const {sizes} = useTheme();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const {width, fontScale} = useWindowDimensions();
+  const scaledWidth = width / fontScale;
+  return (
+    <Row align="stretch" canWrap>
+      {tiles.map(({label, icon, route, figure, caption, isHighlighted}) => (
+        <Card
+          key={label}
+          tone={isHighlighted ? 'brand' : undefined}
+          accessibilityLabel={[label, figure, caption]
+            .filter(Boolean)
+            .join(', ')}
+          onPress={() => navigation.navigate(route, {eventId})}
+          style={[
+            styles.tile,
+            scaledWidth < MIN_WIDTH_FOR_TWO_COLUMNS && styles.wideTile,
+          ]}>
+          <Row gap="sm">
+            <Icon icon={icon} colour="brandText" />
+            <Text variant="label" style={styles.label}>
+              {label}
+            </Text>
+            {scaledWidth >= MIN_WIDTH_FOR_CHEVRON && (
+              <Icon
+                icon={ChevronRight}
+                colour="textSecondary"
+                size={sizes.iconSmall}
+              />
+            )}
+          </Row>
+          <Row gap="none" align="baseline" canWrap style={styles.figures}>
+            <Text variant="heading" isTabular>
+              {figure}
+            </Text>
+            {!!caption && (
+              <Text variant="caption" colour="textSecondary">
+                {caption}
+              </Text>
+            )}
+          </Row>
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(({spacing}) => ({
+  tile: {flexGrow: 1, flexBasis: '40%', gap: spacing.sm, padding: spacing.md},
+  wideTile: {flexBasis: '100%'},
+  label: {flex: 1},
+  figures: {columnGap: 6},
+}));
