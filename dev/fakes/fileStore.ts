@@ -68,7 +68,7 @@ export function createFakeFileStore(fileServerUrl: string): FileStore {
       await fetchOrThrow(getFileUrl(key), {
         method: 'PUT',
         headers: {'Content-Type': mime},
-        body: bytes,
+        body: new Uint8Array(bytes),
       });
     },
     async delete(key) {

@@ -1,0 +1,49 @@
+import {randomUUID} from 'node:crypto';
+import {collections, type Guest} from '@foyer/domain/model';
+import {collection, getDocs} from 'firebase/firestore';
+import {commitCheckIns, refreshFirstCheckIn} from '../../src/api/checkIns';
+import type {Backend} from '../../src/api/backend';
+
+const TRANSACTION_SIZE = 20;
+
+type Arrival = {guest: Guest; scannedAt: number; deviceName: string};
+
+export async function readGuests(
+  {firestore}: Backend,
+  eventId: string,
+): Promise<Guest[]> {
+  const snapshot = await getDocs(
+    collection(firestore, collections.guests(eventId)),
+  );
+  return snapshot.docs.map(document => document.data() as Guest);
+}
+
+/** Checks guests in with the transactions that the host's phone uses. */
+export async function checkInGuests(
+  hostClient: Backend,
+  eventId: string,
+  arrivals: Arrival[],
+): Promise<void> {
+  const entries = arrivals.map(({guest, scannedAt, deviceName}) => ({
+    eventId,
+    guestId: guest.id,
+    guestName: guest.name,
+    ticketCode: guest.ticketCode,
+    walkIn: null,
+    scans: {
+      [randomUUID()]: {
+        scannedAt,
+        deviceName,
+        arrivedCount: guest.partySize,
+        isUndone: false,
+      },
+    },
+  }));
+  for (let start = 0; start < entries.length; start += TRANSACTION_SIZE) {
+    await commitCheckIns(
+      hostClient,
+      entries.slice(start, start + TRANSACTION_SIZE),
+    );
+  }
+  await refreshFirstCheckIn(hostClient, eventId);
+}
