@@ -1,4 +1,7 @@
+import {getHeadcount} from '@foyer/domain/admission';
+import {REPLY_LABELS} from '@foyer/domain/export';
 import {
+  formatCount,
   formatSeatLocation,
   type Category,
   type Guest,
@@ -55,3 +58,16 @@ export function formatGuestSubtitle(
     .join(' · ');
   return summary || (guest.email ?? guest.phone);
 }
+
+/** "148 guests · 171 people". Guests who are not coming add no people. */
+export function formatGuestCounts(guests: readonly Guest[]): string {
+  const headcount = guests.reduce((sum, guest) => sum + getHeadcount(guest), 0);
+  const guestCountLabel = formatCount(guests.length, 'guest');
+  return headcount === guests.length
+    ? guestCountLabel
+    : `${guestCountLabel} · ${formatCount(headcount, 'person', 'people')}`;
+}
+
+export const REPLY_OPTIONS = (['coming', 'notComing', 'noReply'] as const).map(
+  value => ({value, label: REPLY_LABELS[value]}),
+);

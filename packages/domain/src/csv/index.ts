@@ -1,7 +1,6 @@
 export {CsvFileError, MAX_CSV_SIZE_BYTES} from './CsvFileError';
 export {
   EMPTY_IMPORT_TARGET,
-  listNewCategoryNames,
   previewImport,
   type ImportPreview,
   type ImportTarget,

@@ -40,7 +40,7 @@ function hasContactDetails({
   return email !== null || phone !== null;
 }
 
-export function listNewCategoryNames(
+function listNewCategoryNames(
   rows: readonly ImportRow[],
   categories: ImportTarget['categories'],
 ): string[] {

@@ -1,0 +1,23 @@
+import type {ComponentProps} from 'react';
+import {StyleSheet} from 'react-native';
+import {Button, Row} from '../../components';
+
+/** Buttons side by side, or stacked when their labels do not fit. */
+export function ButtonRow({
+  buttons,
+}: {
+  buttons: readonly (ComponentProps<typeof Button> | false)[];
+}) {
+  return (
+    <Row gap="sm" canWrap>
+      {buttons.map(
+        props =>
+          props && (
+            <Button key={props.label} {...props} style={styles.button} />
+          ),
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({button: {flexGrow: 1}});

@@ -1,0 +1,149 @@
+import {formatCount, type Guest} from '@foyer/domain/model';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Plus from 'lucide-react-native/icons/plus';
+import {useCallback} from 'react';
+import {
+  EmptyState,
+  IconButton,
+  ResourceView,
+  Screen,
+} from '../../../components';
+import {getResourceData} from '../../../hooks/resource';
+import {useIsEventReadOnly} from '../../../hooks/useEvent';
+import type {ScreenProps} from '../../../navigation/routes';
+import {ButtonRow} from '../ButtonRow';
+import {ChangeNotice} from '../ChangeNotice';
+import {formatGuestCounts} from '../guestLabels';
+import {GuestSheet} from '../sheet/GuestSheet';
+import {useGuestData, type GuestData} from '../useGuestData';
+import {GuestList} from './GuestList';
+import {ListMenu} from './ListMenu';
+import {ListShortcuts} from './ListShortcuts';
+import {SelectionActions} from './SelectionActions';
+import {useGuestSearch} from './useGuestSearch';
+import {useSelection} from './useSelection';
+
+export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
+  const {eventId, guestId} = route.params;
+  const resource = useGuestData(eventId);
+  const data = getResourceData(resource);
+  const isReadOnly = useIsEventReadOnly(eventId);
+  const search = useGuestSearch(data?.roster);
+  const {selectedIds, toggleGuest, selectGuests, endSelection} = useSelection();
+  const openGuest = useCallback(
+    ({id}: Guest) => navigation.setParams({guestId: id}),
+    [navigation],
+  );
+
+  const guests = data?.roster.guests ?? [];
+  const selectedGuests =
+    selectedIds && guests.filter(({id}) => selectedIds.has(id));
+  const openedGuest =
+    guestId === undefined ? undefined : data?.roster.guestsById.get(guestId);
+  const isFiltered = search.matches.length < guests.length;
+  const addAction = {
+    label: 'Add guest',
+    icon: Plus,
+    onPress: () => navigation.navigate('GuestEditor', {eventId}),
+  };
+  const importAction = {
+    label: 'Import CSV',
+    icon: FileUp,
+    onPress: () => navigation.navigate('CsvImport', {eventId}),
+  };
+
+  function renderActions({event}: GuestData) {
+    if (!selectedIds) {
+      return (
+        <ListMenu
+          event={event}
+          canSelect={!isReadOnly && guests.length > 0}
+          onSelectGuests={() => selectGuests([])}
+        />
+      );
+    }
+    const isAllSelected = search.matches.every(({id}) => selectedIds.has(id));
+    return (
+      <IconButton
+        icon={CheckCheck}
+        label={isAllSelected ? 'Clear selection' : 'Select all'}
+        variant={isAllSelected ? 'primary' : 'outline'}
+        onPress={() => selectGuests(isAllSelected ? [] : search.matches)}
+      />
+    );
+  }
+
+  function renderFooter(guestData: GuestData) {
+    return selectedGuests ? (
+      <SelectionActions
+        {...guestData}
+        guests={selectedGuests}
+        onDone={endSelection}
+      />
+    ) : (
+      <ButtonRow
+        buttons={[{...importAction, variant: 'secondary'}, addAction]}
+      />
+    );
+  }
+
+  function renderContent(guestData: GuestData) {
+    if (guests.length === 0) {
+      return (
+        <EmptyState
+          illustration="guests"
+          title={isReadOnly ? 'No guests' : 'No guests yet'}
+          message={
+            isReadOnly
+              ? undefined
+              : 'Add them by hand, import a list, or share your registration link.'
+          }
+          action={isReadOnly ? undefined : addAction}
+          secondaryAction={isReadOnly ? undefined : importAction}
+        />
+      );
+    }
+    return (
+      <GuestList
+        {...guestData}
+        search={search}
+        selectedIds={selectedIds}
+        header={
+          isReadOnly || isFiltered ? null : (
+            <ListShortcuts eventId={eventId} guests={guests} />
+          )
+        }
+        onPress={selectedIds ? toggleGuest : openGuest}
+        onLongPress={isReadOnly ? undefined : toggleGuest}
+      />
+    );
+  }
+
+  const subtitle = isFiltered
+    ? `${search.matches.length.toLocaleString('en-GB')} of ${formatCount(guests.length, 'guest')}`
+    : formatGuestCounts(guests);
+  return (
+    <Screen
+      layout="fixed"
+      title={
+        selectedGuests
+          ? `${formatCount(selectedGuests.length, 'guest')} selected`
+          : 'Guests'
+      }
+      subtitle={guests.length > 0 ? subtitle : undefined}
+      actions={data && renderActions(data)}
+      footer={data && !isReadOnly && guests.length > 0 && renderFooter(data)}>
+      {data && <ChangeNotice eventId={eventId} />}
+      <ResourceView resource={resource}>{renderContent}</ResourceView>
+      {data && openedGuest && (
+        <GuestSheet
+          {...data}
+          guest={openedGuest}
+          isReadOnly={isReadOnly}
+          onClose={() => navigation.setParams({guestId: undefined})}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import type {Guest} from '@foyer/domain/model';
+import {
+  buildSearchIndex,
+  filterGuests,
+  searchGuests,
+  type GuestFilters,
+} from '@foyer/domain/search';
+import {useDeferredValue, useMemo, useState} from 'react';
+import type {Roster} from '../../../hooks/useRoster';
+
+const NO_GUESTS: Guest[] = [];
+
+export function useGuestSearch(roster: Roster | undefined) {
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState<GuestFilters>({});
+  // The text field updates at once; the rows follow in an interruptible render.
+  const deferredQuery = useDeferredValue(query);
+  const index = useMemo(
+    () =>
+      buildSearchIndex(
+        roster
+          ? filterGuests(roster.guests, filters, roster.seatsByGuestId)
+          : NO_GUESTS,
+      ),
+    [roster, filters],
+  );
+  const matches = useMemo(
+    () => searchGuests(index, deferredQuery),
+    [index, deferredQuery],
+  );
+
+  function clearSearch() {
+    setQuery('');
+    setFilters({});
+  }
+
+  return {query, setQuery, filters, setFilters, matches, clearSearch};
+}
+
+export type GuestSearch = ReturnType<typeof useGuestSearch>;
