@@ -1,3 +1,16 @@
 import type {Screens} from '../../navigation/routes';
+import {GuestEventScreen} from './GuestEventScreen';
+import {GuestHomeScreen} from './GuestHomeScreen';
+import {GuestLinkScreen} from './GuestLinkScreen';
+import {GuestReplyScreen} from './GuestReplyScreen';
+import {GuestSeatScreen} from './GuestSeatScreen';
+import {RegistrationScreen} from './RegistrationScreen';
 
-export const guestSideScreens = {} satisfies Screens;
+export const guestSideScreens = {
+  GuestHome: GuestHomeScreen,
+  GuestEvent: GuestEventScreen,
+  GuestLink: GuestLinkScreen,
+  GuestReply: GuestReplyScreen,
+  GuestSeat: GuestSeatScreen,
+  Registration: RegistrationScreen,
+} satisfies Screens;

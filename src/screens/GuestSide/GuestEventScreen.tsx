@@ -1,0 +1,139 @@
+import {buildTicketPayload} from '@foyer/domain/checkIn';
+import {buildFileName} from '@foyer/domain/files';
+import {
+  getGuestStatus,
+  getTicketFields,
+  isGuest,
+  isReplyPending,
+} from '@foyer/domain/guestView';
+import Share from 'lucide-react-native/icons/share';
+import {useRef} from 'react';
+import {useWindowDimensions} from 'react-native';
+import {
+  Button,
+  Chip,
+  IconButton,
+  QrCode,
+  Screen,
+  Section,
+  useToast,
+  type QrCodeHandle,
+} from '../../components';
+import {useCurrentTime} from '../../hooks/useCurrentTime';
+import {useAppNavigation, type ScreenProps} from '../../navigation/routes';
+import {useDevice} from '../../services';
+import type {Registration} from '../../store/ticketsSlice';
+import {EventDetails} from './components/EventDetails';
+import {FileSection} from './components/FileSection';
+import {PartySection} from './components/PartySection';
+import {QuickActions} from './components/QuickActions';
+import {RegistrationGate} from './components/RegistrationGate';
+import {STATUS_APPEARANCES} from './components/StatusChip';
+import {TicketCard} from './components/TicketCard';
+import {TicketStatus} from './components/TicketStatus';
+import {WaitlistPosition} from './components/WaitlistPosition';
+import {useCancelRegistration} from './useCancelRegistration';
+
+const MAX_QR_SIZE = 280;
+const QR_WIDTH_RATIO = 0.72;
+
+function GuestEvent({event, registrant}: Registration) {
+  const navigation = useAppNavigation();
+  const {sharing} = useDevice();
+  const toast = useToast();
+  const now = useCurrentTime();
+  const qrCodeRef = useRef<QrCodeHandle>(null);
+  const qrSize = Math.min(
+    MAX_QR_SIZE,
+    Math.round(useWindowDimensions().width * QR_WIDTH_RATIO),
+  );
+  const cancelButtonProps = useCancelRegistration(registrant);
+  const status = getGuestStatus(event, registrant, now);
+  const {state} = status;
+  const guest = isGuest(registrant) ? registrant : null;
+  const ticketCode = state === 'ended' ? null : (guest?.ticketCode ?? null);
+  const isOpenToChanges = state !== 'ended' && state !== 'checkedIn';
+  const needsReply = isOpenToChanges && isReplyPending(registrant);
+  const canCancel = isOpenToChanges && !needsReply && state !== 'notComing';
+  const params = {eventId: event.id, guestId: registrant.id};
+  const openReply = () => navigation.navigate('GuestReply', params);
+
+  async function shareTicket() {
+    const base64 = (await qrCodeRef.current?.exportPng()) ?? '';
+    await sharing.shareFile({
+      name: buildFileName(`${event.title} ticket`, 'png'),
+      mimeType: 'image/png',
+      content: {base64},
+    });
+  }
+
+  const ticketHeader = {
+    title: 'Your ticket',
+    subtitle: 'Works without signal',
+    actions: (
+      <IconButton
+        icon={Share}
+        label="Share ticket"
+        onPress={() => shareTicket().catch(toast.showError)}
+      />
+    ),
+  };
+  const footer = (needsReply || state === 'notComing') && (
+    <>
+      <Button
+        label={needsReply ? 'I’m coming' : 'I can come after all'}
+        onPress={openReply}
+      />
+      {needsReply && <Button {...cancelButtonProps} variant="text" />}
+    </>
+  );
+
+  return (
+    <Screen
+      {...(ticketCode
+        ? ticketHeader
+        : {title: needsReply ? 'Your invitation' : 'Your registration'})}
+      footer={footer}>
+      <TicketCard
+        event={event}
+        registrant={registrant}
+        now={now}
+        fields={guest && ticketCode ? getTicketFields(guest) : []}>
+        {ticketCode ? (
+          <QrCode
+            ref={qrCodeRef}
+            value={buildTicketPayload(event.id, ticketCode)}
+            size={qrSize}
+            label="Ticket QR code"
+          />
+        ) : (
+          <TicketStatus status={status}>
+            {state === 'waitlisted' && <WaitlistPosition {...params} />}
+          </TicketStatus>
+        )}
+        {ticketCode && state === 'checkedIn' && (
+          <Chip label={status.message} {...STATUS_APPEARANCES.checkedIn} />
+        )}
+      </TicketCard>
+      <QuickActions event={event} registrant={registrant} now={now} />
+      <FileSection eventId={event.id} />
+      <Section title="About">
+        <EventDetails event={event} />
+      </Section>
+      <PartySection
+        event={event}
+        registrant={registrant}
+        onEdit={guest && canCancel ? openReply : null}
+      />
+      {canCancel && <Button {...cancelButtonProps} variant="dangerText" />}
+    </Screen>
+  );
+}
+
+export function GuestEventScreen({route}: ScreenProps<'GuestEvent'>) {
+  return (
+    <RegistrationGate {...route.params}>
+      {registration => <GuestEvent {...registration} />}
+    </RegistrationGate>
+  );
+}
