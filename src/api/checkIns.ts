@@ -133,11 +133,11 @@ export function saveConflict(
   );
 }
 
-export function resolveConflict(
+export function setConflictResolvedAt(
   {firestore}: Backend,
   eventId: string,
   conflictId: string,
-  resolvedAt: number,
+  resolvedAt: number | null,
 ): Promise<void> {
   return awaitRequest(
     updateDoc(doc(firestore, paths.checkInConflict(eventId, conflictId)), {

@@ -131,7 +131,8 @@ async function syncWalkIn(
       eventId,
       requestId: guestId,
       details,
-      walkIn: {guestId, arrivedAt},
+      source: 'walkIn',
+      arrivedAt,
     });
   } catch (error) {
     await recordRefusal(context, 'refusedWalkIn', entry, error);

@@ -84,6 +84,7 @@ function isConflictSettled(
     case 'revokedTicket':
       return guest.checkedInAt === null;
     case 'refusedWalkIn':
+      return true;
     case 'refusedScan':
       return guest.checkedInAt !== null;
     case 'deletedGuest':

@@ -1,5 +1,6 @@
 export * from './attendance';
 export * from './conflicts';
+export * from './emailUrl';
 export * from './frameFilter';
 export * from './queueEntry';
 export * from './reminders';

@@ -1,8 +1,8 @@
 import {z} from 'zod';
+import {partySizeSchema} from '../admission/partySchemas';
 import {
   createOptionalSchema,
   emailSchema,
-  MAX_PARTY_SIZE,
   nameSchema,
   phoneSchema,
   type Guest,
@@ -13,7 +13,7 @@ export const walkInSchema = z.object({
   name: nameSchema,
   email: createOptionalSchema(emailSchema),
   phone: createOptionalSchema(phoneSchema),
-  partySize: z.int().min(1).max(MAX_PARTY_SIZE),
+  partySize: partySizeSchema,
 });
 export type WalkIn = z.output<typeof walkInSchema>;
 
