@@ -1,4 +1,4 @@
-/** @jsxImportSource preact */
+/** @jsxRuntime automatic @jsxImportSource preact */
 import type {Response} from 'express';
 import type {ComponentChild} from 'preact';
 import {render} from 'preact-render-to-string';

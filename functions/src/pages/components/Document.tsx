@@ -1,4 +1,4 @@
-/** @jsxImportSource preact */
+/** @jsxRuntime automatic @jsxImportSource preact */
 import {MARK_PATH} from '@foyer/domain/brand';
 import type {CoverName} from '@foyer/domain/covers';
 import type {ComponentChildren} from 'preact';

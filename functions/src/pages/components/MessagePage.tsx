@@ -1,4 +1,4 @@
-/** @jsxImportSource preact */
+/** @jsxRuntime automatic @jsxImportSource preact */
 import {Document, Mark} from './Document';
 
 /** A whole page for a link that leads to no event, or for a failure. */

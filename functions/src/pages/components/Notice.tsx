@@ -1,4 +1,4 @@
-/** @jsxImportSource preact */
+/** @jsxRuntime automatic @jsxImportSource preact */
 import {CircleAlert, CircleCheck, Info, type LucideIcon} from 'lucide-preact';
 import type {ComponentChildren} from 'preact';
 

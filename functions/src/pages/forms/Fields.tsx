@@ -1,4 +1,4 @@
-/** @jsxImportSource preact */
+/** @jsxRuntime automatic @jsxImportSource preact */
 import type {ComponentChildren} from 'preact';
 import {Notice} from '../components/Notice';
 import type {FormState} from './formState';

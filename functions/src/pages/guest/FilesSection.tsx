@@ -1,4 +1,4 @@
-/** @jsxImportSource preact */
+/** @jsxRuntime automatic @jsxImportSource preact */
 import {formatFileSummary, getFileType} from '@foyer/domain/files';
 import type {EventFile} from '@foyer/domain/model';
 import {

@@ -1,4 +1,4 @@
-/** @jsxImportSource preact */
+/** @jsxRuntime automatic @jsxImportSource preact */
 import {getTicketFields, type GuestStatus} from '@foyer/domain/guestView';
 import {formatPartyName} from '@foyer/domain/model';
 import {formatDateTime} from '@foyer/domain/time';

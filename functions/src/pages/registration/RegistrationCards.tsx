@@ -1,4 +1,4 @@
-/** @jsxImportSource preact */
+/** @jsxRuntime automatic @jsxImportSource preact */
 import type {RegistrationResult} from '@foyer/domain/admission';
 import {
   getNextStepMessage,

@@ -1,4 +1,4 @@
-/** @jsxImportSource preact */
+/** @jsxRuntime automatic @jsxImportSource preact */
 import {createRegistrationSchema} from '@foyer/domain/admission';
 import {
   REGISTRATION_NOTICES,
