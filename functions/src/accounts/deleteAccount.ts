@@ -38,7 +38,11 @@ export async function deleteAccount(
     .where('userId', '==', userId)
     .get();
   for (const document of guestAccounts.docs) {
-    //PENDING     await removeAccountRegistrations(context, (document.data() as GuestAccount).eventId, userId);
+    await removeAccountRegistrations(
+      context,
+      (document.data() as GuestAccount).eventId,
+      userId,
+    );
   }
 
   const notifications = await firestore

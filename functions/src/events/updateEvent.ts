@@ -29,7 +29,7 @@ export function updateEvent(
       await consumeRateLimit(draft, 'eventChangeNotices');
       await notifyGuests(draft, 'eventChanged');
     }
-    //PENDING     await admitFromWaitlist(draft);
+    await admitFromWaitlist(draft);
     return null;
   });
 }
