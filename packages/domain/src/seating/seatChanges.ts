@@ -145,6 +145,8 @@ export function applySeatAssignment(
   }
   const sourceTable = findGuestTable(tables, guestId);
   if (occupantId !== swapGuestId || !sourceTable) {
+    // At a table without room, the shortage is the more useful refusal: the host can add seats.
+    seatParty(unseatParties(tables, [guestId]), tableId, seatIndex, guest);
     throw new RefusalError('seat_taken');
   }
   const withGuest = seatParty(

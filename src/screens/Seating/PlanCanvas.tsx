@@ -1,0 +1,83 @@
+import {formatCount} from '@foyer/domain/model';
+import {getPlanItems, type FloorPlan, type Point} from '@foyer/domain/seating';
+import {PlanViewport} from './canvas/PlanViewport';
+import type {GetSeatAppearances} from './canvas/seatAppearance';
+import type {CameraControls} from './canvas/useCamera';
+import {ItemGhost} from './drag/ItemGhost';
+import {SeatHighlights} from './drag/SeatHighlights';
+import {useCanvasGesture} from './drag/useCanvasGesture';
+import type {
+  DragController,
+  DraggedItem,
+  DragSubject,
+} from './drag/useDragController';
+import {buildTableFields} from './editing/newItems';
+import {formatOccupancy} from './labels';
+
+type Props = {
+  plan: FloorPlan;
+  getSeatAppearances: GetSeatAppearances;
+  cameraControls: CameraControls;
+  controller: DragController;
+  activeSubject: DragSubject | null;
+  isEditable: boolean;
+  onTap: (planPoint: Point, scale: number) => void;
+};
+
+function getGhostItem(plan: FloorPlan, {itemId, newShape}: DraggedItem) {
+  if (!newShape) {
+    return getPlanItems(plan).find(item => item.id === itemId);
+  }
+  const fields = buildTableFields(plan, newShape);
+  return {
+    ...fields,
+    id: itemId,
+    eventId: '',
+    seats: Array.from({length: fields.seatCount}, () => null),
+  };
+}
+
+/** The host's plan, with the feedback of a drag in views above the drawing. */
+export function PlanCanvas({
+  plan,
+  getSeatAppearances,
+  cameraControls,
+  controller,
+  activeSubject,
+  isEditable,
+  onTap,
+}: Props) {
+  const gesture = useCanvasGesture(cameraControls, controller, {
+    isEditable,
+    onTap,
+  });
+  const ghostItem =
+    activeSubject &&
+    'itemId' in activeSubject &&
+    getGhostItem(plan, activeSubject);
+  return (
+    <PlanViewport
+      plan={plan}
+      getSeatAppearances={getSeatAppearances}
+      getTableDetail={formatOccupancy}
+      cameraControls={cameraControls}
+      gesture={gesture}
+      label={`Floor plan with ${formatCount(plan.tables.length, 'table')}. “More seating actions” lists them.`}>
+      {activeSubject && 'guestId' in activeSubject && (
+        <SeatHighlights
+          partySize={activeSubject.partySize}
+          seatTarget={controller.seatTarget}
+          camera={cameraControls.camera}
+        />
+      )}
+      {ghostItem && (
+        <ItemGhost
+          item={ghostItem}
+          getSeatAppearances={getSeatAppearances}
+          itemPosition={controller.itemPosition}
+          isColliding={controller.isColliding}
+        />
+      )}
+    </PlanViewport>
+  );
+}

@@ -1,0 +1,121 @@
+import type {Event} from '@foyer/domain/model';
+import {getPlanItems} from '@foyer/domain/seating';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import {View} from 'react-native';
+import {createThemedStyles, IconButton, Screen} from '../../components';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import type {Roster} from '../../hooks/useRoster';
+import {PartyChip} from './drag/PartyChip';
+import {GuestDrawer} from './drawer/GuestDrawer';
+import {ProposalPanel} from './drawer/ProposalPanel';
+import {TicketBar} from './drawer/TicketBar';
+import {useUnsavedEditsGuard} from './editing/useUnsavedEditsGuard';
+import {EmptyPlan} from './EmptyPlan';
+import {formatSaveStatus} from './labels';
+import {PlanCanvas} from './PlanCanvas';
+import {DesignerSheets} from './sheets/DesignerSheets';
+import {Toolbar} from './Toolbar';
+import {useDesigner} from './useDesigner';
+
+type Props = {event: Event; roster: Roster; initialGuestId: string | null};
+
+export function SeatingDesigner({event, roster, initialGuestId}: Props) {
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const designer = useDesigner(event.id, roster, initialGuestId);
+  const {
+    seating,
+    editQueue,
+    layoutActions,
+    proposalControls,
+    controller,
+    activeSubject,
+    isEditable,
+    isReadOnly,
+    setOpenSheet,
+  } = designer;
+  const {proposal} = proposalControls;
+  useUnsavedEditsGuard(editQueue.pendingCount);
+
+  const draggedGuest =
+    activeSubject &&
+    'guestId' in activeSubject &&
+    seating.guestsById.get(activeSubject.guestId);
+  const status = isReadOnly
+    ? 'Read-only'
+    : formatSaveStatus({...editQueue, isOnline});
+  const progress = `${seating.seatsByGuestId.size} of ${seating.seatableGuests.length} seated`;
+  const ticketBar = !isReadOnly && (
+    <TicketBar
+      event={event}
+      roster={roster}
+      isSaving={editQueue.pendingCount > 0}
+    />
+  );
+
+  return (
+    <Screen
+      layout="bleed"
+      title="Seating"
+      subtitle={
+        proposal ? 'Preview · not applied yet' : `${status} · ${progress}`
+      }
+      actions={
+        isEditable && (
+          <IconButton
+            icon={Undo2}
+            label="Undo layout change"
+            isDisabled={!layoutActions.canUndo}
+            onPress={layoutActions.undoChange}
+          />
+        )
+      }>
+      <View style={styles.plan}>
+        <PlanCanvas
+          plan={designer.displayedPlan}
+          getSeatAppearances={designer.getSeatAppearances}
+          cameraControls={designer.cameraControls}
+          controller={controller}
+          activeSubject={activeSubject}
+          isEditable={isEditable}
+          onTap={designer.handlePlanTap}
+        />
+        {getPlanItems(seating.plan).length === 0 && !activeSubject && (
+          <EmptyPlan
+            onAddTables={
+              isEditable ? () => setOpenSheet({type: 'addTables'}) : undefined
+            }
+          />
+        )}
+        <Toolbar
+          plan={seating.plan}
+          controller={controller}
+          hasPalette={isEditable}
+          onAddTable={layoutActions.addTable}
+          onFit={designer.fitPlan}
+          onOpenMenu={() => setOpenSheet({type: 'menu'})}
+        />
+      </View>
+      {proposal ? (
+        <ProposalPanel
+          proposal={proposal}
+          controls={proposalControls}
+          seating={seating}
+          ticketBar={ticketBar}
+        />
+      ) : (
+        <GuestDrawer designer={designer} ticketBar={ticketBar} />
+      )}
+      {draggedGuest && (
+        <PartyChip
+          guest={draggedGuest}
+          seating={seating}
+          controller={controller}
+        />
+      )}
+      <DesignerSheets designer={designer} event={event} />
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(() => ({plan: {flex: 1}}));

@@ -1,0 +1,58 @@
+import {
+  EmptyState,
+  ResourceView,
+  Screen,
+  Skeleton,
+  SkeletonList,
+  Stack,
+} from '../../components';
+import {combineResources} from '../../hooks/resource';
+import {useEvent} from '../../hooks/useEvent';
+import {useRoster} from '../../hooks/useRoster';
+import type {ScreenProps} from '../../navigation/routes';
+import {SeatingDesigner} from './SeatingDesigner';
+
+const PLAN_SKELETON_HEIGHT = 380;
+
+export function SeatingScreen({route, navigation}: ScreenProps<'Seating'>) {
+  const {eventId, guestId = null} = route.params;
+  const resource = combineResources({
+    event: useEvent(eventId),
+    roster: useRoster(eventId),
+  });
+  if (
+    resource.status === 'ready' &&
+    resource.data.event.seatingMode === 'assigned'
+  ) {
+    return (
+      <SeatingDesigner
+        key={guestId}
+        {...resource.data}
+        initialGuestId={guestId}
+      />
+    );
+  }
+  const skeleton = (
+    <Stack>
+      <Skeleton height={PLAN_SKELETON_HEIGHT} />
+      <SkeletonList rowCount={3} />
+    </Stack>
+  );
+  return (
+    <Screen title="Seating">
+      <ResourceView resource={resource} skeleton={skeleton}>
+        {() => (
+          <EmptyState
+            illustration="seating"
+            title="This event has open seating"
+            message="Guests sit where they like and get their ticket when they register."
+            action={{
+              label: 'Event options',
+              onPress: () => navigation.navigate('EventOptions', {eventId}),
+            }}
+          />
+        )}
+      </ResourceView>
+    </Screen>
+  );
+}

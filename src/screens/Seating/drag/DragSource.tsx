@@ -1,0 +1,73 @@
+import type {ReactNode} from 'react';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import type {DragController, DragSubject} from './useDragController';
+
+export const LONG_PRESS_DURATION_MS = 250;
+
+type Props = {
+  controller: DragController;
+  subject: DragSubject;
+  /** For a source inside a scrolling list, which an immediate drag would block. */
+  needsLongPress?: boolean;
+  isEnabled?: boolean;
+  testID: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+/** Starts a drag from outside the viewport. */
+export function DragSource({
+  controller,
+  subject,
+  needsLongPress,
+  isEnabled = true,
+  testID,
+  style,
+  children,
+}: Props) {
+  const {viewportOrigin, startDrag, moveDrag, endDrag} = controller;
+  // A pan's translation omits its activation distance, so only absolute coordinates are exact.
+  const getViewportPoint = ({
+    absoluteX,
+    absoluteY,
+  }: {
+    absoluteX: number;
+    absoluteY: number;
+  }) => {
+    'worklet';
+    return {
+      x: absoluteX - viewportOrigin.get().x,
+      y: absoluteY - viewportOrigin.get().y,
+    };
+  };
+  const gesture = usePanGesture({
+    testID,
+    enabled: isEnabled,
+    maxPointers: 1,
+    ...(needsLongPress
+      ? {activateAfterLongPress: LONG_PRESS_DURATION_MS}
+      : {minDistance: 4}),
+    onActivate: event => {
+      'worklet';
+      startDrag(subject, getViewportPoint(event));
+    },
+    onUpdate: event => {
+      'worklet';
+      moveDrag(getViewportPoint(event));
+    },
+    onDeactivate: event => {
+      'worklet';
+      endDrag(event.canceled);
+    },
+  });
+  return (
+    <GestureDetector
+      gesture={gesture}
+      touchAction={needsLongPress ? 'pan-y' : 'none'}>
+      <View testID={testID} collapsable={false} style={style}>
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}

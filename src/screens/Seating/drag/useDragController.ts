@@ -1,0 +1,244 @@
+import type {TableShape} from '@foyer/domain/model';
+import {
+  MAX_COORDINATE,
+  snapToGrid,
+  type Footprint,
+  type Point,
+} from '@foyer/domain/seating';
+import {useCallback, useEffect, useMemo, useState} from 'react';
+import {
+  useFrameCallback,
+  useSharedValue,
+  withSpring,
+  type FrameInfo,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
+import {useDevice} from '../../../services';
+import {durationsMs} from '../../../theme';
+import {convertToPlanPoint} from '../canvas/camera';
+import type {CameraControls} from '../canvas/useCamera';
+import {
+  findSeatTarget,
+  hasCollision,
+  type DraggedParty,
+  type Scene,
+  type SeatTarget,
+} from './dropTargets';
+import {getEdgePanVelocity} from './edgePan';
+
+/** A drag from the drawer crosses the bottom edge, which must not pan. */
+const EDGE_PAN_DELAY_MS = 200;
+const UNLIMITED_BOUNDS = {
+  x: -MAX_COORDINATE,
+  y: -MAX_COORDINATE,
+  width: 2 * MAX_COORDINATE,
+  height: 2 * MAX_COORDINATE,
+};
+
+/** An existing table or landmark or, with `newShape`, a table from the palette. */
+export type DraggedItem = {
+  itemId: string;
+  newShape: TableShape | null;
+  footprint: Footprint;
+  grabOffset: Point;
+};
+export type DragSubject = DraggedParty | DraggedItem;
+export type DragController = ReturnType<typeof useDragController>['controller'];
+
+type DropHandlers = {
+  onDropOnSeat: (guestId: string, target: SeatTarget) => void;
+  onDropOnDrawer: (guestId: string) => void;
+  onDropItem: (item: DraggedItem, position: Point) => void;
+};
+
+/** Tracks a drag in shared values. React hears of its start and its end only. Pointers are in viewport coordinates. */
+export function useDragController(
+  planScene: Scene,
+  cameraControls: CameraControls,
+  handlers: DropHandlers,
+) {
+  const {camera, viewport, viewportOrigin, panBy} = cameraControls;
+  const {haptics} = useDevice();
+  const [activeSubject, setActiveSubject] = useState<DragSubject | null>(null);
+  const scene = useSharedValue(planScene);
+  const subject = useSharedValue<DragSubject | null>(null);
+  const pointer = useSharedValue<Point>({x: 0, y: 0});
+  const seatTarget = useSharedValue<SeatTarget | null>(null);
+  const itemPosition = useSharedValue<Point>({x: 0, y: 0});
+  const isColliding = useSharedValue(false);
+  const edgeDurationMs = useSharedValue(0);
+  useEffect(() => scene.set(planScene), [scene, planScene]);
+
+  const handleStart = useLatestCallback((startedSubject: DragSubject) => {
+    haptics.trigger('selection');
+    setActiveSubject(startedSubject);
+  });
+  const handlePartyEnd = useLatestCallback(
+    (party: DraggedParty, target: SeatTarget | 'drawer' | null) => {
+      setActiveSubject(null);
+      if (target === 'drawer') {
+        handlers.onDropOnDrawer(party.guestId);
+      } else if (target) {
+        handlers.onDropOnSeat(party.guestId, target);
+      }
+    },
+  );
+  const handleItemEnd = useLatestCallback(
+    (item: DraggedItem, position: Point | null) => {
+      setActiveSubject(null);
+      if (position) {
+        handlers.onDropItem(item, position);
+      }
+    },
+  );
+
+  const controller = useMemo(() => {
+    const moveDrag = (point: Point) => {
+      'worklet';
+      const current = subject.get();
+      const planPoint = convertToPlanPoint(point, camera.get());
+      pointer.set(point);
+      if (current && 'itemId' in current) {
+        const position = {
+          x: snapToGrid(planPoint.x - current.grabOffset.x),
+          y: snapToGrid(planPoint.y - current.grabOffset.y),
+        };
+        itemPosition.set(position);
+        isColliding.set(
+          hasCollision(scene.get(), current.itemId, {
+            ...current.footprint,
+            ...position,
+          }),
+        );
+      } else if (current) {
+        const isOverPlan = point.y <= viewport.get().height;
+        seatTarget.set(
+          isOverPlan
+            ? findSeatTarget(
+                scene.get(),
+                current,
+                planPoint,
+                camera.get().scale,
+              )
+            : null,
+        );
+      }
+    };
+
+    const startDrag = (startedSubject: DragSubject, point: Point) => {
+      'worklet';
+      subject.set(startedSubject);
+      moveDrag(point);
+      scheduleOnRN(handleStart, startedSubject);
+    };
+
+    const endItemDrag = (item: DraggedItem, isAccepted: boolean) => {
+      'worklet';
+      if (isAccepted || item.newShape) {
+        scheduleOnRN(
+          handleItemEnd,
+          item,
+          isAccepted ? itemPosition.get() : null,
+        );
+        return;
+      }
+      const origin = {x: item.footprint.x, y: item.footprint.y};
+      itemPosition.set(
+        withSpring(origin, {duration: durationsMs.medium}, isFinished => {
+          if (isFinished) {
+            scheduleOnRN(handleItemEnd, item, null);
+          }
+        }),
+      );
+    };
+
+    const endDrag = (isCancelled: boolean) => {
+      'worklet';
+      const current = subject.get();
+      const isOverDrawer = pointer.get().y > viewport.get().height;
+      if (current && 'itemId' in current) {
+        endItemDrag(
+          current,
+          !isCancelled && !isOverDrawer && !isColliding.get(),
+        );
+      } else if (current) {
+        const target =
+          isOverDrawer && current.isSeated ? 'drawer' : seatTarget.get();
+        scheduleOnRN(handlePartyEnd, current, isCancelled ? null : target);
+      }
+      subject.set(null);
+      seatTarget.set(null);
+    };
+
+    return {
+      scene,
+      subject,
+      pointer,
+      seatTarget,
+      itemPosition,
+      isColliding,
+      viewport,
+      viewportOrigin,
+      startDrag,
+      moveDrag,
+      endDrag,
+    };
+  }, [
+    camera,
+    viewport,
+    viewportOrigin,
+    scene,
+    subject,
+    pointer,
+    seatTarget,
+    itemPosition,
+    isColliding,
+    handleStart,
+    handlePartyEnd,
+    handleItemEnd,
+  ]);
+
+  const {moveDrag} = controller;
+  const panAtEdge = useCallback(
+    ({timeSincePreviousFrame}: FrameInfo) => {
+      'worklet';
+      const current = subject.get();
+      const elapsedMs = timeSincePreviousFrame ?? 0;
+      const bounds =
+        current && 'itemId' in current ? UNLIMITED_BOUNDS : scene.get().bounds;
+      const velocity = getEdgePanVelocity(
+        pointer.get(),
+        viewport.get(),
+        camera.get(),
+        bounds,
+      );
+      edgeDurationMs.set(
+        current && (velocity.x || velocity.y)
+          ? edgeDurationMs.get() + elapsedMs
+          : 0,
+      );
+      if (edgeDurationMs.get() > EDGE_PAN_DELAY_MS) {
+        panBy(velocity.x * elapsedMs, velocity.y * elapsedMs);
+        moveDrag(pointer.get());
+      }
+    },
+    [
+      subject,
+      scene,
+      pointer,
+      viewport,
+      camera,
+      edgeDurationMs,
+      panBy,
+      moveDrag,
+    ],
+  );
+  const edgePanCallback = useFrameCallback(panAtEdge, false);
+  useEffect(
+    () => edgePanCallback.setActive(activeSubject !== null),
+    [edgePanCallback, activeSubject],
+  );
+
+  return {controller, activeSubject};
+}

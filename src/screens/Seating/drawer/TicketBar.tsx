@@ -1,0 +1,74 @@
+import {listUnsentTickets} from '@foyer/domain/admission';
+import {formatCount, type Event} from '@foyer/domain/model';
+import {Button, Row, Stack, Text} from '../../../components';
+import type {Roster} from '../../../hooks/useRoster';
+import {useTicketActions} from '../editing/useTicketActions';
+
+type Props = {event: Event; roster: Roster; isSaving: boolean};
+
+/** Offers to hold tickets before the first seat is assigned, and to send those that are held or out of date. */
+export function TicketBar({event, roster, isSaving}: Props) {
+  const {holdTickets, sendTickets, isPending} = useTicketActions(event.id);
+  // Without a hold, a seated guest lacks a ticket only between the table's snapshot and the guest's.
+  const unsentCount = listUnsentTickets(
+    event,
+    roster.guests,
+    roster.seatsByGuestId,
+  ).filter(guest => event.ticketsHeld || guest.ticketCode !== null).length;
+
+  function getContent() {
+    if (event.ticketsHeld) {
+      const action = {
+        label: `Send tickets (${unsentCount})`,
+        onPress: () => sendTickets(unsentCount),
+      };
+      return {
+        message: 'Tickets are on hold',
+        action: unsentCount > 0 ? action : null,
+      };
+    }
+    if (unsentCount > 0) {
+      const action = {
+        label: `Send updated tickets (${unsentCount})`,
+        onPress: () => sendTickets(unsentCount),
+      };
+      return {message: `${formatCount(unsentCount, 'guest')} moved`, action};
+    }
+    const isFirstSeatNext =
+      roster.seatsByGuestId.size === 0 &&
+      roster.tables.length > 0 &&
+      roster.guests.length > 0;
+    return isFirstSeatNext
+      ? {
+          message: 'Seating a guest sends their ticket',
+          action: {label: 'Hold tickets', onPress: holdTickets},
+        }
+      : null;
+  }
+
+  const content = getContent();
+  return (
+    content && (
+      <Row gap="sm">
+        <Stack isFlexible>
+          <Text
+            variant="small"
+            colour="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}>
+            {content.message}
+          </Text>
+        </Stack>
+        {content.action && (
+          <Button
+            {...content.action}
+            variant="text"
+            size="small"
+            isLoading={isPending}
+            isDisabled={isSaving}
+          />
+        )}
+      </Row>
+    )
+  );
+}

@@ -1,0 +1,163 @@
+import type {
+  Landmark,
+  LandmarkType,
+  SeatingTable,
+  TableShape,
+} from '@foyer/domain/model';
+import {
+  arrangeTables,
+  buildTableLabels,
+  findFreePosition,
+  getFootprint,
+  getFootprintBounds,
+  getPlanBounds,
+  invertLayoutChanges,
+  type FloorPlan,
+  type LandmarkFields,
+  type LayoutChange,
+  type Point,
+  type TableFields,
+} from '@foyer/domain/seating';
+import {useState} from 'react';
+import {createRequestId} from '../../../api/requests';
+import {useToast} from '../../../components';
+import type {CameraControls} from '../canvas/useCamera';
+import {buildTableFields, LANDMARK_PRESETS} from './newItems';
+import type {EditQueue} from './useEditQueue';
+
+export const PLAN_MARGIN = 20;
+
+export type LayoutActions = ReturnType<typeof useLayoutActions>;
+
+export function useLayoutActions(
+  {plan, submitEdits}: EditQueue,
+  {getVisibleBounds, showBounds}: CameraControls,
+) {
+  const toast = useToast();
+  const [undoStack, setUndoStack] = useState<LayoutChange[][]>([]);
+
+  /** Returns the resulting plan, or null after showing the refusal. */
+  function submitChanges(
+    changes: LayoutChange[],
+    onRollback?: () => void,
+  ): FloorPlan | null {
+    try {
+      return submitEdits(
+        [{name: 'changeLayout', input: {changes}}],
+        onRollback,
+      );
+    } catch (error) {
+      toast.showError(error);
+      return null;
+    }
+  }
+
+  function changeLayout(changes: LayoutChange[]): FloorPlan | null {
+    const inverse = invertLayoutChanges(plan, changes);
+    const nextPlan = submitChanges(changes, () =>
+      setUndoStack(stack => stack.filter(entry => entry !== inverse)),
+    );
+    if (nextPlan) {
+      setUndoStack(stack => [...stack, inverse]);
+    }
+    return nextPlan;
+  }
+
+  /** Adds an item at the free position nearest to `near`, and moves the camera if that is out of view. */
+  function addItem(fields: TableFields | LandmarkFields, near?: Point): void {
+    const visible = getVisibleBounds();
+    const centre = near ?? {
+      x: visible.x + visible.width / 2,
+      y: visible.y + visible.height / 2,
+    };
+    const position = findFreePosition(
+      plan,
+      getFootprint({...fields, x: centre.x, y: centre.y}),
+    );
+    const id = createRequestId();
+    changeLayout([
+      'shape' in fields
+        ? {type: 'addTable', id, fields: {...fields, ...position}}
+        : {type: 'addLandmark', id, fields: {...fields, ...position}},
+    ]);
+    const {width, height} = visible;
+    const visibleArea = getFootprint({
+      x: visible.x + width / 2,
+      y: visible.y + height / 2,
+      width,
+      height,
+      rotation: 0,
+    });
+    const union = getFootprintBounds([
+      visibleArea,
+      getFootprint({...fields, ...position}),
+    ]);
+    if (union.width > width + 1 || union.height > height + 1) {
+      showBounds(
+        getFootprintBounds(
+          [visibleArea, getFootprint({...fields, ...position})],
+          PLAN_MARGIN,
+        ),
+      );
+    }
+  }
+
+  function addTables(
+    shape: TableShape,
+    seatCount: number,
+    tableCount: number,
+  ): void {
+    const labels = buildTableLabels(plan, shape, tableCount);
+    const template = {...buildTableFields(plan, shape), seatCount};
+    const nextPlan = changeLayout(
+      arrangeTables(plan, template, tableCount).map((position, index) => ({
+        type: 'addTable',
+        id: createRequestId(),
+        fields: {...template, ...position, label: labels[index]!},
+      })),
+    );
+    showBounds(getPlanBounds(nextPlan ?? plan, PLAN_MARGIN));
+  }
+
+  function undoChange(): void {
+    submitChanges(undoStack.at(-1) ?? []);
+    setUndoStack(undoStack.slice(0, -1));
+  }
+
+  return {
+    canUndo: undoStack.length > 0,
+    undoChange,
+    addTables,
+    addTable: (shape: TableShape) => addItem(buildTableFields(plan, shape)),
+    addTableAt: (shape: TableShape, position: Point) =>
+      changeLayout([
+        {
+          type: 'addTable',
+          id: createRequestId(),
+          fields: {...buildTableFields(plan, shape), ...position},
+        },
+      ]),
+    addLandmark: (type: LandmarkType) =>
+      addItem({...LANDMARK_PRESETS[type], type, x: 0, y: 0, rotation: 0}),
+    duplicateItem: (item: SeatingTable | Landmark) =>
+      addItem(
+        'shape' in item
+          ? {...item, label: buildTableFields(plan, item.shape).label}
+          : item,
+        item,
+      ),
+    /** Returns whether the change was accepted. */
+    updateItem: (id: string, fields: Partial<TableFields & LandmarkFields>) =>
+      changeLayout([
+        {
+          type: plan.tables.some(table => table.id === id)
+            ? 'updateTable'
+            : 'updateLandmark',
+          id,
+          fields,
+        },
+      ]) !== null,
+    deleteItem: (id: string) =>
+      changeLayout([{type: 'deleteItem', id}]) !== null,
+  };
+}

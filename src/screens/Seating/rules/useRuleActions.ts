@@ -1,0 +1,38 @@
+import type {SeatingRule} from '@foyer/domain/model';
+import {RefusalError} from '@foyer/domain/refusals';
+import {deleteSeatingRule, saveSeatingRule} from '../../../api/seatingRules';
+import {useToast} from '../../../components';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {useBackend} from '../../../services';
+
+/** Each action shows its own error and resolves to whether it succeeded. */
+export function useRuleActions(eventId: string) {
+  const backend = useBackend();
+  const isOnline = useIsOnline();
+  const toast = useToast();
+
+  async function runWrite(write: () => Promise<void>): Promise<boolean> {
+    try {
+      // Offline, the SDK would keep the write in memory and lose it with the app.
+      await (isOnline ? write() : Promise.reject(new RefusalError('offline')));
+      return true;
+    } catch (error) {
+      toast.showError(error);
+      return false;
+    }
+  }
+
+  const saveRule = (rule: SeatingRule) =>
+    runWrite(() => saveSeatingRule(backend, eventId, rule));
+
+  async function deleteRule(rule: SeatingRule): Promise<void> {
+    if (await runWrite(() => deleteSeatingRule(backend, eventId, rule.id))) {
+      toast.showSuccess('Rule deleted', {
+        label: 'Undo',
+        onPress: () => saveRule(rule),
+      });
+    }
+  }
+
+  return {saveRule, deleteRule};
+}

@@ -1,0 +1,67 @@
+import {LANDMARK_TYPES, type Event} from '@foyer/domain/model';
+import {getPlanItems} from '@foyer/domain/seating';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Mic from 'lucide-react-native/icons/mic';
+import Music from 'lucide-react-native/icons/music';
+import {OptionSheet} from '../../../components';
+import {LANDMARK_PRESETS} from '../editing/newItems';
+import type {Designer} from '../useDesigner';
+import {AddTablesSheet} from './AddTablesSheet';
+import {DesignerMenu} from './DesignerMenu';
+import {ItemSheet} from './ItemSheet';
+import {TableListSheet} from './TableListSheet';
+
+const LANDMARK_ICONS = {
+  stage: Mic,
+  entrance: DoorOpen,
+  danceFloor: Music,
+  other: MapPin,
+};
+const LANDMARK_OPTIONS = LANDMARK_TYPES.map(value => ({
+  value,
+  label: LANDMARK_PRESETS[value].label,
+  description:
+    value === 'other'
+      ? 'Or anything else: tap it on the plan to rename it'
+      : undefined,
+  icon: LANDMARK_ICONS[value],
+}));
+
+export function DesignerSheets({
+  designer,
+  event,
+}: {
+  designer: Designer;
+  event: Event;
+}) {
+  const {openSheet, setOpenSheet, layoutActions, seating, displayedPlan} =
+    designer;
+  const closeSheet = () => setOpenSheet(null);
+  const item =
+    openSheet?.type === 'item' &&
+    getPlanItems(displayedPlan).find(({id}) => id === openSheet.itemId);
+  return (
+    <>
+      <DesignerMenu designer={designer} event={event} />
+      <OptionSheet
+        isVisible={openSheet?.type === 'addLandmark'}
+        title="Add a landmark"
+        options={LANDMARK_OPTIONS}
+        onSelect={layoutActions.addLandmark}
+        onClose={closeSheet}
+      />
+      {openSheet?.type === 'addTables' && (
+        <AddTablesSheet
+          seating={seating}
+          onAdd={layoutActions.addTables}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet?.type === 'tableList' && (
+        <TableListSheet designer={designer} />
+      )}
+      {item && <ItemSheet key={item.id} item={item} designer={designer} />}
+    </>
+  );
+}
