@@ -46,7 +46,11 @@ export function summarizeAnswers(
       if (total) {
         total.count += 1;
       } else {
-        summary.textAnswers.push({guestId: guest.id, ...answer});
+        const personName =
+          answer.personIndex === 0
+            ? guest.name
+            : `${answer.personName}, with ${guest.name}`;
+        summary.textAnswers.push({...answer, guestId: guest.id, personName});
       }
     }
   }

@@ -1,0 +1,98 @@
+import type {Guest, ReplyStatus} from '@foyer/domain/model';
+import {formatDate} from '@foyer/domain/time';
+import {FlashList} from '@shopify/flash-list';
+import {useCallback, useState} from 'react';
+import {EmptyState} from '../../../components';
+import {useIsEventReadOnly} from '../../../hooks/useEvent';
+import type {Tone} from '../../../theme';
+import {GuestRow} from '../../Guests/GuestRow';
+import {GuestSheet} from '../../Guests/sheet/GuestSheet';
+import type {GuestData} from '../../Guests/useGuestData';
+import {ReplyTiles} from './ReplyTiles';
+
+const EMPTY_STATES = {
+  noReply: {
+    illustration: 'success',
+    title: 'Everyone has replied',
+    message: 'Guests you add or import wait here for their invitation.',
+  },
+  coming: {
+    illustration: 'guests',
+    title: 'No confirmations yet',
+    message: 'Guests appear here when they confirm or register.',
+  },
+  notComing: {
+    illustration: 'guests',
+    title: 'Nobody has declined',
+    message: 'Guests who decline or cancel appear here.',
+  },
+} as const;
+
+function getInvitationStatus(
+  guest: Guest,
+  timeZone: string,
+): {statusLabel?: string; statusTone?: Tone} {
+  if (guest.replyStatus !== 'noReply') {
+    return {};
+  }
+  if (guest.email === null) {
+    return {statusLabel: 'No email', statusTone: 'neutral'};
+  }
+  if (guest.lastEmailStatus === 'failed') {
+    return {statusLabel: 'Email failed', statusTone: 'danger'};
+  }
+  return guest.invitedAt === null
+    ? {statusLabel: 'Not invited', statusTone: 'brand'}
+    : {
+        statusLabel: `Invited ${formatDate(guest.invitedAt, timeZone, 'd MMM')}`,
+        statusTone: 'info',
+      };
+}
+
+export function ReplyList({event, roster}: GuestData) {
+  const isReadOnly = useIsEventReadOnly(event.id);
+  const [replyStatus, setReplyStatus] = useState<ReplyStatus>('noReply');
+  const [openedGuestId, setOpenedGuestId] = useState('');
+  const openGuest = useCallback(({id}: Guest) => setOpenedGuestId(id), []);
+  const openedGuest = roster.guestsById.get(openedGuestId);
+
+  return (
+    <>
+      <ReplyTiles
+        guests={roster.guests}
+        value={replyStatus}
+        onChange={setReplyStatus}
+      />
+      <FlashList
+        key={replyStatus}
+        data={roster.guests.filter(guest => guest.replyStatus === replyStatus)}
+        keyExtractor={guest => guest.id}
+        ListEmptyComponent={<EmptyState {...EMPTY_STATES[replyStatus]} />}
+        renderItem={({item: guest}) => (
+          <GuestRow
+            guest={guest}
+            subtitle={
+              guest.email ??
+              guest.phone ??
+              (replyStatus === 'noReply' ? 'Tap to enter their reply' : null)
+            }
+            colour={
+              roster.categories.find(({id}) => id === guest.categoryId)?.colour
+            }
+            {...getInvitationStatus(guest, event.timeZone)}
+            onPress={openGuest}
+          />
+        )}
+      />
+      {openedGuest && (
+        <GuestSheet
+          event={event}
+          roster={roster}
+          guest={openedGuest}
+          isReadOnly={isReadOnly}
+          onClose={() => setOpenedGuestId('')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import {formatPartyName, type WaitlistEntry} from '@foyer/domain/model';
+import {formatDateTime} from '@foyer/domain/time';
+import X from 'lucide-react-native/icons/x';
+import {
+  Button,
+  Card,
+  createThemedStyles,
+  IconButton,
+  Row,
+  Stack,
+  Text,
+} from '../../../components';
+
+type Props = {
+  entry: WaitlistEntry;
+  /** Starts at 1. */
+  position: number;
+  timeZone: string;
+  actions: {
+    isDisabled: boolean;
+    onAdmit: () => void;
+    onRemove: () => void;
+  } | null;
+};
+
+export function WaitlistRow({entry, position, timeZone, actions}: Props) {
+  const styles = useStyles();
+  return (
+    <Card style={styles.card}>
+      <Row canWrap gap="sm" justify="flex-end">
+        <Row style={styles.details}>
+          <Stack align="center" justify="center" style={styles.position}>
+            <Text
+              variant="label"
+              colour="brandText"
+              isTabular
+              aria-label={`Position ${position}`}>
+              {position}
+            </Text>
+          </Stack>
+          <Stack gap="none" isFlexible>
+            <Text variant="bodyStrong">{formatPartyName(entry)}</Text>
+            <Text variant="caption" colour="textSecondary" numberOfLines={1}>
+              {entry.email}
+            </Text>
+            <Text variant="caption" colour="textSecondary">
+              {formatDateTime(entry.createdAt, timeZone)}
+            </Text>
+          </Stack>
+        </Row>
+        {actions && (
+          <Row gap="none">
+            <Button
+              label="Admit"
+              accessibilityLabel={`Admit ${entry.name}`}
+              variant="tinted"
+              size="small"
+              isDisabled={actions.isDisabled}
+              onPress={actions.onAdmit}
+            />
+            <IconButton
+              icon={X}
+              variant="plain"
+              label={`Remove ${entry.name}`}
+              isDisabled={actions.isDisabled}
+              onPress={actions.onRemove}
+            />
+          </Row>
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({colours, radii, sizes, spacing}) => ({
+  card: {
+    marginBottom: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.row,
+  },
+  // Below this width the buttons wrap to their own line.
+  details: {flexGrow: 1, flexShrink: 1, flexBasis: 4 * sizes.touchTarget},
+  position: {
+    minWidth: spacing.xxl,
+    minHeight: spacing.xxl,
+    borderRadius: radii.full,
+    backgroundColor: colours.brandTint,
+  },
+}));
