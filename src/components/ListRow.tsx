@@ -99,7 +99,7 @@ const useStyles = createThemedStyles(
       alignItems: 'center',
       gap: spacing.md,
       minHeight: sizes.input,
-      paddingVertical: spacing.xs,
+      paddingVertical: 6,
     },
     cardContent: {minHeight: sizes.header, paddingVertical: spacing.md},
   }),

@@ -19,8 +19,10 @@ export function Stack({
   ...viewProps
 }: Props) {
   const {spacing} = useTheme();
+  const gapSize = gap === 'none' ? 0 : spacing[gap];
   const layout: ViewStyle = {
-    gap: gap === 'none' ? 0 : spacing[gap],
+    rowGap: gapSize,
+    columnGap: gapSize,
     alignItems: align,
     justifyContent: justify,
     flex: isFlexible ? 1 : undefined,

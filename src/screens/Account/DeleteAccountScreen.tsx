@@ -1,5 +1,4 @@
 import {signInSchema} from '@foyer/domain/accounts';
-import {formatCount} from '@foyer/domain/model';
 import {zodResolver} from '@hookform/resolvers/zod';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import TicketX from 'lucide-react-native/icons/ticket-x';
@@ -79,7 +78,9 @@ export function DeleteAccountScreen() {
           <ListRow
             variant="plain"
             icon={CalendarX}
-            title={`Your ${formatCount(eventCount, 'event')}`}
+            title={
+              eventCount === 1 ? 'Your event' : `Your ${eventCount} events`
+            }
             subtitle="With all guests, tickets, files and messages. Links stop working."
           />
         )}

@@ -41,7 +41,7 @@ type Props = {
 };
 
 export function HostEventList({events, now, onCreate}: Props) {
-  const {spacing} = useTheme();
+  const {sizes, spacing} = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
@@ -61,7 +61,10 @@ export function HostEventList({events, now, onCreate}: Props) {
         initialNumToRender={4}
         windowSize={3}
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.list}
+        contentContainerStyle={[
+          styles.list,
+          {paddingBottom: insets.bottom + sizes.button + spacing.xxl},
+        ]}
         ListHeaderComponent={
           <Stack>
             {isOnline ? (
@@ -93,8 +96,12 @@ export function HostEventList({events, now, onCreate}: Props) {
 const useStyles = createThemedStyles(({radii, shadows, sizes, spacing}) => ({
   list: {
     flexGrow: 1,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
     gap: spacing.lg,
-    paddingBottom: sizes.button + spacing.xxl,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
   },
   createButton: {
     position: 'absolute',

@@ -42,7 +42,7 @@ export function HostHomeScreen({navigation}: ScreenProps<'HostHome'>) {
 
   return (
     <Screen
-      layout={hasEvents ? 'fixed' : 'scroll'}
+      layout={hasEvents ? 'bleed' : 'scroll'}
       statusBarStyle="dark-content"
       header={
         <HomeHeader

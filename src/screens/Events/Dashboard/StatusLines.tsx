@@ -48,7 +48,7 @@ export function StatusLines({event, now}: {event: Event; now: number}) {
       ) : (
         <StatusLine
           icon={CloudDownload}
-          text="Open Check-in once while online, and it will work without signal."
+          text="Open Check-in once to make it work offline"
         />
       )}
       {getEventStatus(event, now) === 'live' && (

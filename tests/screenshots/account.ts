@@ -1,0 +1,76 @@
+import {
+  createGuestUser,
+  createHost,
+  createPublishedEvent,
+  createUser,
+} from '../support';
+import type {Scenes} from './runner/scene';
+
+export const scenes: Scenes = {
+  async welcome({page, openApp, press, waitForText, capture, setOffline}) {
+    await openApp();
+    await waitForText('I’m hosting');
+    await capture('sign-up');
+    await press('Create account');
+    await waitForText('Enter a name');
+    await capture('invalid');
+    await press('Sign in');
+    await page.getByLabel('Email').fill('maya@example.test');
+    await page.getByLabel('Password', {exact: true}).fill('not-the-password');
+    await press('Sign in');
+    await waitForText(/don’t match/);
+    await capture('refused');
+    await press('Forgot your password?');
+    await capture('reset');
+    await press('Send reset link');
+    await waitForText('Check your inbox');
+    await capture('reset-sent');
+    await press('Back to sign-in');
+    await setOffline();
+    await waitForText(/You’re offline/);
+    await capture('offline');
+  },
+
+  async resumedSignUp({backend, openApp, waitForText, capture}) {
+    await openApp({user: await createUser(backend, null)});
+    await waitForText('Finish setting up');
+    await capture();
+  },
+
+  async hostSettings({
+    backend,
+    openApp,
+    press,
+    waitForText,
+    capture,
+    setOffline,
+  }) {
+    const host = await createHost(backend, {isEmailVerified: true});
+    await createPublishedEvent(host);
+    await openApp({user: host, route: 'Settings'});
+    await waitForText('1 of 3 active events');
+    await capture('filled', {height: 1000});
+    await press(/Edit profile/);
+    await capture('profile');
+    await press('Close');
+    await press('Sign out');
+    await capture('sign-out');
+    await press('Stay signed in');
+    await setOffline();
+    await waitForText(/You’re offline/);
+    await capture('offline');
+    await press('Delete account');
+    await waitForText('This can’t be undone');
+    await capture('delete');
+  },
+
+  async guestSettings({backend, openApp, waitForText, capture}) {
+    const name = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff';
+    await openApp({
+      user: await createGuestUser(backend, {name, isEmailVerified: false}),
+      route: 'Settings',
+    });
+    await waitForText('Become a host');
+    await capture('unverified', {height: 1100});
+  },
+};
