@@ -15,9 +15,11 @@ export interface DateTimePickerProps {
 
 export interface DocumentViewProps {
   url: string;
-  onLoad: () => void;
+  onLoad?: () => void;
   /** Called for a network error, an HTTP error or unreadable content. */
   onError: (error: Error) => void;
+  /** Displays the body of an HTTP error instead of calling `onError`. */
+  displaysErrorPages?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -2,7 +2,7 @@ import type {Page} from 'playwright-core';
 import type {BackendSettings} from '../../dev/backendSettings';
 
 export interface OpenAppOptions {
-  /** Signs this account in. */
+  /** Signs this account, which must have a profile, in. */
   user?: {email: string; password: string};
   /** The URL that launches the app. */
   link?: string;
@@ -17,9 +17,13 @@ async function callPreview(page: Page, method: string, ...args: unknown[]) {
   await page.evaluate(`previewControls.${method}(...${JSON.stringify(args)})`);
 }
 
+async function waitForRoute(page: Page, route: string) {
+  await page.waitForFunction(`previewControls.hasRoute("${route}")`);
+}
+
 /** Waits until the navigator has `route`, then opens it. */
 export async function navigateToRoute(page: Page, route: string, params = {}) {
-  await page.waitForFunction(`previewControls.hasRoute("${route}")`);
+  await waitForRoute(page, route);
   await callPreview(page, 'navigate', route, params);
 }
 
@@ -38,6 +42,8 @@ export async function openApp(
   await page.waitForFunction('window.previewControls');
   if (user) {
     await callPreview(page, 'signIn', user.email, user.password);
+    // Signing in replaces the stack, so an earlier navigation would be lost.
+    await waitForRoute(page, 'Settings');
   }
   if (route) {
     await navigateToRoute(page, route, params);

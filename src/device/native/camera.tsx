@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {View} from 'react-native';
 import {
   Camera as CameraView,
@@ -30,6 +31,7 @@ function ScannerView({
   style,
 }: ScannerViewProps) {
   const device = useCameraDevice('back');
+  const [isRunning, setIsRunning] = useState(false);
   const output = useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
     onBarcodeScanned(barcodes) {
@@ -39,7 +41,8 @@ function ScannerView({
         onCode(code);
       }
     },
-    onError: error => onError?.(error),
+    // This error concerns one frame, and the next frame is decoded anyway.
+    onError: () => undefined,
   });
 
   if (!device) {
@@ -53,8 +56,12 @@ function ScannerView({
       outputs={[output]}
       isActive={isActive}
       // Setting any mode fails without a torch or a running session.
-      torchMode={device.hasTorch && isActive ? torchMode : undefined}
+      torchMode={
+        device.hasTorch && isActive && isRunning ? torchMode : undefined
+      }
       enableNativeTapToFocusGesture
+      onStarted={() => setIsRunning(true)}
+      onStopped={() => setIsRunning(false)}
       onError={onError}
     />
   );

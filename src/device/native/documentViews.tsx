@@ -11,23 +11,31 @@ export function PdfView({url, onLoad, onError, style}: DocumentViewProps) {
       source={{uri: url}}
       // The library's default skips certificate validation.
       trustAllCerts={false}
-      onLoadComplete={() => onLoad()}
+      onLoadComplete={() => onLoad?.()}
       onError={cause => onError(new Error(`PDF failed to load: ${cause}`))}
       style={style}
     />
   );
 }
 
-export function WebView({url, onLoad, onError, style}: DocumentViewProps) {
+export function WebView({
+  url,
+  onLoad,
+  onError,
+  displaysErrorPages,
+  style,
+}: DocumentViewProps) {
   return (
     <NativeWebView
       source={{uri: url}}
       incognito
-      onLoad={() => onLoad()}
+      onLoad={() => onLoad?.()}
       onError={({nativeEvent}) => onError(new Error(nativeEvent.description))}
-      onHttpError={({nativeEvent}) =>
-        onError(new Error(`HTTP status ${nativeEvent.statusCode}`))
-      }
+      onHttpError={({nativeEvent}) => {
+        if (!displaysErrorPages) {
+          onError(new Error(`HTTP status ${nativeEvent.statusCode}`));
+        }
+      }}
       containerStyle={style}
     />
   );

@@ -28,6 +28,7 @@ import {FileSection} from './components/FileSection';
 import {PartySection} from './components/PartySection';
 import {QuickActions} from './components/QuickActions';
 import {RegistrationGate} from './components/RegistrationGate';
+import {ReplyButtons} from './components/ReplyButtons';
 import {STATUS_APPEARANCES} from './components/StatusChip';
 import {TicketCard} from './components/TicketCard';
 import {TicketStatus} from './components/TicketStatus';
@@ -79,13 +80,7 @@ function GuestEvent({event, registrant}: Registration) {
     ),
   };
   const footer = (needsReply || state === 'notComing') && (
-    <>
-      <Button
-        label={needsReply ? 'I’m coming' : 'I can come after all'}
-        onPress={openReply}
-      />
-      {needsReply && <Button {...cancelButtonProps} variant="text" />}
-    </>
+    <ReplyButtons event={event} registrant={registrant} />
   );
 
   return (

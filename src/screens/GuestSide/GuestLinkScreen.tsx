@@ -6,6 +6,7 @@ import {useProfile} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppSelector} from '../../store/hooks';
 import {selectRegistrations} from '../../store/ticketsSlice';
+import {GuestWebPage} from './components/GuestWebPage';
 
 /** A forwarded link must not attach itself to an account, so linking needs a press. */
 export function GuestLinkScreen({route, navigation}: ScreenProps<'GuestLink'>) {
@@ -20,6 +21,7 @@ export function GuestLinkScreen({route, navigation}: ScreenProps<'GuestLink'>) {
     eventId: string;
     guestId: string;
   } | null>(null);
+  const [usesWebPage, setUsesWebPage] = useState(false);
   const eventId = linkedGuest?.eventId ?? registrant?.eventId;
   const guestId = linkedGuest?.guestId ?? registrant?.id;
 
@@ -29,6 +31,9 @@ export function GuestLinkScreen({route, navigation}: ScreenProps<'GuestLink'>) {
     }
   }, [navigation, eventId, guestId]);
 
+  if (usesWebPage) {
+    return <GuestWebPage accessToken={accessToken} />;
+  }
   return (
     <Screen title="Your registration">
       {error !== null && (
@@ -53,6 +58,10 @@ export function GuestLinkScreen({route, navigation}: ScreenProps<'GuestLink'>) {
           title="Sign in to see your ticket"
           message="With an account, your ticket works without signal and the host’s messages reach you here."
           action={{label: 'Sign in or sign up', onPress: navigation.popToTop}}
+          secondaryAction={{
+            label: 'Continue without an account',
+            onPress: () => setUsesWebPage(true),
+          }}
         />
       )}
     </Screen>

@@ -4,6 +4,7 @@ import {GuestHomeScreen} from './GuestHomeScreen';
 import {GuestLinkScreen} from './GuestLinkScreen';
 import {GuestReplyScreen} from './GuestReplyScreen';
 import {GuestSeatScreen} from './GuestSeatScreen';
+import {LinkScannerScreen} from './LinkScannerScreen';
 import {RegistrationScreen} from './RegistrationScreen';
 
 export const guestSideScreens = {
@@ -12,5 +13,6 @@ export const guestSideScreens = {
   GuestLink: GuestLinkScreen,
   GuestReply: GuestReplyScreen,
   GuestSeat: GuestSeatScreen,
+  LinkScanner: LinkScannerScreen,
   Registration: RegistrationScreen,
 } satisfies Screens;

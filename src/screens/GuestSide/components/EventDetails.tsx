@@ -14,6 +14,7 @@ import {
   useToast,
 } from '../../../components';
 import {useDevice} from '../../../services';
+import {Description} from './Description';
 
 function DetailRow({
   tile,
@@ -74,7 +75,7 @@ export function EventDetails({event, chip}: Props) {
                 title={venueName || mapQuery}
                 subtitle={
                   venueName && venueAddress
-                    ? `${venueAddress} · Open in maps`
+                    ? `${venueAddress}\nOpen in maps`
                     : 'Open in maps'
                 }
               />
@@ -83,7 +84,7 @@ export function EventDetails({event, chip}: Props) {
           {chip}
         </Row>
       )}
-      {description !== '' && <Text selectable>{description}</Text>}
+      {description !== '' && <Description text={description} />}
     </Stack>
   );
 }

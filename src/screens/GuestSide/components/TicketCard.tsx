@@ -61,7 +61,7 @@ export function TicketCard({event, registrant, now, fields, children}: Props) {
           {formatEventSummary(event, now)}
         </Text>
       </EventCover>
-      <Row gap="none" align="flex-start" canWrap style={styles.fields}>
+      <Row align="flex-start" canWrap style={styles.fields}>
         <Stack gap="xs" accessible style={styles.guestField}>
           <Text variant="overline" colour="textSecondary">
             Guest
@@ -110,10 +110,8 @@ const useStyles = createThemedStyles(
       boxShadow: shadows.card,
     },
     fields: {
-      paddingHorizontal: spacing.gutter,
+      paddingHorizontal: spacing.lg,
       paddingTop: spacing.lg,
-      columnGap: spacing.lg,
-      rowGap: spacing.md,
     },
     guestField: {flexGrow: 1, flexBasis: 110},
     shrinking: {flexShrink: 1},
@@ -125,6 +123,6 @@ const useStyles = createThemedStyles(
       borderRadius: radii.full,
       backgroundColor: colours.surfaceMuted,
     },
-    body: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg},
+    body: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
   }),
 );

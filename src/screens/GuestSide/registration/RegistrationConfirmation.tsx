@@ -24,7 +24,7 @@ export function RegistrationConfirmation({event, registration}: Props) {
   ) : (
     <>
       <Text variant="small" colour="textSecondary" align="center">
-        Sign in with the same email to keep your ticket in the app.
+        Sign in with this email to get your ticket here.
       </Text>
       <Button label="Done" onPress={navigation.popToTop} />
     </>

@@ -53,7 +53,6 @@ export function RegistrationForm({view, onSubmit, onRegistered}: Props) {
     view.state === 'waitlist' ||
     (event.waitlistEnabled && isRefusal(failure?.error, 'event_full'));
   const remainingCapacity = formatRemainingCapacity(view);
-  const hasFieldErrors = Object.keys(formState.errors).length > 0;
 
   const submitForm = handleSubmit(async values => {
     const {email, partySize} = values;
@@ -75,16 +74,14 @@ export function RegistrationForm({view, onSubmit, onRegistered}: Props) {
 
   const footer = (
     <Stack gap="sm">
-      {failure && !hasFieldErrors && (
+      {failure && (
         <RefusalNotice
           {...failure}
           slug={event.slug}
           canJoinWaitlist={event.waitlistEnabled}
         />
       )}
-      {hasFieldErrors && (
-        <Notice tone="danger" message="Check the marked fields." />
-      )}
+
       <Button
         label={joinWaitlist ? 'Join the waitlist' : 'Register'}
         isLoading={registerGuest.isPending}

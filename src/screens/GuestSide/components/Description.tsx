@@ -1,0 +1,25 @@
+import {useState} from 'react';
+import {Button, Stack, Text} from '../../../components';
+
+const MAX_UNCOLLAPSED_LENGTH = 280;
+const COLLAPSED_LINE_COUNT = 4;
+
+/** A long description starts collapsed, so that the form below it stays in reach. */
+export function Description({text}: {text: string}) {
+  const [isCollapsed, setIsCollapsed] = useState(
+    text.length > MAX_UNCOLLAPSED_LENGTH,
+  );
+  return isCollapsed ? (
+    <Stack gap="none">
+      <Text numberOfLines={COLLAPSED_LINE_COUNT}>{text}</Text>
+      <Button
+        label="Read more"
+        variant="text"
+        size="small"
+        onPress={() => setIsCollapsed(false)}
+      />
+    </Stack>
+  ) : (
+    <Text selectable>{text}</Text>
+  );
+}
