@@ -4,6 +4,8 @@ import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import type {DragController, DragSubject} from './useDragController';
 
 export const LONG_PRESS_DURATION_MS = 250;
+/** Shorter than a scroll view's own threshold, so that the drag wins. */
+const ACTIVATION_DISTANCE = 4;
 
 type Props = {
   controller: DragController;
@@ -45,9 +47,8 @@ export function DragSource({
     testID,
     enabled: isEnabled,
     maxPointers: 1,
-    ...(needsLongPress
-      ? {activateAfterLongPress: LONG_PRESS_DURATION_MS}
-      : {minDistance: 4}),
+    activateAfterLongPress: needsLongPress ? LONG_PRESS_DURATION_MS : 0,
+    minDistance: needsLongPress ? undefined : ACTIVATION_DISTANCE,
     onActivate: event => {
       'worklet';
       startDrag(subject, getViewportPoint(event));
