@@ -1,45 +1,42 @@
 import {listUnsentTickets} from '@foyer/domain/admission';
 import Send from 'lucide-react-native/icons/send';
-import {Button, SwitchRow, useToast} from '../../../components';
-import {useOperation} from '../../../hooks/useOperation';
+import {Button, SwitchRow} from '../../../components';
 import type {GuestData} from '../../Guests/useGuestData';
-import {useSendTickets} from '../useSendTickets';
+import {useTicketActions} from '../../Seating/editing/useTicketActions';
 
 export function HoldTicketsControls({
   event,
   roster,
   isDisabled,
 }: GuestData & {isDisabled: boolean}) {
-  const toast = useToast();
-  const hold = useOperation('holdTickets');
+  const {holdTickets, sendTickets, endHold, isPending} = useTicketActions(
+    event.id,
+  );
   const unsentCount = listUnsentTickets(
     event,
     roster.guests,
     roster.seatsByGuestId,
   ).length;
-  const {sendTickets, isSending} = useSendTickets(event.id, unsentCount);
+  const releaseTickets = () =>
+    unsentCount > 0 ? sendTickets(unsentCount) : endHold();
 
   return (
     <>
       <SwitchRow
         label="Hold tickets"
         description="Plan in private. Guests see “Awaiting seat” until you send the tickets."
-        value={event.ticketsHeld || hold.isPending}
-        isDisabled={isDisabled || hold.isPending || isSending}
-        onChange={isHeld =>
-          isHeld
-            ? hold.run({eventId: event.id}).catch(toast.showError)
-            : sendTickets()
-        }
+        value={event.ticketsHeld}
+        isDisabled={isDisabled || isPending}
+        onChange={isHeld => (isHeld ? holdTickets() : releaseTickets())}
       />
       {unsentCount > 0 && (
         <Button
           label={`${event.ticketsHeld ? 'Send tickets' : 'Send updated tickets'} (${unsentCount})`}
           icon={Send}
           variant="tinted"
-          isLoading={isSending}
+          isLoading={isPending}
           isDisabled={isDisabled}
-          onPress={sendTickets}
+          onPress={releaseTickets}
         />
       )}
     </>
