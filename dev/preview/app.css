@@ -88,3 +88,23 @@ body::after {
   height: 5px;
   background: #8889;
 }
+
+/* react-native-web's switch gets the shape of the iOS one. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+div:has(> input[role='switch']) > div:nth-child(1) {
+  height: 100% !important;
+  border-radius: 16px !important;
+}
+div:has(> input[role='switch']) > div:nth-child(2) {
+  inset-inline-start: 2px !important;
+  width: 27px !important;
+  height: 27px !important;
+  margin: 0 !important;
+  background: #fff !important;
+}
+div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  inset-inline-start: 22px !important;
+}

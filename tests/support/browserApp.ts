@@ -2,7 +2,7 @@ import type {Page} from 'playwright-core';
 import type {BackendSettings} from '../../dev/backendSettings';
 
 export interface OpenAppOptions {
-  /** Signs this account, which must have a profile, in. */
+  /** Signs this account in. */
   user?: {email: string; password: string};
   /** The URL that launches the app. */
   link?: string;
@@ -42,6 +42,8 @@ export async function openApp(
   await page.waitForFunction('window.previewControls');
   if (user) {
     await callPreview(page, 'signIn', user.email, user.password);
+  }
+  if (user && route) {
     // Signing in replaces the stack, so an earlier navigation would be lost.
     await waitForRoute(page, 'Settings');
   }
