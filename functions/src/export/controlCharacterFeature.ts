@@ -26,7 +26,7 @@ function escapeText(text: string): string {
  */
 export function createControlCharacterFeature(
   rows: readonly (readonly unknown[])[],
-): Feature<FileContent> {
+): Feature<FileContent | string> {
   const textsByAddress = new Map<string, string>();
   rows.forEach((values, rowIndex) =>
     values.forEach((value, columnIndex) => {

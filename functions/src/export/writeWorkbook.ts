@@ -59,7 +59,11 @@ export function writeWorkbook(
         width: getColumnWidth(allRows, index),
       })),
       stickyRowsCount: 1,
-      autoFilter: true,
+      // `autoFilter: true` throws unless the rows are objects.
+      autoFilter: {
+        from: {row: 1, column: 1},
+        to: {row: allRows.length, column: headers.length},
+      },
     },
     {features: [createControlCharacterFeature(allRows)]},
   ).toBuffer();

@@ -32,4 +32,7 @@ export function FactList({facts}: {facts: readonly Fact[]}) {
   );
 }
 
-const styles = StyleSheet.create({label: {flex: 1}, value: {flex: 2.2}});
+const styles = StyleSheet.create({
+  label: {flex: 1},
+  value: {flex: 2.2, minWidth: 0},
+});

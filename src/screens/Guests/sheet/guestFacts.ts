@@ -2,11 +2,15 @@ import {
   formatSeatLocation,
   type Event,
   type Guest,
+  type Question,
   type SeatLocation,
 } from '@foyer/domain/model';
-import {formatPartyAnswers, getPersonNames} from '@foyer/domain/questions';
+import {getPersonNames, listPartyAnswers} from '@foyer/domain/questions';
 import {formatRelativeDateTime} from '@foyer/domain/time';
 import type {Fact} from './FactList';
+
+// The sheet's title truncates a longer name on a narrow phone.
+const MAX_TITLE_NAME_LENGTH = 32;
 
 const EMAIL_STATUS_LABELS = {
   queued: 'Sending…',
@@ -76,18 +80,29 @@ export function listStatusFacts(
   ]);
 }
 
+function formatAnswerLines(question: Question, guest: Guest): string {
+  const hasNames = guest.partySize > 1 && question.scope === 'person';
+  return listPartyAnswers(question, guest)
+    .map(({personName, text}) => (hasNames ? `${personName}: ${text}` : text))
+    .join('\n');
+}
+
 export function listDetailFacts(
   guest: Guest,
   event: Event,
   note: string | null,
 ): Fact[] {
   return omitEmptyFacts([
+    {
+      label: 'Full name',
+      value: guest.name.length > MAX_TITLE_NAME_LENGTH && guest.name,
+    },
     {label: 'Email', value: guest.email},
     {label: 'Phone', value: guest.phone},
-    {label: 'Coming with', value: getPersonNames(guest).slice(1).join('\n')},
+    {label: 'Companions', value: getPersonNames(guest).slice(1).join('\n')},
     ...event.questions.map(question => ({
       label: question.label,
-      value: formatPartyAnswers(question, guest),
+      value: formatAnswerLines(question, guest),
     })),
     {label: 'Private note', value: note},
   ]);
