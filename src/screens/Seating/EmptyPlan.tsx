@@ -11,9 +11,7 @@ export function EmptyPlan({onAddTables}: {onAddTables?: () => void}) {
       <EmptyState
         illustration="seating"
         title="No tables yet"
-        message={
-          onAddTables && 'Drag a table onto the floor, or add many at once.'
-        }
+        message={onAddTables && 'Drag one up from below, or add many at once.'}
         action={
           onAddTables && {label: 'Add tables', icon: Plus, onPress: onAddTables}
         }
@@ -22,10 +20,11 @@ export function EmptyPlan({onAddTables}: {onAddTables?: () => void}) {
   );
 }
 
-const useStyles = createThemedStyles(({colours}) => ({
+const useStyles = createThemedStyles(({colours, spacing}) => ({
   container: {
     bottom: TOOLBAR_HEIGHT,
     overflow: 'hidden',
+    paddingHorizontal: spacing.xl,
     backgroundColor: colours.canvas,
   },
 }));

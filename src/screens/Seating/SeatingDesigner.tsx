@@ -45,6 +45,10 @@ export function SeatingDesigner({event, roster, initialGuestId}: Props) {
     ? 'Read-only'
     : formatSaveStatus({...editQueue, isOnline});
   const progress = `${seating.seatsByGuestId.size} of ${seating.seatableGuests.length} seated`;
+  const hasProgress =
+    seating.seatableGuests.length > 0 &&
+    (isOnline || editQueue.pendingCount === 0);
+  const subtitle = hasProgress ? `${status} · ${progress}` : status;
   const ticketBar = !isReadOnly && (
     <TicketBar
       event={event}
@@ -57,9 +61,7 @@ export function SeatingDesigner({event, roster, initialGuestId}: Props) {
     <Screen
       layout="bleed"
       title="Seating"
-      subtitle={
-        proposal ? 'Preview · not applied yet' : `${status} · ${progress}`
-      }
+      subtitle={proposal ? 'Preview · not applied yet' : subtitle}
       actions={
         isEditable && (
           <IconButton

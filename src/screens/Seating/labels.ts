@@ -33,7 +33,7 @@ export function formatSaveStatus({
 }): string {
   if (!isOnline) {
     return pendingCount > 0
-      ? `Offline, ${formatCount(pendingCount, 'change')} to save`
+      ? `Offline · ${formatCount(pendingCount, 'change')} to save`
       : 'Offline';
   }
   if (pendingCount > 0) {

@@ -25,13 +25,10 @@ type Target = SeatTarget | 'drawer' | null;
 
 function formatCaption(
   target: Target,
-  guest: Guest,
-  {plan, guestsById, seatsByGuestId}: SeatingData,
+  {plan, guestsById}: SeatingData,
 ): string {
   if (target === null || target === 'drawer') {
-    return target && seatsByGuestId.has(guest.id)
-      ? 'Drop to unseat'
-      : 'Drop on a seat';
+    return target ? 'Drop to unseat' : 'Drop on a seat';
   }
   const {tableId, seatIndexes, swapGuestId} = target;
   const tableLabel =
@@ -49,7 +46,7 @@ type Props = {guest: Guest; seating: SeatingData; controller: DragController};
 /** Follows the finger during a guest's drag and says what a drop would do. */
 export function PartyChip({guest, seating, controller}: Props) {
   const styles = useStyles();
-  const {pointer, seatTarget, viewport} = controller;
+  const {subject, pointer, seatTarget, viewport} = controller;
   const [target, setTarget] = useState<Target>(null);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const scheduleTarget = useLatestCallback((nextTarget: Target) => {
@@ -61,8 +58,13 @@ export function PartyChip({guest, seating, controller}: Props) {
   });
   useEffect(() => () => clearTimeout(timerRef.current), []);
   useAnimatedReaction(
-    (): Target =>
-      pointer.get().y > viewport.get().height ? 'drawer' : seatTarget.get(),
+    (): Target => {
+      const party = subject.get();
+      const isFromPlan = party && 'guestId' in party && party.isFromPlan;
+      return isFromPlan && pointer.get().y > viewport.get().height
+        ? 'drawer'
+        : seatTarget.get();
+    },
     (next, previous) => {
       if (JSON.stringify(next) !== JSON.stringify(previous)) {
         scheduleOnRN(scheduleTarget, next);
@@ -92,7 +94,7 @@ export function PartyChip({guest, seating, controller}: Props) {
           {formatPartyName(guest)}
         </Text>
         <Text variant="caption" colour="textSecondary" numberOfLines={1}>
-          {formatCaption(target, guest, seating)}
+          {formatCaption(target, seating)}
         </Text>
       </Stack>
     </Animated.View>

@@ -34,6 +34,7 @@ function findDragSubject(
       guestId,
       partySize: item.seats.filter(id => id === guestId).length,
       isSeated: true,
+      isFromPlan: true,
     };
   }
   const {footprint} = item;

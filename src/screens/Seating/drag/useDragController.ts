@@ -43,7 +43,8 @@ export type DraggedItem = {
   footprint: Footprint;
   grabOffset: Point;
 };
-export type DragSubject = DraggedParty | DraggedItem;
+/** Only a party that was picked up from the plan is unseated by a drop on the drawer. */
+export type DragSubject = (DraggedParty & {isFromPlan: boolean}) | DraggedItem;
 export type DragController = ReturnType<typeof useDragController>['controller'];
 
 type DropHandlers = {
@@ -146,7 +147,7 @@ export function useDragController(
       const origin = {x: item.footprint.x, y: item.footprint.y};
       itemPosition.set(
         withSpring(origin, {duration: durationsMs.medium}, isFinished => {
-          if (isFinished) {
+          if (isFinished && !subject.get()) {
             scheduleOnRN(handleItemEnd, item, null);
           }
         }),
@@ -156,6 +157,7 @@ export function useDragController(
     const endDrag = (isCancelled: boolean) => {
       'worklet';
       const current = subject.get();
+      subject.set(null);
       const isOverDrawer = pointer.get().y > viewport.get().height;
       if (current && 'itemId' in current) {
         endItemDrag(
@@ -164,10 +166,10 @@ export function useDragController(
         );
       } else if (current) {
         const target =
-          isOverDrawer && current.isSeated ? 'drawer' : seatTarget.get();
+          isOverDrawer && current.isFromPlan ? 'drawer' : seatTarget.get();
         scheduleOnRN(handlePartyEnd, current, isCancelled ? null : target);
       }
-      subject.set(null);
+
       seatTarget.set(null);
     };
 

@@ -40,7 +40,7 @@ export function DrawerHeader({designer, isExpanded, onExpandedChange}: Props) {
     seating.unseatedGuests.length > 0 &&
     seating.plan.tables.length > 0;
   const isUnseating =
-    activeSubject && 'guestId' in activeSubject && activeSubject.isSeated;
+    activeSubject && 'guestId' in activeSubject && activeSubject.isFromPlan;
   const swipeGesture = usePanGesture({
     activeOffsetY: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
     onDeactivate: event => {

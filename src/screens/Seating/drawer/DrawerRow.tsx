@@ -34,7 +34,12 @@ export const DrawerRow = memo(function DrawerRowView({
   const styles = useStyles();
   const sourceProps = {
     controller,
-    subject: {guestId: guest.id, partySize: guest.partySize, isSeated},
+    subject: {
+      guestId: guest.id,
+      partySize: guest.partySize,
+      isSeated,
+      isFromPlan: false,
+    },
   };
   return (
     <Row gap="none">

@@ -5,6 +5,7 @@ import Grid2x2Plus from 'lucide-react-native/icons/grid-2x2-plus';
 import Link2 from 'lucide-react-native/icons/link-2';
 import List from 'lucide-react-native/icons/list';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Printer from 'lucide-react-native/icons/printer';
 import {OptionSheet, type Option} from '../../../components';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useTicketActions} from '../editing/useTicketActions';
@@ -49,6 +50,13 @@ export function DesignerMenu({
       icon: Link2,
       isShown: true,
       value: () => navigation.navigate('SeatingRules', {eventId: event.id}),
+    },
+    {
+      label: 'Print',
+      description: 'Floor plan, lists and place cards',
+      icon: Printer,
+      isShown: true,
+      value: () => setOpenSheet({type: 'print'}),
     },
     {
       label: 'Hold tickets',

@@ -5,6 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Mic from 'lucide-react-native/icons/mic';
 import Music from 'lucide-react-native/icons/music';
 import {OptionSheet} from '../../../components';
+import {PrintSheet} from '../../Print/PrintSheet';
 import {LANDMARK_PRESETS} from '../editing/newItems';
 import type {Designer} from '../useDesigner';
 import {AddTablesSheet} from './AddTablesSheet';
@@ -61,6 +62,11 @@ export function DesignerSheets({
       {openSheet?.type === 'tableList' && (
         <TableListSheet designer={designer} />
       )}
+      <PrintSheet
+        eventId={event.id}
+        isVisible={openSheet?.type === 'print'}
+        onClose={closeSheet}
+      />
       {item && <ItemSheet key={item.id} item={item} designer={designer} />}
     </>
   );
