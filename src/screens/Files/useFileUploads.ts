@@ -4,6 +4,7 @@ import {createRequestId} from '../../api/requests';
 import {uploadFile} from '../../api/uploads';
 import {useToast} from '../../components';
 import type {PickedFile} from '../../device';
+import {useAppNavigation} from '../../navigation/routes';
 import {useBackend, useDevice} from '../../services';
 
 export type FileUpload = {
@@ -16,6 +17,7 @@ export type FileUpload = {
 
 export function useFileUploads(eventId: string) {
   const backend = useBackend();
+  const navigation = useAppNavigation();
   const {files, pickers} = useDevice();
   const toast = useToast();
   const [uploads, setUploads] = useState<FileUpload[]>([]);
@@ -45,8 +47,9 @@ export function useFileUploads(eventId: string) {
       removeUpload(requestId);
     } catch (error) {
       updateUpload(requestId, {error});
-      // The host may have left the screen, where the row shows the cause.
-      toast.showError(`“${name}” wasn’t uploaded.`);
+      if (!navigation.isFocused()) {
+        toast.showError(`“${name}” wasn’t uploaded.`);
+      }
     }
   }
 

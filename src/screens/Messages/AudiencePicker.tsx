@@ -20,7 +20,7 @@ function formatReach(guests: Guest[]): string {
   const reach = `Reaches ${formatCount(reachableCount, 'guest')}`;
   return unreachableCount === 0
     ? reach
-    : `${reach}, but not ${unreachableCount} without an email address`;
+    : `${reach} · ${unreachableCount} more without email`;
 }
 
 function getAudienceKey(audience: Audience): string {

@@ -1,0 +1,75 @@
+import {paths} from '@foyer/domain/model';
+import {screen, waitFor} from '@testing-library/react-native';
+import {signOut} from 'firebase/auth';
+import {
+  createHost,
+  createPublishedEvent,
+  setUpTestBackend,
+  updateStoredEvent,
+  waitUntil,
+} from '../../support';
+import {renderApp} from '../../support/renderApp';
+
+const backend = setUpTestBackend();
+let host;
+let event;
+
+beforeEach(async () => {
+  host = await createHost(backend);
+  event = await createPublishedEvent(host, {title: 'Spring Seminar'});
+});
+
+it('removes the cached events from the phone at sign-out', async () => {
+  const app = await renderApp(backend, {user: host});
+  const isEventStored = () =>
+    [...app.device.storedItems.values()].join().includes('Spring Seminar');
+  await waitUntil(isEventStored);
+
+  await signOut(app.client.auth);
+
+  await waitUntil(() => !isEventStored());
+  await waitFor(() => expect(app.getRouteName()).toBe('Welcome'));
+});
+
+it('launches when every cached value is corrupt', async () => {
+  const app = await renderApp(backend, {user: host});
+  await screen.findByText('Spring Seminar');
+  await app.quit();
+  const {storedItems} = app.device;
+  [...storedItems.keys()]
+    .filter(key => key.startsWith('foyer/'))
+    .forEach(key => storedItems.set(key, '{"formatVers'));
+
+  await app.restart();
+
+  expect(await screen.findByText('Spring Seminar')).toBeOnTheScreen();
+});
+
+it('resumes an interrupted deletion at launch', async () => {
+  await updateStoredEvent(host, event, {deletedAt: Date.now()});
+
+  await renderApp(backend, {user: host});
+
+  await waitUntil(
+    async () => (await backend.readDocument(paths.event(event.id))) === null,
+  );
+  expect(await screen.findByText('No events yet')).toBeOnTheScreen();
+});
+
+it('says so when the event of an open screen is deleted', async () => {
+  await renderApp(backend, {
+    user: host,
+    route: 'Files',
+    params: {eventId: event.id},
+  });
+  await screen.findByText('No files yet');
+
+  await host.call('deleteEvent', {
+    eventId: event.id,
+    confirmationTitle: 'Spring Seminar',
+  });
+
+  expect(
+    await screen.findByText('This event no longer exists.'),
+  ).toBeOnTheScreen();
+});
