@@ -1,4 +1,3 @@
-import {buildTicketPayload} from '@foyer/domain/checkIn';
 import {buildFileName} from '@foyer/domain/files';
 import {
   getGuestStatus,
@@ -8,12 +7,10 @@ import {
 } from '@foyer/domain/guestView';
 import Share from 'lucide-react-native/icons/share';
 import {useRef} from 'react';
-import {useWindowDimensions} from 'react-native';
 import {
   Button,
   Chip,
   IconButton,
-  QrCode,
   Screen,
   Section,
   useToast,
@@ -31,12 +28,10 @@ import {RegistrationGate} from './components/RegistrationGate';
 import {ReplyButtons} from './components/ReplyButtons';
 import {STATUS_APPEARANCES} from './components/StatusChip';
 import {TicketCard} from './components/TicketCard';
+import {TicketCode} from './components/TicketCode';
 import {TicketStatus} from './components/TicketStatus';
 import {WaitlistPosition} from './components/WaitlistPosition';
 import {useCancelRegistration} from './useCancelRegistration';
-
-const MAX_QR_SIZE = 280;
-const QR_WIDTH_RATIO = 0.72;
 
 function GuestEvent({event, registrant}: Registration) {
   const navigation = useAppNavigation();
@@ -44,10 +39,6 @@ function GuestEvent({event, registrant}: Registration) {
   const toast = useToast();
   const now = useCurrentTime();
   const qrCodeRef = useRef<QrCodeHandle>(null);
-  const qrSize = Math.min(
-    MAX_QR_SIZE,
-    Math.round(useWindowDimensions().width * QR_WIDTH_RATIO),
-  );
   const cancelButtonProps = useCancelRegistration(registrant);
   const status = getGuestStatus(event, registrant, now);
   const {state} = status;
@@ -95,11 +86,10 @@ function GuestEvent({event, registrant}: Registration) {
         now={now}
         fields={guest && ticketCode ? getTicketFields(guest) : []}>
         {ticketCode ? (
-          <QrCode
+          <TicketCode
             ref={qrCodeRef}
-            value={buildTicketPayload(event.id, ticketCode)}
-            size={qrSize}
-            label="Ticket QR code"
+            eventId={event.id}
+            ticketCode={ticketCode}
           />
         ) : (
           <TicketStatus status={status}>

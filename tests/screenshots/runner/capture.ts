@@ -52,8 +52,14 @@ async function applyVariant(page: Page, {colorScheme, viewport}: Variant) {
 
 async function findAxeViolations(page: Page): Promise<string[]> {
   await page.evaluate(axe.source);
+  // A phone scrolls a ScrollView without keyboard focus.
+  const isApp = page.url().includes('/app.html');
+  const options: axe.RunOptions = {
+    runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
+    rules: {'scrollable-region-focusable': {enabled: !isApp}},
+  };
   const {violations} = await page.evaluate<axe.AxeResults>(
-    "axe.run({runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa']})",
+    `axe.run(${JSON.stringify(options)})`,
   );
   return violations.map(
     ({id, nodes}) =>

@@ -17,13 +17,33 @@ const COVER_HEIGHT = 132;
 const NOTCH_SIZE = 24;
 const MAX_LARGE_VALUE_LENGTH = 7;
 
+type Field = {caption: string; value: string};
+
 type Props = Registration & {
   now: number;
   /** Captioned values beside the guest's name. */
-  fields: {caption: string; value: string}[];
+  fields: Field[];
   /** Shown below the perforation. */
   children: ReactNode;
 };
+
+function TicketField({caption, value}: Field) {
+  const styles = useStyles();
+  const isLarge = value.length <= MAX_LARGE_VALUE_LENGTH;
+  return (
+    <Stack
+      gap={isLarge ? 'none' : 'xs'}
+      accessible
+      aria-label={`${caption} ${value}`}
+      role="group"
+      style={styles.shrinking}>
+      <Text variant="overline" colour="textSecondary">
+        {caption}
+      </Text>
+      <Text variant={isLarge ? 'display' : 'subheading'}>{value}</Text>
+    </Stack>
+  );
+}
 
 function Perforation() {
   const {colours} = useTheme();
@@ -68,28 +88,9 @@ export function TicketCard({event, registrant, now, fields, children}: Props) {
           </Text>
           <Text variant="subheading">{formatPartyName(registrant)}</Text>
         </Stack>
-        <Row gap="xl" align="flex-start" style={styles.shrinking}>
-          {fields.map(({caption, value}) => (
-            <Stack
-              key={caption}
-              gap="none"
-              accessible
-              aria-label={`${caption} ${value}`}
-              role="group"
-              style={styles.shrinking}>
-              <Text variant="overline" colour="textSecondary">
-                {caption}
-              </Text>
-              <Text
-                variant={
-                  value.length > MAX_LARGE_VALUE_LENGTH
-                    ? 'subheading'
-                    : 'display'
-                }
-                style={styles.value}>
-                {value}
-              </Text>
-            </Stack>
+        <Row gap="lg" align="flex-start" canWrap style={styles.shrinking}>
+          {fields.map(field => (
+            <TicketField key={field.caption} {...field} />
           ))}
         </Row>
       </Row>
@@ -101,28 +102,25 @@ export function TicketCard({event, registrant, now, fields, children}: Props) {
   );
 }
 
-const useStyles = createThemedStyles(
-  ({colours, radii, shadows, spacing, typography}) => ({
-    card: {
-      borderRadius: radii.sheet,
-      backgroundColor: colours.surface,
-      overflow: 'hidden',
-      boxShadow: shadows.card,
-    },
-    fields: {
-      paddingHorizontal: spacing.lg,
-      paddingTop: spacing.lg,
-    },
-    guestField: {flexGrow: 1, flexBasis: 110},
-    shrinking: {flexShrink: 1},
-    value: {lineHeight: typography.display.lineHeight},
-    perforation: {marginHorizontal: -NOTCH_SIZE / 2},
-    notch: {
-      width: NOTCH_SIZE,
-      height: NOTCH_SIZE,
-      borderRadius: radii.full,
-      backgroundColor: colours.surfaceMuted,
-    },
-    body: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
-  }),
-);
+const useStyles = createThemedStyles(({colours, radii, shadows, spacing}) => ({
+  card: {
+    borderRadius: radii.sheet,
+    backgroundColor: colours.surface,
+    overflow: 'hidden',
+    boxShadow: shadows.card,
+  },
+  fields: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+  },
+  guestField: {flexGrow: 1, flexBasis: 110},
+  shrinking: {flexShrink: 1},
+  perforation: {marginHorizontal: -NOTCH_SIZE / 2},
+  notch: {
+    width: NOTCH_SIZE,
+    height: NOTCH_SIZE,
+    borderRadius: radii.full,
+    backgroundColor: colours.surfaceMuted,
+  },
+  body: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+}));

@@ -1,9 +1,8 @@
 import {getNextStepMessage, type PublicEvent} from '@foyer/domain/guestView';
-import {Button, EmptyState, Text} from '../../../components';
+import {Button, EmptyState, Screen, Text} from '../../../components';
 import {useProfile} from '../../../hooks/useSession';
 import {useAppNavigation} from '../../../navigation/routes';
 import type {CompletedRegistration} from './RegistrationForm';
-import {RegistrationLayout} from './RegistrationLayout';
 
 type Props = {event: PublicEvent; registration: CompletedRegistration};
 
@@ -31,12 +30,12 @@ export function RegistrationConfirmation({event, registration}: Props) {
   );
 
   return (
-    <RegistrationLayout event={event} footer={footer}>
+    <Screen title={event.title} footer={footer}>
       <EmptyState
         illustration="success"
         title={isWaitlisted ? 'You’re on the waitlist' : 'You’re registered'}
         message={`A confirmation is on its way to ${email}. ${nextStep}`}
       />
-    </RegistrationLayout>
+    </Screen>
   );
 }

@@ -2,6 +2,8 @@ import {formatEventByline, type PublicEvent} from '@foyer/domain/guestView';
 import type {ReactNode} from 'react';
 import {EventCover, Screen, Text} from '../../../components';
 
+const MAX_LARGE_TITLE_LENGTH = 48;
+
 type Props = {event: PublicEvent; footer?: ReactNode; children: ReactNode};
 
 export function RegistrationLayout({event, footer, children}: Props) {
@@ -10,7 +12,12 @@ export function RegistrationLayout({event, footer, children}: Props) {
       <Text variant="overline" colour="onDark">
         {formatEventByline(event)}
       </Text>
-      <Text role="heading" variant="display" colour="onDark">
+      <Text
+        role="heading"
+        variant={
+          event.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'display'
+        }
+        colour="onDark">
         {event.title}
       </Text>
     </EventCover>
