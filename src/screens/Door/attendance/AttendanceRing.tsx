@@ -1,8 +1,10 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {Text, useTheme} from '../../../components';
 
 const SIZE = 122;
+const COMPACT_SIZE = 88;
+const COMPACT_WINDOW_WIDTH = 360;
 const STROKE_WIDTH = 13;
 const CENTRE = SIZE / 2;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
@@ -10,6 +12,8 @@ const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 
 export function AttendanceRing({percentage}: {percentage: number}) {
   const {colours, scheme} = useTheme();
+  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const size = isCompact ? COMPACT_SIZE : SIZE;
   const circleProps = {
     cx: CENTRE,
     cy: CENTRE,
@@ -25,9 +29,9 @@ export function AttendanceRing({percentage}: {percentage: number}) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      style={styles.ring}>
+      style={[styles.ring, {width: size, height: size}]}>
       <View style={[StyleSheet.absoluteFill, styles.startAtTop]}>
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
           <Circle {...circleProps} stroke={colours.surfaceMuted} />
           {percentage > 0 && (
             <Circle
@@ -45,7 +49,7 @@ export function AttendanceRing({percentage}: {percentage: number}) {
         </Svg>
       </View>
       <Text
-        variant="display"
+        variant={isCompact ? 'heading' : 'display'}
         isTabular
         maxFontSizeMultiplier={1.1}>{`${percentage}%`}</Text>
     </View>
@@ -54,8 +58,6 @@ export function AttendanceRing({percentage}: {percentage: number}) {
 
 const styles = StyleSheet.create({
   ring: {
-    width: SIZE,
-    height: SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -65,7 +65,6 @@ function CategoryBar({
 
 export function AttendanceSummary({attendance}: {attendance: Attendance}) {
   const {
-    checkedInCount,
     checkedInTicketCount,
     ticketCount,
     arrivedHeadcount,
@@ -73,7 +72,7 @@ export function AttendanceSummary({attendance}: {attendance: Attendance}) {
     ticketlessHeadcount,
     categories,
   } = attendance;
-  const ticketlessCount = checkedInCount - checkedInTicketCount;
+
   return (
     <>
       <Card>
@@ -92,11 +91,11 @@ export function AttendanceSummary({attendance}: {attendance: Attendance}) {
             />
           </Stack>
         </Row>
-        {ticketlessCount > 0 && (
+        {ticketlessHeadcount > 0 && (
           <>
             <Divider />
             <Text variant="small" colour="textSecondary">
-              {`Also in without a ticket: ${formatCount(ticketlessCount, 'guest')} (${formatCount(ticketlessHeadcount, 'person', 'people')})`}
+              {`Also in without a ticket: ${formatCount(ticketlessHeadcount, 'person', 'people')}`}
             </Text>
           </>
         )}

@@ -55,7 +55,7 @@ export function ReminderSheet({eventId, guests, onClose}: Props) {
     <Sheet
       isVisible
       title="Send a reminder"
-      subtitle="By email, and in the app for guests who use it"
+      subtitle="By email and in the app"
       onClose={onClose}
       footer={
         recipients.length > 0 && (

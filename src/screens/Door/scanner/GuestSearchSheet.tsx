@@ -40,11 +40,15 @@ function GuestSearchList({
     return (
       <GuestRow
         guest={guest}
-        subtitle={joinDetails(
-          formatCompanions(guest),
-          seat && formatSeatLocation(seat),
+        subtitle={[
+          joinDetails(
+            seat && formatSeatLocation(seat),
+            formatCompanions(guest),
+          ),
           guest.email ?? guest.phone,
-        )}
+        ]
+          .filter(Boolean)
+          .join('\n')}
         colour={getGuestCategory(roster, guest)?.colour}
         statusLabel={status?.label}
         statusTone={status?.tone}

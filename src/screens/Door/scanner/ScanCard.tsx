@@ -61,8 +61,8 @@ function LatecomerRow({
       <Stack isFlexible>
         <Text variant="bodyStrong" colour="onDark">
           {missingCount > 0
-            ? `${missingCount} still to come. Add them as they arrive.`
-            : 'The whole party is in.'}
+            ? `${missingCount} still to come`
+            : 'The whole party is in'}
         </Text>
       </Stack>
       <ArrivedStepper guest={guest} onChange={actions.setArrivedCount} />

@@ -129,6 +129,6 @@ export function Scanner({data}: {data: DoorData}) {
 }
 
 const useStyles = createThemedStyles(({spacing}) => ({
-  stage: {flex: 1, overflow: 'hidden'},
-  viewfinder: {flex: 1, paddingTop: spacing.xxl, paddingBottom: spacing.lg},
+  stage: {flex: 1},
+  viewfinder: {flex: 1, paddingTop: spacing.xl, paddingBottom: spacing.sm},
 }));

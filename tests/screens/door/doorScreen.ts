@@ -1,0 +1,64 @@
+import type {Event, Guest} from '@foyer/domain/model';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {getTicketPayload} from '../../door/doorFixtures';
+import {waitUntil, type TestUser} from '../../support';
+import {renderApp} from '../../support/renderApp';
+
+type App = Awaited<ReturnType<typeof renderApp>>;
+
+export function openRoute(
+  host: TestUser,
+  event: Event,
+  route: 'Scanner' | 'Attendance' | 'CheckInConflicts',
+  options: Parameters<typeof renderApp>[1] = {},
+) {
+  return renderApp(host.backend, {
+    user: host,
+    route,
+    params: {eventId: event.id},
+    ...options,
+  });
+}
+
+export async function openScanner(
+  host: TestUser,
+  event: Event,
+  options?: Parameters<typeof renderApp>[1],
+) {
+  const app = await openRoute(host, event, 'Scanner', options);
+  await screen.findByText('Up to date');
+  return app;
+}
+
+export function waitUntilReadyOffline(app: App) {
+  return waitUntil(() =>
+    [...app.device.storedItems.keys()].some(key => key.endsWith('/manifest')),
+  );
+}
+
+export async function scan(app: App, guestOrContent: Guest | string) {
+  await waitUntil(() => app.device.viewState.scanner?.isActive);
+  await act(async () =>
+    app.device.scanCode(
+      typeof guestOrContent === 'string'
+        ? guestOrContent
+        : getTicketPayload(guestOrContent),
+    ),
+  );
+}
+
+export async function findGreenCard() {
+  return within(await screen.findByTestId('scan-card-accepted'));
+}
+
+export async function findRedCard() {
+  return within(await screen.findByTestId('scan-card-refused'));
+}
+
+export async function press(name: string | RegExp) {
+  const button = await screen.findByRole('button', {name});
+  // The handler's promise is not returned, since it may wait for a dialog.
+  await act(async () => {
+    fireEvent.press(button);
+  });
+}

@@ -1,0 +1,211 @@
+import {collections} from '@foyer/domain/model';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {
+  createDoorEvent,
+  readConflicts,
+  waitForStoredGuest,
+} from '../../door/doorFixtures';
+import {
+  addGuest,
+  setUpTestBackend,
+  updateStoredEvent,
+  waitUntil,
+} from '../../support';
+import {findGreenCard, openScanner, press, scan} from './doorScreen';
+
+const backend = setUpTestBackend({deliversNotifications: false});
+
+async function searchFor(query) {
+  await press('Find by name');
+  fireEvent.changeText(
+    await screen.findByPlaceholderText('Name, email or phone'),
+    query,
+  );
+}
+
+async function submitWalkIn(name, email = '') {
+  await press('Walk-in');
+  fireEvent.changeText(await screen.findByLabelText('Name'), name);
+  fireEvent.changeText(screen.getByLabelText('Email (optional)'), email);
+  await press('Add and check in');
+}
+
+function waitForArrivedGuest(event, name) {
+  return waitUntil(async () =>
+    (await backend.readCollection(collections.guests(event.id))).find(
+      guest => guest.name === name && guest.checkedInAt !== null,
+    ),
+  );
+}
+
+describe('camera permission', () => {
+  async function openWithPermission(cameraPermission) {
+    const {host, event} = await createDoorEvent(backend, 1);
+    return openScanner(host, event, {device: {cameraPermission}});
+  }
+
+  it('explains before asking, and scans once allowed', async () => {
+    await openWithPermission('notAsked');
+
+    await press('Allow camera');
+
+    expect(await screen.findByTestId('scanner-view')).toBeOnTheScreen();
+  });
+
+  it('offers settings when blocked, and checks again on return', async () => {
+    const app = await openWithPermission('blocked');
+    await press('Open settings');
+    expect(app.device.state.openSettingsCount).toBe(1);
+
+    await act(async () => app.device.setForeground(false));
+    app.device.state.cameraPermission = 'granted';
+    await act(async () => app.device.setForeground(true));
+
+    expect(await screen.findByTestId('scanner-view')).toBeOnTheScreen();
+  });
+
+  it('offers only manual check-in without a camera', async () => {
+    await openWithPermission('noCamera');
+
+    expect(
+      await screen.findByText('This device has no camera'),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', {name: 'Find by name'}),
+    ).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Open settings'})).toBeNull();
+  });
+});
+
+it('finds a party by a companion’s name while offline', async () => {
+  const {host, event} = await createDoorEvent(backend, 2);
+  await addGuest(host, event, {
+    name: 'Ana Ribeiro',
+    partySize: 2,
+    companionNames: ['Inés Muñoz'],
+  });
+  const app = await openScanner(host, event);
+  await app.setNetwork('offline');
+
+  await searchFor('munoz');
+  expect(screen.queryByText('Guest 1')).toBeNull();
+  await press(/^Ana Ribeiro/);
+
+  expect(
+    (await findGreenCard()).getByText('With Inés Muñoz'),
+  ).toBeOnTheScreen();
+});
+
+it('checks in a guest who had declined, outside the percentage', async () => {
+  const {host, event, guests} = await createDoorEvent(backend, 2);
+  await host.call('setReply', {
+    eventId: event.id,
+    guestId: guests[0].id,
+    replyStatus: 'notComing',
+  });
+  await openScanner(host, event);
+
+  await searchFor('Guest 1');
+  await press(/^Guest 1.*Not coming$/);
+
+  expect(
+    (await findGreenCard()).getByText('Had replied not coming'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('0 of 1 checked in')).toBeOnTheScreen();
+  expect(screen.getByText('+1 without a ticket')).toBeOnTheScreen();
+});
+
+it('undoes a check-in from the recent scans', async () => {
+  const {
+    host,
+    event,
+    guests: [guest],
+  } = await createDoorEvent(backend, 1);
+  await scan(await openScanner(host, event), guest);
+  await waitForStoredGuest(backend, guest);
+
+  await press('Recent scans');
+  await press('Undo check-in of Guest 1');
+  await press('Undo check-in');
+
+  expect(await screen.findByText('No scans yet')).toBeOnTheScreen();
+  await waitForStoredGuest(
+    backend,
+    guest,
+    stored => stored.checkedInAt === null,
+  );
+});
+
+it('adds and checks in a walk-in while offline', async () => {
+  const {host, event} = await createDoorEvent(backend, 1);
+  const app = await openScanner(host, event);
+  await app.setNetwork('offline');
+
+  await submitWalkIn('Omar Haddad');
+  expect((await findGreenCard()).getByText('Omar Haddad')).toBeOnTheScreen();
+  await app.setNetwork('online');
+
+  expect(await waitForArrivedGuest(event, 'Omar Haddad')).toMatchObject({
+    source: 'walkIn',
+    email: null,
+  });
+});
+
+it('names the guest who already has a walk-in’s email', async () => {
+  const {host, event} = await createDoorEvent(backend, [
+    {name: 'Ana Lee', email: 'ana.lee@example.test'},
+  ]);
+  await openScanner(host, event);
+
+  await submitWalkIn('Ana', 'Ana.Lee@example.test ');
+
+  expect(
+    await screen.findByText('Ana Lee is already on the list with this email.'),
+  ).toBeOnTheScreen();
+});
+
+it('adds a refused walk-in again after the capacity is raised, with the original time', async () => {
+  const {host, event} = await createDoorEvent(backend, 1, {capacity: 1});
+  await openScanner(host, event);
+  await submitWalkIn('Omar Haddad', 'omar@example.test');
+  await press('1 to review');
+  expect(await screen.findByText(/The event is full/)).toBeOnTheScreen();
+  const [{scannedAt}] = await readConflicts(backend, event);
+
+  await updateStoredEvent(host, event, {capacity: 2});
+  await press('Add Omar Haddad again');
+  await press('Add and check in');
+
+  expect(await waitForArrivedGuest(event, 'Omar Haddad')).toMatchObject({
+    email: 'omar@example.test',
+    checkedInAt: scannedAt,
+  });
+  expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
+});
+
+it('lists a double entry with both phones until it is reviewed', async () => {
+  const {
+    host,
+    event,
+    guests: [guest],
+  } = await createDoorEvent(backend, 1);
+  const front = await openScanner(host, event, {device: {deviceName: 'Front'}});
+  await front.setNetwork('offline');
+  await scan(front, guest);
+  await scan(
+    await openScanner(host, event, {device: {deviceName: 'Side'}}),
+    guest,
+  );
+  await waitForStoredGuest(backend, guest);
+  await front.setNetwork('online');
+
+  await press('1 to review');
+  expect(
+    (await screen.findAllByText(/1 person/)).map(
+      text => text.props.children.split(' · ')[2],
+    ),
+  ).toEqual(['Front', 'Side']);
+  await press('Mark Guest 1 as reviewed');
+
+  expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+});
