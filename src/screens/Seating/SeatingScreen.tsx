@@ -26,7 +26,7 @@ export function SeatingScreen({route, navigation}: ScreenProps<'Seating'>) {
   ) {
     return (
       <SeatingDesigner
-        key={guestId}
+        key={`${eventId}/${guestId}`}
         {...resource.data}
         initialGuestId={guestId}
       />
