@@ -39,9 +39,6 @@ export class PrintDocument {
       lang: 'en',
       info: {Title: event.title, Creator: 'Foyer'},
     });
-    this.pdf
-      .registerFont('regular', FONT_PATHS.regular)
-      .registerFont('semibold', FONT_PATHS.semibold);
   }
 
   addBlankPage(layout: 'portrait' | 'landscape' = 'portrait'): void {
@@ -124,6 +121,6 @@ export class PrintDocument {
   }
 
   private selectFont({font = 'regular', size}: TextStyle) {
-    return this.pdf.font(font).fontSize(size);
+    return this.pdf.font(FONT_PATHS[font]).fontSize(size);
   }
 }

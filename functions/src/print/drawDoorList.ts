@@ -11,7 +11,7 @@ import type {PrintDocument} from './PrintDocument';
 
 /** Folded like the sort key of `compareNames`, so that the groups are in alphabetical order. */
 function getInitial(name: string): string {
-  return /^[a-z]/.exec(foldText(name))?.[0].toUpperCase() ?? '#';
+  return /^\p{L}/u.exec(foldText(name))?.[0].toUpperCase() ?? '#';
 }
 
 export function drawDoorList(

@@ -147,7 +147,9 @@ export async function buildGuestEmail(
     ],
     action: {
       label: ACTION_LABELS[type] ?? 'Open your guest page',
-      url: buildGuestPageUrl(publicBaseUrl, registrant.accessToken),
+      url:
+        buildGuestPageUrl(publicBaseUrl, registrant.accessToken) +
+        (isMessage ? '#compose' : ''),
     },
     footnote:
       'The link in this email is yours alone, so please don’t forward it. To reach the host or change your plans, use your guest page; replies to this email aren’t read.',

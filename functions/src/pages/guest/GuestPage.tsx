@@ -8,7 +8,7 @@ import {
   MessageCircle,
 } from 'lucide-preact';
 import {Document} from '../components/Document';
-import {EventDetails} from '../components/EventDetails';
+import {EventDescription, EventDetails} from '../components/EventDetails';
 import {Notice} from '../components/Notice';
 import {FormFailure} from '../forms/Fields';
 import {createFormState, type FormState} from '../forms/formState';
@@ -110,6 +110,7 @@ export function GuestPage({
             <ReplyPrompt {...replyProps} guest={guest} />
           )}
           <EventDetails event={event} />
+          <EventDescription event={event} />
           {guest?.seat && floorPlan && !isEnded && (
             <FloorPlanSection plan={floorPlan} seat={guest.seat} />
           )}

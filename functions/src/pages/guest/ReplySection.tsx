@@ -120,7 +120,9 @@ export function RegistrationSummary(props: Props) {
       </dl>
       {guest.checkedInAt === null && (
         <div>
-          {(questions.length > 0 || guest.partySize > 1) && (
+          {(questions.length > 0 ||
+            guest.partySize > 1 ||
+            Object.keys(form.errors).length > 0) && (
             <details open={form.statusCode !== 200}>
               <summary class="link">Change my details</summary>
               <ReplyForm {...props} label="Save changes" />

@@ -61,7 +61,7 @@ export function RegistrationCard({
   resendForm = createFormState(),
 }: RegistrationCardProps) {
   const {state, event} = view;
-  // The fragment scrolls the response to this card, past a long description.
+  // The fragment scrolls the response to this card.
   const action = `${buildRegistrationUrl(useBasePath(), event.slug)}#register`;
   return (
     <>

@@ -57,6 +57,9 @@ function RegistrationNotice(props: Props) {
       </Notice>
     );
   }
+  if (Object.keys(form.errors).length > 0) {
+    return <Notice tone="danger" title="Check the marked fields." />;
+  }
   return <FormFailure form={form} />;
 }
 

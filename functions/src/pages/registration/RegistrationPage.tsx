@@ -5,7 +5,7 @@ import {formatDateTime} from '@foyer/domain/time';
 import type {ComponentChildren} from 'preact';
 import {useContext} from 'preact/hooks';
 import {Document} from '../components/Document';
-import {EventDetails} from '../components/EventDetails';
+import {EventDescription, EventDetails} from '../components/EventDetails';
 import {Hero} from '../components/Hero';
 import {PublicBaseUrlContext} from '../pageUrls';
 import {buildPreviewImageUrl, PREVIEW_IMAGE_SIZE} from '../previewImageUrl';
@@ -63,12 +63,11 @@ export function RegistrationPage({
           <h1 dir="auto">{event.title}</h1>
         </Hero>
         <div class="columns">
-          <div class="column">
-            <EventDetails event={event} />
-          </div>
+          <EventDetails event={event} />
           <section class="card stack" id="register">
             {children}
           </section>
+          <EventDescription event={event} />
         </div>
       </main>
     </Document>

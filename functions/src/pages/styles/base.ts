@@ -8,7 +8,7 @@ function declareColours(colours: Colours): string {
 }
 
 const coverTints = Object.entries(COVER_COLOURS)
-  .map(([name, [, colour]]) => `.${name}{--tint:${colour}24}`)
+  .map(([name, [, colour]]) => `.${name}{--tint:${colour}1a}`)
   .join('');
 
 /** Tokens, type, the page frame and the parts that every page uses. */
@@ -28,6 +28,8 @@ svg{flex:none}
 small,.secondary{color:var(--textSecondary)}
 small{display:block;font-size:.875rem}
 .caption{font-size:.75rem;font-weight:600;letter-spacing:.06em;text-transform:uppercase}
+p,h1{text-wrap:pretty}
+.card>.link:last-child,.card>details:last-child:not([open]){margin:-8px 0 -12px}
 .prose{white-space:pre-line}
 .stack,.column{display:flex;flex-direction:column;gap:16px}
 .column{gap:24px}
@@ -42,7 +44,7 @@ small{display:block;font-size:.875rem}
 .badge{display:grid;place-content:center;width:64px;height:64px;background:var(--brandTint);border-radius:50%;color:var(--brandText)}
 .success{background:var(--successTint);color:var(--successText)}
 .danger{background:var(--dangerTint);color:var(--dangerText)}
-.outcome{display:grid;justify-items:center;gap:8px;padding:8px 0;text-align:center}
+.outcome{display:grid;justify-items:center;gap:8px;padding:8px 0;text-align:center;text-wrap:balance}
 .outcome h2{margin-top:8px;font-size:1.5rem}
 .hero{position:relative;isolation:isolate;display:flex;flex-direction:column;justify-content:end;gap:6px;min-height:260px;padding:72px 20px 20px;overflow:hidden;background:#222;color:var(--onDark)}
 .hero img,.hero:before{position:absolute;inset:0;z-index:-2;width:100%;height:100%;object-fit:cover}
@@ -66,5 +68,6 @@ footer{padding-inline:0}
 }
 @media (min-width:900px){
 main,footer{max-width:1000px}
-.columns{grid-template-columns:1fr 420px;align-items:start;gap:48px;padding-top:32px}
+.columns{grid-template-columns:1fr 420px;grid-template-rows:auto 1fr;align-items:start;gap:32px 48px;padding-top:32px}
+#register{grid-area:1/2/3}
 }`;

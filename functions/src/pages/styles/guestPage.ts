@@ -26,15 +26,19 @@ section.stack{gap:12px}
 .plan .table{fill:var(--surface);stroke:var(--canvasLine);stroke-width:2}
 .plan .landmark{fill:none;stroke-width:1.5;stroke:var(--inputBorder);stroke-dasharray:8 6}
 .plan .seats{stroke:var(--canvasLine);stroke-linecap:round}
-.plan .own-table{fill:var(--brandTint);stroke:var(--brand);stroke-width:4}
+.plan .own-table{fill:var(--brandTint);stroke:var(--brand);stroke-width:3;vector-effect:non-scaling-stroke}
 .plan .own-seat circle{fill:var(--brand)}
 .plan .own-seat text{fill:var(--onBrand)}
 .bubble{justify-self:start;max-width:85%;padding:10px 14px;background:var(--surfaceMuted);border-radius:18px 18px 18px 4px}
 .bubble.own{justify-self:end;background:var(--brandTint);border-radius:18px 18px 4px}
 .bubble small{font-size:.75rem}
+#compose{scroll-margin-top:50vh}
 .answers{display:grid;gap:8px}
 @media (min-width:900px){
-.guest-columns{grid-template-columns:400px 1fr;padding-top:8px}
+.guest-columns{grid-template:auto/420px 1fr;padding-top:8px}
+}
+@media (min-width:900px) and (min-height:760px){
+.guest-columns>:first-child{position:sticky;top:32px}
 }
 @media print{
 .guest-columns>:last-child,.actions,footer,form,details{display:none}
