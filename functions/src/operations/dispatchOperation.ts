@@ -39,13 +39,23 @@ const requestSchema = z.object({
   input: z.unknown(),
 });
 
+/** A lone surrogate, as left by a truncated emoji, would make Firestore reject the whole batch. */
+function replaceLoneSurrogates(request: unknown): unknown {
+  return JSON.parse(JSON.stringify(request), (_key, value) =>
+    typeof value === 'string' ? Buffer.from(value).toString() : value,
+  );
+}
+
 /** Runs a request of the form `{name, input}`. `isLong` identifies the function that received it. */
 export async function dispatchOperation(
   request: unknown,
   context: OperationContext,
   {isLong}: {isLong: boolean},
 ): Promise<unknown> {
-  const {name, input} = parseInput(requestSchema, request);
+  const {name, input} = parseInput(
+    requestSchema,
+    replaceLoneSurrogates(request),
+  );
   const contract: OperationContract = operations[name];
   if (contract.isLong && !isLong) {
     throw new RefusalError('invalid_input', {field: 'name'});
