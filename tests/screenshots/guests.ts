@@ -184,7 +184,7 @@ export const scenes: Scenes = {
     await waitForText('Nothing to export yet');
     await capture('export');
     await navigate('Guests', {eventId: 'missing'});
-    await waitForText('This didn’t load');
+    await waitForText('No longer available');
     await capture('error');
     await holdServer();
     await navigate('Guests', {eventId: 'pending'});

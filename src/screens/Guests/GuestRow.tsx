@@ -1,14 +1,10 @@
 import {formatPartyName, type Guest} from '@foyer/domain/model';
 import Check from 'lucide-react-native/icons/check';
-import {memo, type ReactNode} from 'react';
+import {memo} from 'react';
 import {View} from 'react-native';
-import {Avatar} from '../../components/Avatar';
-import {Chip} from '../../components/Chip';
-import {Icon} from '../../components/Icon';
-import {Stack} from '../../components/Stack';
-import {Text} from '../../components/Text';
-import {Touchable} from '../../components/Touchable';
+import {Avatar, Chip, Icon, Stack, Text, Touchable} from '../../components';
 import {createThemedStyles, type Tone} from '../../theme';
+import {useIsNarrowLayout} from './useIsNarrowLayout';
 
 type Props = {
   guest: Guest;
@@ -17,8 +13,6 @@ type Props = {
   colour?: string;
   statusLabel?: string;
   statusTone?: Tone;
-  /** Static content after the status chip. */
-  trailing?: ReactNode;
   /** Makes the row a checkbox. */
   isSelected?: boolean;
   onPress: (guest: Guest) => void;
@@ -32,19 +26,20 @@ export const GuestRow = memo(function GuestRowContent({
   colour,
   statusLabel,
   statusTone,
-  trailing,
   isSelected,
   onPress,
   onLongPress,
 }: Props) {
   const styles = useStyles();
-  const title = formatPartyName(guest);
+  const isNarrow = useIsNarrowLayout();
+  const statusChip = !!statusLabel && (
+    <Chip label={statusLabel} tone={statusTone} />
+  );
   const isSelectable = isSelected !== undefined;
   return (
     <Touchable
       role={isSelectable ? 'checkbox' : 'button'}
       aria-checked={isSelected}
-      aria-label={[title, subtitle, statusLabel].filter(Boolean).join(', ')}
       onPress={() => onPress(guest)}
       onLongPress={onLongPress && (() => onLongPress(guest))}
       style={[styles.row, isSelected && styles.selectedRow]}>
@@ -57,20 +52,18 @@ export const GuestRow = memo(function GuestRowContent({
       )}
       <Stack gap="none" isFlexible>
         <Text variant="bodyStrong" numberOfLines={2}>
-          {title}
+          {formatPartyName(guest)}
         </Text>
         {!!subtitle && (
           <Text variant="caption" colour="textSecondary" numberOfLines={2}>
             {subtitle}
           </Text>
         )}
+        {isNarrow && statusChip && (
+          <View style={styles.stackedStatus}>{statusChip}</View>
+        )}
       </Stack>
-      {!!statusLabel && (
-        <View style={styles.status}>
-          <Chip label={statusLabel} tone={statusTone} />
-        </View>
-      )}
-      {trailing}
+      {!isNarrow && statusChip && <View>{statusChip}</View>}
     </Touchable>
   );
 });
@@ -93,7 +86,7 @@ const useStyles = createThemedStyles(
       borderColor: colours.brandText,
       backgroundColor: colours.brandTint,
     },
-    status: {maxWidth: '40%'},
+    stackedStatus: {alignItems: 'flex-start', marginTop: spacing.xs},
     selector: {
       width: sizes.avatar,
       height: sizes.avatar,

@@ -1,6 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {addGuests, setUpTestBackend} from '../../support';
-import {enterText, pressLabel, pressText, setUpEvent} from './support';
+import {fillFields} from '../../support/interactions';
+import {pressLabel, pressText, setUpEvent} from './support';
 
 const backend = setUpTestBackend();
 
@@ -23,8 +24,8 @@ describe('the categories screen', () => {
   it('calls the person in charge in one tap', async () => {
     const app = await openCategories();
     await pressText('Family');
-    await enterText('Person in charge (optional)', 'Tunde');
-    await enterText('Their phone (optional)', '+44 (0)7700 900456');
+    await fillFields({'Person in charge (optional)': 'Tunde'});
+    await fillFields({'Their phone (optional)': '+44 (0)7700 900456'});
     await pressText('Save');
 
     await pressLabel('Call Tunde');
@@ -39,7 +40,7 @@ describe('the categories screen', () => {
     await screen.findByText('Family');
 
     await pressText('New category');
-    await enterText('Name', 'FAMILY');
+    await fillFields({Name: 'FAMILY'});
     await pressText('Create category');
 
     expect(

@@ -41,7 +41,7 @@ describe('CSV import', () => {
     const app = await openScreen('CsvImport');
     await pickCsvFile(app, 'name,email,heads\nAna,ana@example.test,3');
 
-    await pressLabel('Column heads: Don’t import');
+    await pressText('heads');
     await pressText('Party size');
     await pressText('Continue');
     await app.goBack();

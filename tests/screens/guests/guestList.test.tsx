@@ -10,7 +10,8 @@ import {
   seatGuest,
   setUpTestBackend,
 } from '../../support';
-import {enterText, pressLabel, pressText, setUpEvent} from './support';
+import {fillFields} from '../../support/interactions';
+import {pressLabel, pressText, setUpEvent} from './support';
 
 const backend = setUpTestBackend();
 
@@ -47,7 +48,7 @@ describe('the guest list', () => {
   it('searches ignoring case, accents and word order', async () => {
     await openList();
 
-    await enterText('Search guests', 'MUNOZ ines');
+    await fillFields({'Search guests': 'MUNOZ ines'});
 
     await expectRows(['Inés Muñoz']);
   });
@@ -94,7 +95,7 @@ describe('the guest list', () => {
 
     await pressText('Set category');
     await pressText('New category');
-    await enterText('Name', 'Choir');
+    await fillFields({Name: 'Choir'});
     await pressText('Create category');
 
     await waitFor(() => expect(screen.getAllByText('Choir')).toHaveLength(2));

@@ -38,10 +38,6 @@ export async function pressLabel(label: string | RegExp) {
   fireEvent.press(await screen.findByLabelText(label));
 }
 
-export async function enterText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 export async function pickCsvFile(app, content: string | Buffer) {
   app.device.queuePickedFile({name: 'guests.csv', content});
   await pressText('Choose a CSV file');

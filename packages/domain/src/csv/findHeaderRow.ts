@@ -3,6 +3,9 @@ import {classifyHeader} from './classifyHeader';
 import {MAX_CSV_COLUMN_COUNT} from './CsvFileError';
 import type {CsvRow} from './types';
 
+// A title block may give the organiser's email and phone.
+const MAX_TITLE_CONTACT_COUNT = 2;
+
 export interface HeaderCandidate {
   row: CsvRow;
   fieldCount: number;
@@ -26,6 +29,27 @@ function describeRow(row: CsvRow): HeaderCandidate {
   };
 }
 
+// One known word is not enough: a guest's row may hold "Mobile" or "Attending".
+function isRecognized(candidate: HeaderCandidate): boolean {
+  return candidate.fieldCount >= 2;
+}
+
+/** Rows above the header are not imported, so the header cannot be below a guest. */
+function listRowsAboveGuests(candidates: HeaderCandidate[]): HeaderCandidate[] {
+  const contactRows = candidates.filter(
+    candidate => candidate.hasContactDetails,
+  );
+  const firstHeaderRowNumber =
+    candidates.find(isRecognized)?.row.rowNumber ?? Infinity;
+  const firstGuest = contactRows.find(
+    ({row}, index) =>
+      row.rowNumber > firstHeaderRowNumber || index === MAX_TITLE_CONTACT_COUNT,
+  );
+  return firstGuest
+    ? candidates.slice(0, candidates.indexOf(firstGuest))
+    : candidates;
+}
+
 export function compareHeaderCandidates(
   left: HeaderCandidate,
   right: HeaderCandidate,
@@ -41,9 +65,9 @@ export function findHeaderRow(
   rows: readonly CsvRow[],
 ): HeaderCandidate | undefined {
   const candidates = rows.map(describeRow);
-  // One known word is not enough: a guest's row may hold "Mobile" or "Attending".
-  const [recognized] = candidates
-    .filter(candidate => candidate.fieldCount >= 2)
+
+  const [recognized] = listRowsAboveGuests(candidates)
+    .filter(isRecognized)
     .sort((left, right) => right.fieldCount - left.fieldCount);
   return (
     recognized ??

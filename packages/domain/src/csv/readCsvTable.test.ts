@@ -52,6 +52,14 @@ describe('readCsvTable', () => {
     expect(rows.map(row => row.rowNumber)).toEqual([3, 5]);
   });
 
+  it('keeps the guests above a second header row', () => {
+    const {rows} = readText(
+      'name,email,x\nAna,a@example.test\nname,email,phone\nBo,b@example.test',
+    );
+
+    expect(rows.map(row => row.rowNumber)).toEqual([2, 3, 4]);
+  });
+
   it('accepts 2,000 rows', () => {
     expect(readText(buildFile(2000)).rows).toHaveLength(2000);
   });

@@ -33,16 +33,19 @@ interface Column {
   match: HeaderMatch | null;
 }
 
-/** Returns the first `maxCount` values of a column, without empty cells and placeholders. */
+/** Returns the first values of a column, without empty cells and placeholders. */
 export function getSampleValues(
   table: CsvTable,
   columnIndex: number,
-  maxCount: number,
 ): string[] {
   const samples: string[] = [];
   for (const {cells} of table.rows) {
     const value = cells[columnIndex];
-    if (value && !isPlaceholder(value) && samples.push(value) === maxCount) {
+    if (
+      value &&
+      !isPlaceholder(value) &&
+      samples.push(value) === SAMPLE_COUNT
+    ) {
       break;
     }
   }
@@ -177,7 +180,7 @@ export function suggestMapping(table: CsvTable): ColumnMapping {
     /^(event host|rsvped on)$/i.test(header),
   );
   const columns = table.headers.map((header, index): Column => {
-    const samples = getSampleValues(table, index, SAMPLE_COUNT);
+    const samples = getSampleValues(table, index);
     return {
       index,
       words: normalizeHeader(header),

@@ -20,7 +20,7 @@ import type {CsvFile} from './PickStep';
 import {StepHeading} from './StepHeading';
 
 const SAMPLE_COUNT = 3;
-const MAX_SAMPLE_LENGTH = 70;
+const MAX_SAMPLE_LENGTH = 44;
 
 const FIELD_OPTIONS: {
   value: CsvField | null;
@@ -85,7 +85,8 @@ export function MappingStep({
       table.headers.map((header, index) => ({
         index,
         title: header.replace(/\s+/g, ' ') || `Column ${index + 1}`,
-        samples: getSampleValues(table, index, SAMPLE_COUNT)
+        samples: [...new Set(getSampleValues(table, index))]
+          .slice(0, SAMPLE_COUNT)
           .join(' · ')
           .replace(/\s+/g, ' '),
       })),
@@ -111,7 +112,7 @@ export function MappingStep({
             ? `${samples.slice(0, MAX_SAMPLE_LENGTH)}…`
             : samples || 'Empty'
         }
-        accessibilityLabel={`Column ${title}: ${label}`}
+
         trailing={
           mapping[index] ? <Chip label={label} tone="brand" /> : undefined
         }

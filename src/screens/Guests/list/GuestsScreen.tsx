@@ -17,6 +17,7 @@ import {ChangeNotice} from '../ChangeNotice';
 import {formatGuestCounts} from '../guestLabels';
 import {GuestSheet} from '../sheet/GuestSheet';
 import {useGuestData, type GuestData} from '../useGuestData';
+import {useIsNarrowLayout} from '../useIsNarrowLayout';
 import {GuestList} from './GuestList';
 import {ListMenu} from './ListMenu';
 import {ListShortcuts} from './ListShortcuts';
@@ -29,6 +30,7 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
   const resource = useGuestData(eventId);
   const data = getResourceData(resource);
   const isReadOnly = useIsEventReadOnly(eventId);
+  const isNarrow = useIsNarrowLayout();
   const search = useGuestSearch(data?.roster);
   const {selectedIds, toggleGuest, selectGuests, endSelection} = useSelection();
   const openGuest = useCallback(
@@ -75,6 +77,11 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
   }
 
   function renderFooter(guestData: GuestData) {
+    // While the host searches, the keyboard leaves little room for the results.
+    if (!selectedGuests && search.query !== '') {
+      return null;
+    }
+    const iconOverride = isNarrow && {icon: undefined};
     return selectedGuests ? (
       <SelectionActions
         {...guestData}
@@ -83,7 +90,10 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
       />
     ) : (
       <ButtonRow
-        buttons={[{...importAction, variant: 'secondary'}, addAction]}
+        buttons={[
+          {...importAction, ...iconOverride, variant: 'secondary'},
+          {...addAction, ...iconOverride},
+        ]}
       />
     );
   }
