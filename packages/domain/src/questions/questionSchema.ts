@@ -15,10 +15,7 @@ const keySchema = idSchema.refine(id => !(id in Object.prototype));
 
 const choiceSchema = z.object({
   id: keySchema,
-  label: createTextSchema(MAX_CHOICE_LENGTH).min(
-    1,
-    'Enter a choice, or remove it',
-  ),
+  label: createTextSchema(MAX_CHOICE_LENGTH).min(1, 'Enter a choice'),
 });
 
 export const questionSchema = z

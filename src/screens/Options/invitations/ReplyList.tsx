@@ -74,7 +74,9 @@ export function ReplyList({event, roster}: GuestData) {
             subtitle={
               guest.email ??
               guest.phone ??
-              (replyStatus === 'noReply' ? 'Tap to enter their reply' : null)
+              (replyStatus === 'noReply' && !isReadOnly
+                ? 'Tap to enter their reply'
+                : null)
             }
             colour={
               roster.categories.find(({id}) => id === guest.categoryId)?.colour

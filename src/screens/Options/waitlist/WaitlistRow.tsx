@@ -39,7 +39,9 @@ export function WaitlistRow({entry, position, timeZone, actions}: Props) {
             </Text>
           </Stack>
           <Stack gap="none" isFlexible>
-            <Text variant="bodyStrong">{formatPartyName(entry)}</Text>
+            <Text variant="bodyStrong" numberOfLines={3}>
+              {formatPartyName(entry)}
+            </Text>
             <Text variant="caption" colour="textSecondary" numberOfLines={1}>
               {entry.email}
             </Text>
