@@ -9,7 +9,8 @@ import {
   setUpTestBackend,
   waitUntil,
 } from '../../support';
-import {openGuestEvent, pressButton} from './support';
+import {press} from '../../support/interactions';
+import {openGuestEvent} from './support';
 
 const backend = setUpTestBackend();
 
@@ -33,7 +34,7 @@ it.each(['offline', 'unresponsive'])(
     await app.setNetwork(networkState);
 
     await app.restart();
-    await pressButton(/Spring Seminar/);
+    await press(/Spring Seminar/);
 
     expect(await screen.findByLabelText('Seat 3')).toBeOnTheScreen();
     expect(screen.UNSAFE_getByType(QrCode).props.value).toBe(
@@ -86,7 +87,7 @@ it('shows "Awaiting seat" to a seated guest while tickets are held', async () =>
 it('marks the guest’s seat on the floor plan', async () => {
   await openTicket();
 
-  await pressButton('Find my seat');
+  await press('Find my seat');
 
   expect(
     await screen.findByLabelText('Floor plan showing Table 1, seat 3'),
@@ -98,7 +99,7 @@ it('shares a calendar file with the start in UTC', async () => {
     startAt: Date.UTC(2040, 5, 12, 16),
   });
 
-  await pressButton('Add to calendar');
+  await press('Add to calendar');
 
   const file = await waitUntil(() => app.device.sharedFiles[0]);
   expect(file.bytes.toString()).toContain('DTSTART:20400612T160000Z');
@@ -107,8 +108,8 @@ it('shares a calendar file with the start in UTC', async () => {
 it('frees the seat and removes the ticket when the guest cancels', async () => {
   const {event} = await openTicket();
 
-  await pressButton('Cancel registration');
-  await pressButton('Yes, cancel');
+  await press('Cancel registration');
+  await press('Yes, cancel');
 
   expect(await screen.findByText('Not coming')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Ticket QR code')).toBeNull();
@@ -121,8 +122,8 @@ it('frees the seat and removes the ticket when the guest cancels', async () => {
 it('keeps the registration when the guest dismisses the cancellation', async () => {
   const {event} = await openGuestEvent(backend);
 
-  await pressButton('Cancel registration');
-  await pressButton('Keep my place');
+  await press('Cancel registration');
+  await press('Keep my place');
 
   expect(await screen.findByText('Awaiting seat')).toBeOnTheScreen();
   expect(

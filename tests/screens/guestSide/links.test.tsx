@@ -6,8 +6,9 @@ import {
   registerGuest,
   setUpTestBackend,
 } from '../../support';
+import {press} from '../../support/interactions';
 import {renderApp} from '../../support/renderApp';
-import {createEventAndUser, pressButton} from './support';
+import {createEventAndUser} from './support';
 
 const backend = setUpTestBackend();
 
@@ -26,8 +27,8 @@ it('opens the registration link inside a pasted message', async () => {
     device: {clipboardText: `Join us! https://foyer.test/r/${event.slug}.`},
   });
 
-  await pressButton('Join an event');
-  await pressButton('Paste link');
+  await press('Join an event');
+  await press('Paste link');
 
   expect(
     await screen.findByRole('button', {name: 'Register'}),
@@ -40,8 +41,8 @@ it('refuses pasted text without a link', async () => {
     device: {clipboardText: 'hello'},
   });
 
-  await pressButton('Join an event');
-  await pressButton('Paste link');
+  await press('Join an event');
+  await press('Paste link');
 
   expect(await screen.findByText(/That isn’t a Foyer link/)).toBeOnTheScreen();
 });
@@ -69,7 +70,7 @@ it('offers the settings when the camera is blocked', async () => {
     device: {cameraPermission: 'blocked'},
   });
 
-  await pressButton('Open settings');
+  await press('Open settings');
 
   expect(device.state.openSettingsCount).toBe(1);
 });
@@ -95,7 +96,7 @@ it('links a guest page only once the user confirms it', async () => {
   await screen.findByText('Add to my events');
   expect(await readUserId()).toBeNull();
 
-  await pressButton('Add to my events');
+  await press('Add to my events');
 
   expect(await screen.findByText('Message host')).toBeOnTheScreen();
   expect(await readUserId()).toBe(user.userId);
@@ -109,7 +110,7 @@ it('refuses the link of a guest who belongs to another account', async () => {
   );
   await renderApp(backend, {user, route: 'GuestLink', params: {accessToken}});
 
-  await pressButton('Add to my events');
+  await press('Add to my events');
 
   expect(
     await screen.findByText(
@@ -124,7 +125,7 @@ it('shows the guest’s web page to someone without an account', async () => {
     device: {initialUrl: `https://other.test/g/${accessToken}`},
   });
 
-  await pressButton('Continue without an account');
+  await press('Continue without an account');
 
   await screen.findByTestId('web-view');
   expect(device.viewState.documentView.url).toBe(

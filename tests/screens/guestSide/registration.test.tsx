@@ -6,8 +6,9 @@ import {
   registerGuest,
   setUpTestBackend,
 } from '../../support';
+import {press} from '../../support/interactions';
 import {renderApp} from '../../support/renderApp';
-import {createEventAndUser, MEAL_QUESTION, pressButton} from './support';
+import {createEventAndUser, MEAL_QUESTION} from './support';
 
 const backend = setUpTestBackend();
 
@@ -29,12 +30,12 @@ it('registers a party with its companion and answer under the account', async ()
   });
   await openRegistration(context);
 
-  await pressButton('Increase party size');
+  await press('Increase party size');
   fireEvent.changeText(screen.getByLabelText(/Name of guest 2/), 'Rui');
   fireEvent.press(screen.getByText('Beef'));
-  await pressButton('Register');
+  await press('Register');
   await screen.findByText('You’re registered');
-  await pressButton('View your registration');
+  await press('View your registration');
 
   expect(await screen.findByText('Ana Ribeiro, Rui')).toBeOnTheScreen();
   expect(await readGuests(context)).toMatchObject([
@@ -53,7 +54,7 @@ it('asks for a missing required answer', async () => {
   });
   await openRegistration(context);
 
-  await pressButton('Register');
+  await press('Register');
 
   expect(await screen.findByText('Choose an option')).toBeOnTheScreen();
   expect(await readGuests(context)).toEqual([]);
@@ -67,7 +68,7 @@ it('keeps the input after an offline attempt', async () => {
   );
   await app.setNetwork('offline');
 
-  await pressButton('Register');
+  await press('Register');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/offline/);
   expect(screen.getByLabelText('Phone (optional)')).toHaveDisplayValue(
@@ -79,10 +80,10 @@ it('confirms a retry after a lost response, and registers once', async () => {
   const context = await createEventAndUser(backend);
   await openRegistration(context);
   backend.dropNextResponse('registerGuest');
-  await pressButton('Register');
+  await press('Register');
   await screen.findByRole('alert');
 
-  await pressButton('Register');
+  await press('Register');
 
   expect(await screen.findByText('You’re registered')).toBeOnTheScreen();
   expect(await readGuests(context)).toHaveLength(1);
@@ -97,8 +98,8 @@ it('offers the waitlist when the last place goes while the form is open', async 
   await screen.findByText('1 place left');
   await addGuest(context.host, context.event);
 
-  await pressButton('Register');
-  await pressButton('Join the waitlist');
+  await press('Register');
+  await press('Join the waitlist');
 
   expect(await screen.findByText('You’re on the waitlist')).toBeOnTheScreen();
 });
@@ -108,7 +109,7 @@ it('leads an account that is already registered to its registration', async () =
   await registerGuest(context.user, context.event);
   await openRegistration(context);
 
-  await pressButton('View your registration');
+  await press('View your registration');
 
   expect(await screen.findByText('Message host')).toBeOnTheScreen();
 });

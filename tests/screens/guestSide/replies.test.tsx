@@ -1,8 +1,9 @@
 import {collections, paths} from '@foyer/domain/model';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {addGuest, registerGuest, setUpTestBackend} from '../../support';
+import {press} from '../../support/interactions';
 import {renderApp} from '../../support/renderApp';
-import {createEventAndUser, MEAL_QUESTION, pressButton} from './support';
+import {createEventAndUser, MEAL_QUESTION} from './support';
 
 const backend = setUpTestBackend();
 
@@ -11,7 +12,7 @@ async function openInvitation(eventFields = {}, partySize = 1) {
   const guest = await addGuest(host, event, {email: user.email, partySize});
   await host.call('sendInvitations', {eventId: event.id});
   await renderApp(backend, {user});
-  await pressButton(/Spring Seminar/);
+  await press(/Spring Seminar/);
   return {
     host,
     event,
@@ -38,7 +39,7 @@ async function openWaitlistEntry() {
 it('confirms a lone guest with one press', async () => {
   const {readGuest} = await openInvitation();
 
-  await pressButton('I’m coming');
+  await press('I’m coming');
 
   expect(await screen.findByText('Cancel registration')).toBeOnTheScreen();
   expect(await readGuest()).toMatchObject({replyStatus: 'coming'});
@@ -47,10 +48,10 @@ it('confirms a lone guest with one press', async () => {
 it('stores a reply with a smaller party and an answer', async () => {
   const {readGuest} = await openInvitation({questions: [MEAL_QUESTION]}, 3);
 
-  await pressButton('I’m coming');
-  await pressButton('Decrease party size');
+  await press('I’m coming');
+  await press('Decrease party size');
   fireEvent.press(screen.getByText('Fish'));
-  await pressButton('Send reply');
+  await press('Send reply');
 
   expect(await screen.findByText('Party of 2')).toBeOnTheScreen();
   expect(await readGuest()).toMatchObject({
@@ -62,12 +63,12 @@ it('stores a reply with a smaller party and an answer', async () => {
 
 it('tells a guest who declined that the event has since filled up', async () => {
   const {host, event, readGuest} = await openInvitation({capacity: 1});
-  await pressButton('I can’t make it');
-  await pressButton('Decline');
+  await press('I can’t make it');
+  await press('Decline');
   await screen.findByText('Not coming');
   await addGuest(host, event);
 
-  await pressButton('I can come after all');
+  await press('I can come after all');
 
   expect(await screen.findByText('Event is full')).toBeOnTheScreen();
   expect(await readGuest()).toMatchObject({replyStatus: 'notComing'});
@@ -85,8 +86,8 @@ it('shows the registration once a waiting party is admitted', async () => {
 it('returns to an empty home after leaving the waitlist', async () => {
   const {event} = await openWaitlistEntry();
 
-  await pressButton('Leave the waitlist');
-  await pressButton('Leave');
+  await press('Leave the waitlist');
+  await press('Leave');
 
   expect(await screen.findByText('No events yet')).toBeOnTheScreen();
   expect(await backend.readCollection(collections.waitlist(event.id))).toEqual(

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {
   createGuestUser,
   createHost,
@@ -19,10 +19,6 @@ export const MEAL_QUESTION = {
   scope: 'party',
   isArchived: false,
 };
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 export async function createEventAndUser(backend, eventFields = {}) {
   const host = await createHost(backend);
