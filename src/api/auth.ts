@@ -98,10 +98,9 @@ export async function refreshEmailVerification(
   backend: Backend,
 ): Promise<boolean> {
   const user = getCurrentUser(backend);
+  // The token goes first: reload() notifies listeners, whose requests must carry the new claim.
+  await withTimeout(user.getIdToken(true));
   await withTimeout(user.reload());
-  if (user.emailVerified) {
-    await withTimeout(user.getIdToken(true));
-  }
   return user.emailVerified;
 }
 

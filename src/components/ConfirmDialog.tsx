@@ -124,6 +124,8 @@ const useStyles = createThemedStyles(({colours, radii, shadows, spacing}) => ({
     maxHeight: '85%',
     gap: spacing.gutter,
     padding: spacing.gutter,
+    borderWidth: 1,
+    borderColor: colours.border,
     borderRadius: radii.sheet,
     backgroundColor: colours.surface,
     boxShadow: shadows.floating,

@@ -40,7 +40,7 @@ export function FilterChip({
         <Text
           variant="label"
           colour={colour}
-          numberOfLines={1}
+          numberOfLines={hasMenu ? 1 : undefined}
           style={styles.label}>
           {label}
         </Text>
@@ -57,6 +57,7 @@ const useStyles = createThemedStyles(({colours, radii, sizes, spacing}) => ({
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: 3,
   },
   chip: {
     flexDirection: 'row',
@@ -66,7 +67,7 @@ const useStyles = createThemedStyles(({colours, radii, sizes, spacing}) => ({
     paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colours.border,
-    borderRadius: radii.full,
+    borderRadius: radii.searchBar,
     backgroundColor: colours.surface,
   },
   selectedChip: {

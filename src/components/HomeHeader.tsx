@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, useTheme} from '../theme';
 import {Row, Stack} from './Stack';
 import {Text} from './Text';
+import {useIsCompact} from './useIsCompact';
 
 type Props = {
   greeting: string;
@@ -16,21 +17,24 @@ export function HomeHeader({greeting, title, actions}: Props) {
   const {spacing} = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
   return (
     <Row
       gap="sm"
       style={[styles.header, {paddingTop: insets.top + spacing.md}]}>
       <Stack gap="none" isFlexible>
-        <Text
-          variant="small"
-          colour="onBrand"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}>
-          {greeting}
-        </Text>
+        {!isCompact && (
+          <Text
+            variant="small"
+            colour="onBrand"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}>
+            {greeting}
+          </Text>
+        )}
         <Text
           role="heading"
-          variant="display"
+          variant={isCompact ? 'heading' : 'display'}
           colour="onBrand"
           maxFontSizeMultiplier={1.2}>
           {title}

@@ -11,7 +11,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
-import {createThemedStyles, durationsMs, useTheme} from '../theme';
+import {
+  createThemedStyles,
+  durationsMs,
+  ThemeProvider,
+  useTheme,
+} from '../theme';
 import {Backdrop} from './Backdrop';
 import {IconButton} from './IconButton';
 import {KeyboardAvoidingArea} from './KeyboardAvoidingArea';
@@ -38,9 +43,13 @@ export function Sheet({
   isVisible,
   ...panelProps
 }: PanelProps & {isVisible: boolean}) {
+  const {scheme} = useTheme();
   return isVisible ? (
     <Overlay>
-      <SheetPanel {...panelProps} />
+      <ThemeProvider scheme={scheme}>
+        {' '}
+        <SheetPanel {...panelProps} />
+      </ThemeProvider>
     </Overlay>
   ) : null;
 }
@@ -78,7 +87,7 @@ function SheetPanel({
 
   return (
     <KeyboardAvoidingArea
-      style={[styles.container, {paddingTop: insets.top + spacing.xl}]}>
+      style={[styles.container, {paddingTop: insets.top + spacing.sm}]}>
       <Backdrop onDismiss={onClose} />
       <Animated.View
         entering={SlideInDown.duration(durationsMs.medium)}
@@ -121,7 +130,9 @@ function SheetPanel({
           ) : (
             <View style={[styles.content, styles.fullHeight]}>{children}</View>
           )}
-          {!!footer && <View style={styles.content}>{footer}</View>}
+          {!!footer && (
+            <View style={[styles.content, styles.footer]}>{footer}</View>
+          )}
         </Animated.View>
       </Animated.View>
     </KeyboardAvoidingArea>
@@ -155,5 +166,12 @@ const useStyles = createThemedStyles(({colours, radii, sizes, spacing}) => ({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colours.border,
   },
 }));

@@ -38,4 +38,5 @@ export {TextField} from './TextField';
 export {useToast} from './Toast';
 export {Touchable} from './Touchable';
 export {UiProvider} from './UiProvider';
+export {useIsCompact} from './useIsCompact';
 export {createThemedStyles, useTheme} from '../theme';

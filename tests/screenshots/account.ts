@@ -50,7 +50,7 @@ export const scenes: Scenes = {
     await openApp({user: host, route: 'Settings'});
     await waitForText('1 of 3 active events');
     await capture('filled', {height: 1000});
-    await press(/Edit profile/);
+    await press('Maya Okafor');
     await capture('profile');
     await press('Close');
     await press('Sign out');

@@ -108,6 +108,37 @@ export const scenes: Scenes = {
     await capture('discard');
   },
 
+  async banner({
+    backend,
+    page,
+    openApp,
+    press,
+    waitForText,
+    capture,
+    queuePickedFile,
+  }) {
+    const host = await createVerifiedHost(backend);
+    await openApp({user: host, route: 'EventEditor'});
+    await page.getByLabel('Title').fill('Spring Seminar');
+    // A white picture with fine detail is the worst background for the title.
+    queuePickedFile('banner.png', 'image/png', await page.screenshot());
+    await press('Add banner');
+    await waitForText('Change banner');
+    backend.fileServer.setAvailable(false);
+    await press('Publish');
+    await waitForText(/but its banner isn’t/);
+    await capture('failed');
+    backend.fileServer.setAvailable(true);
+    await press('Try again');
+    await waitForText('Registration is open');
+    await capture('dashboard');
+    await page.mouse.move(200, 500);
+    await page.mouse.wheel(0, 400);
+    await capture('scrolled');
+    await page.mouse.wheel(0, -400);
+    await capture('tablet', {width: 1024, height: 900});
+  },
+
   async editorSave({
     backend,
     page,

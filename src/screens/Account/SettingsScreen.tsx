@@ -70,7 +70,6 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
             size={sizes.button}
           />
         }
-        accessibilityLabel={`Edit profile, ${profile.name}`}
         onPress={() => setIsEditingProfile(true)}
       />
       <EmailVerificationNotice />

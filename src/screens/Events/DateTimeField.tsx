@@ -3,7 +3,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import {useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
-import {Field, Row, SelectBox} from '../../components';
+import {Field, Row, SelectBox, useIsCompact} from '../../components';
 import {useDevice} from '../../services';
 
 type Props = {
@@ -22,6 +22,7 @@ export function DateTimeField({
   onChange,
 }: Props) {
   const {DateTimePicker} = useDevice().views;
+  const datePattern = useIsCompact() ? 'd MMM yyyy' : 'EEE d MMM yyyy';
   const [pickerMode, setPickerMode] = useState<'date' | 'time' | null>(null);
 
   function openPicker(mode: 'date' | 'time') {
@@ -34,7 +35,7 @@ export function DateTimeField({
       <Row gap="sm" align="stretch" canWrap>
         <SelectBox
           label={`${label} date`}
-          value={formatDate(value, timeZone, 'EEE d MMM yyyy')}
+          value={formatDate(value, timeZone, datePattern)}
           icon={Calendar}
           isInvalid={!!error}
           onPress={() => openPicker('date')}

@@ -29,7 +29,7 @@ const EMPTY_TEXTS = {
   },
   past: {
     title: 'No past events',
-    message: 'Events move here 12 hours after they end.',
+    message: 'Ended events will be kept here.',
   },
 };
 

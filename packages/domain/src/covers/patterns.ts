@@ -9,6 +9,11 @@ function getFraction(index: number, step: number): number {
   return ((index + 1) * step) % 1;
 }
 
+/** 1 at the top of the view box and 0.15 from `y` = 200 down, where a title is drawn. */
+function getFadeFactor(y: number): number {
+  return Math.max(0.15, Math.min(1, (215 - y) / 100));
+}
+
 export function renderArches(): string {
   return renderRepeated(7, index => {
     const radius = 32 + index * 27;
@@ -20,7 +25,10 @@ export function renderConfetti(): string {
   return renderRepeated(64, index => {
     const x = Math.round(Math.sqrt(getFraction(index, 0.7549)) * 400);
     const y = Math.round(getFraction(index, 0.5698) * 250);
-    const opacity = (0.2 + getFraction(index, 0.318) * 0.55).toFixed(2);
+    const opacity = (
+      (0.2 + getFraction(index, 0.318) * 0.55) *
+      getFadeFactor(y)
+    ).toFixed(2);
     return index % 3 === 0
       ? `<circle cx="${x}" cy="${y}" r="3.5" fill="#fff" fill-opacity="${opacity}"/>`
       : `<rect x="${x}" y="${y}" width="14" height="5" rx="2.5" transform="rotate(${(index * 47) % 180} ${x} ${y})" fill="#fff" fill-opacity="${opacity}"/>`;
@@ -31,8 +39,11 @@ export function renderSeatGrid(): string {
   return renderRepeated(80, index => {
     const column = index % 8;
     const row = Math.floor(index / 8);
-    const opacity = (0.03 + column * 0.04) * getFraction(index, 0.618) + 0.02;
-    return `<rect x="${164 + column * 30}" y="${4 + row * 30}" width="20" height="20" rx="6" fill="#fff" fill-opacity="${opacity.toFixed(2)}"/>`;
+    const y = 4 + row * 30;
+    const opacity =
+      ((0.03 + column * 0.04) * getFraction(index, 0.618) + 0.02) *
+      getFadeFactor(y);
+    return `<rect x="${164 + column * 30}" y="${y}" width="20" height="20" rx="6" fill="#fff" fill-opacity="${opacity.toFixed(2)}"/>`;
   });
 }
 

@@ -9,6 +9,7 @@ import {
   Stack,
   Text,
   Touchable,
+  useIsCompact,
 } from '../../../components';
 import {RegistrationQrSheet} from './RegistrationQrSheet';
 import {useRegistrationLink} from './useRegistrationLink';
@@ -38,6 +39,28 @@ export function RegistrationCard({
   const styles = useStyles();
   const {url, shareLink, copyLink} = useRegistrationLink(event);
   const [isQrVisible, setIsQrVisible] = useState(false);
+  const isCompact = useIsCompact();
+  const actions = (
+    <Row
+      canWrap
+      justify={isCompact ? 'space-around' : undefined}
+      style={styles.actions}>
+      <Button label="Share" variant="text" size="small" onPress={shareLink} />
+      <Button
+        label="Copy link"
+        variant="text"
+        size="small"
+        onPress={copyLink}
+      />
+      <Button
+        label="Save QR"
+        variant="text"
+        size="small"
+        onPress={() => setIsQrVisible(true)}
+      />
+    </Row>
+  );
+
   return (
     <Card style={styles.card}>
       <Row gap="sm">
@@ -47,7 +70,7 @@ export function RegistrationCard({
           style={styles.qr}>
           <QrCode value={url} size={QR_SIZE} label="Registration QR code" />
         </Touchable>
-        <Stack gap="none" isFlexible style={styles.text}>
+        <Stack gap="none" isFlexible style={!isCompact && styles.text}>
           <Text variant="bodyStrong">
             {getRegistrationTitle(event, counters?.headcount ?? 0)}
           </Text>
@@ -58,28 +81,10 @@ export function RegistrationCard({
             ellipsizeMode="middle">
             {url.replace(/^https?:\/\//, '')}
           </Text>
-          <Row canWrap style={styles.actions}>
-            <Button
-              label="Share"
-              variant="text"
-              size="small"
-              onPress={shareLink}
-            />
-            <Button
-              label="Copy link"
-              variant="text"
-              size="small"
-              onPress={copyLink}
-            />
-            <Button
-              label="Save QR"
-              variant="text"
-              size="small"
-              onPress={() => setIsQrVisible(true)}
-            />
-          </Row>
+          {!isCompact && actions}
         </Stack>
       </Row>
+      {isCompact && actions}
       {isQrVisible && (
         <RegistrationQrSheet
           event={event}
@@ -91,8 +96,12 @@ export function RegistrationCard({
 }
 
 const useStyles = createThemedStyles(({radii, spacing}) => ({
-  card: {paddingHorizontal: spacing.sm, paddingVertical: 0},
-  qr: {overflow: 'hidden', borderRadius: radii.chip},
+  card: {gap: 0, paddingHorizontal: spacing.sm, paddingVertical: 0},
+  qr: {
+    marginVertical: spacing.sm,
+    overflow: 'hidden',
+    borderRadius: radii.chip,
+  },
   text: {paddingTop: spacing.md},
   actions: {
     rowGap: 0,

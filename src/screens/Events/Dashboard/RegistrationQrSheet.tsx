@@ -12,6 +12,7 @@ import {
   Row,
   Sheet,
   Text,
+  useIsCompact,
   useToast,
   type QrCodeHandle,
 } from '../../../components';
@@ -33,6 +34,7 @@ export function RegistrationQrSheet({
   const {sharing} = useDevice();
   const toast = useToast();
   const {url, openLink} = useRegistrationLink(event);
+  const isCompact = useIsCompact();
   const qrRef = useRef<QrCodeHandle>(null);
 
   function exportImage(sendFile: (file: OutgoingFile) => Promise<void>) {
@@ -74,14 +76,14 @@ export function RegistrationQrSheet({
       <Row align="stretch">
         <Button
           label="Share QR"
-          icon={Share}
+          icon={isCompact ? undefined : Share}
           variant="secondary"
           onPress={() => exportImage(file => sharing.shareFile(file))}
           style={styles.button}
         />
         <Button
           label="Save image"
-          icon={Download}
+          icon={isCompact ? undefined : Download}
           onPress={() => exportImage(saveImage)}
           style={styles.button}
         />

@@ -6,13 +6,13 @@ import {
   Icon,
   Row,
   Text,
+  useIsCompact,
   useTheme,
 } from '../../../components';
 import {useAppNavigation} from '../../../navigation/routes';
 import type {Tile} from './buildTiles';
 
-/** Window widths at 100% text size, below which a label needs the space. */
-const MIN_WIDTH_FOR_CHEVRON = 360;
+/** A window width at 100% text size. */
 const MIN_WIDTH_FOR_TWO_COLUMNS = 300;
 
 export function TileGrid({eventId, tiles}: {eventId: string; tiles: Tile[]}) {
@@ -20,7 +20,8 @@ export function TileGrid({eventId, tiles}: {eventId: string; tiles: Tile[]}) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const {width, fontScale} = useWindowDimensions();
-  const scaledWidth = width / fontScale;
+  const isSingleColumn = width / fontScale < MIN_WIDTH_FOR_TWO_COLUMNS;
+  const isCompact = useIsCompact();
   return (
     <Row align="stretch" canWrap>
       {tiles.map(({label, icon, route, figure, caption, isHighlighted}) => (
@@ -31,16 +32,13 @@ export function TileGrid({eventId, tiles}: {eventId: string; tiles: Tile[]}) {
             .filter(Boolean)
             .join(', ')}
           onPress={() => navigation.navigate(route, {eventId})}
-          style={[
-            styles.tile,
-            scaledWidth < MIN_WIDTH_FOR_TWO_COLUMNS && styles.wideTile,
-          ]}>
+          style={[styles.tile, isSingleColumn && styles.wideTile]}>
           <Row gap="sm">
             <Icon icon={icon} colour="brandText" />
             <Text variant="label" style={styles.label}>
               {label}
             </Text>
-            {scaledWidth >= MIN_WIDTH_FOR_CHEVRON && (
+            {!isCompact && (
               <Icon
                 icon={ChevronRight}
                 colour="textSecondary"
@@ -65,7 +63,7 @@ export function TileGrid({eventId, tiles}: {eventId: string; tiles: Tile[]}) {
 }
 
 const useStyles = createThemedStyles(({spacing}) => ({
-  tile: {flexGrow: 1, flexBasis: '40%', gap: spacing.sm, padding: spacing.md},
+  tile: {flexGrow: 1, flexBasis: '40%', gap: spacing.xs, padding: spacing.md},
   wideTile: {flexBasis: '100%'},
   label: {flex: 1},
   figures: {columnGap: 6},

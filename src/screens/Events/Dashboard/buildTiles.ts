@@ -31,6 +31,12 @@ export type Tile = {
   isHighlighted?: boolean;
 };
 
+function getGuestsCaption(counters: EventCounters | null): string {
+  return counters && counters.headcount > getRegisteredCount(counters)
+    ? formatCount(counters.headcount, 'person', 'people')
+    : 'registered';
+}
+
 function getSeatingCaption(counters: EventCounters | null): string {
   const unseatedCount = counters ? getUnseatedCount(counters) : 0;
   return unseatedCount > 0
@@ -56,9 +62,7 @@ export function buildTiles(
       icon: Users,
       route: 'Guests',
       figure: formatFigure(counters && getRegisteredCount(counters)),
-      caption: counters
-        ? formatCount(counters.headcount, 'person', 'people')
-        : undefined,
+      caption: getGuestsCaption(counters),
     },
     {
       label: 'Categories',
