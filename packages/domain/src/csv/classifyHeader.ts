@@ -40,7 +40,7 @@ const FIELDS_BY_HEADER = new Map(
 const GUEST_PREFIX_PATTERN =
   /^(primary guest|guest 1|guest|attendee|invitee|participant|member|contact|primary|your)( s)? /;
 const PURCHASER_PREFIX_PATTERN =
-  /^(buyer|purchaser|billing|order|customer)( s)? /;
+  /^(buyer|purchaser|billing|order|parent|guardian)( s)? /;
 const COMPANION_PATTERN =
   /\b(partners?|plus ?ones?|plus 1|companions?|child ?\d|guest ?[2-9]|(additional|extra|other) guests?|spouse (first|last))\b/;
 // Columns about another person or thing, and columns that describe a value rather than hold it.
@@ -64,6 +64,13 @@ const KEYWORD_RULES: readonly {
     rank: KEYWORD_RANK,
     pattern: /phone|telefo|\b(mobile?|cell|tel|whatsapp)\b/,
     exclusion: /\b(type|label|country code)$/,
+  },
+  {
+    field: 'companion',
+    rank: KEYWORD_RANK,
+    pattern:
+      /\b(not including|excluding|besides|other than) you|\b(guests?|people)\b.*\bbring(ing)?\b|\bbring(ing)? (a )?guests?/,
+    exclusion: /^(?!.*not incl).*\bincl/,
   },
   {
     field: 'partySize',
@@ -102,6 +109,13 @@ const KEYWORD_RULES: readonly {
     rank: WEAK_RANK,
     pattern:
       /^(guests?|guest 1|attendees?|invitees?|participants?|contact|person|who|display name|name on (envelope|invitation)|gast|invite|invitado|convidado)$/,
+  },
+  {
+    field: 'name',
+    rank: WEAK_RANK,
+    pattern: /^\w+( s)? name$/,
+    exclusion:
+      /^(event|ticket|table|user|file|screen|nick|maiden|street|team|short|product)\b/,
   },
   {
     field: 'partySize',

@@ -60,6 +60,10 @@ describe('readCsvTable', () => {
     expect(rows.map(row => row.rowNumber)).toEqual([2, 3, 4]);
   });
 
+  it('ignores any number of empty rows at the end', () => {
+    expect(readText(buildFile(1) + '\n,'.repeat(100_000)).rows).toHaveLength(1);
+  });
+
   it('accepts 2,000 rows', () => {
     expect(readText(buildFile(2000)).rows).toHaveLength(2000);
   });
@@ -84,6 +88,11 @@ describe('readCsvTable', () => {
       'a quote that a later field closes',
       Buffer.from('name,email\n"Bo,b@x.test\n"Cy",c@x.test'),
       /^Row 2: A quotation mark/,
+    ],
+    [
+      'a guest below 20,000 empty rows',
+      Buffer.from(`${buildFile(1)}${'\n'.repeat(20_000)}Bo`),
+      /more than 2,000 rows/,
     ],
     ['2,001 rows', Buffer.from(buildFile(2001)), /more than 2,000 rows/],
     [

@@ -12,6 +12,10 @@ import type {CsvRow, CsvTable} from './types';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 25;
+const HEADER_SEARCH_LENGTH = 200_000;
+/** Bounds the time spent on a file of empty rows. */
+const MAX_ROW_NUMBER = 20_000;
+const PADDING_PATTERN = /[\s,;|]/;
 // ZIP (.xlsx, .ods, .numbers) and the compound file format (.xls).
 const WORKBOOK_SIGNATURES = [
   [0x50, 0x4b, 0x03, 0x04],
@@ -29,6 +33,15 @@ function decodeText(bytes: Uint8Array): string {
   }
 }
 
+/** A spreadsheet can append a million rows of delimiters alone. */
+function trimTrailingPadding(text: string): string {
+  let length = text.length;
+  while (length > 0 && PADDING_PATTERN.test(text.charAt(length - 1))) {
+    length -= 1;
+  }
+  return text.slice(0, length);
+}
+
 function normalizeText(text: string): string {
   return (
     text
@@ -36,7 +49,6 @@ function normalizeText(text: string): string {
       .replace(/\r\r?\n|\r/g, '\n')
       // Excel reads this line as a setting and does not number it.
       .replace(/^"?sep=.?"?\n/i, '')
-      .trimEnd()
   );
 }
 
@@ -63,13 +75,17 @@ function parseRows(text: string, delimiter: string, maxRowCount: number) {
         } else if (cells.some(Boolean)) {
           rows.push({rowNumber, cells});
         }
-        if (errors.length > 0 || rows.length >= maxRowCount) {
+        if (
+          errors.length > 0 ||
+          rows.length >= maxRowCount ||
+          rowNumber > MAX_ROW_NUMBER
+        ) {
           parser.abort();
         }
       },
     },
   );
-  return {rows, errorRowNumber};
+  return {rows, errorRowNumber, isTruncated: rowNumber > MAX_ROW_NUMBER};
 }
 
 // Papa Parse guesses the delimiter from row widths, which a title or "Berg, Ola" misleads.
@@ -95,7 +111,7 @@ export function readCsvTable(bytes: Uint8Array): CsvTable {
   ) {
     throw new CsvFileError('workbook');
   }
-  const text = normalizeText(decodeText(bytes));
+  const text = trimTrailingPadding(normalizeText(decodeText(bytes)));
   if (text.includes('\0')) {
     throw new CsvFileError('not_utf8');
   }
@@ -103,7 +119,7 @@ export function readCsvTable(bytes: Uint8Array): CsvTable {
     throw new CsvFileError('vcard');
   }
 
-  const layout = findLayout(text);
+  const layout = findLayout(text.slice(0, HEADER_SEARCH_LENGTH));
   const parsed = parseRows(
     text,
     layout?.delimiter ?? ',',
@@ -111,6 +127,9 @@ export function readCsvTable(bytes: Uint8Array): CsvTable {
   );
   if (parsed.errorRowNumber !== undefined) {
     throw new CsvFileError('unclosed_quote', parsed.errorRowNumber);
+  }
+  if (parsed.isTruncated) {
+    throw new CsvFileError('too_many_rows');
   }
   if (!layout) {
     throw new CsvFileError('no_rows');

@@ -1,4 +1,10 @@
-import {isPlaceholder, parseCount, parseYesNo} from './cellValues';
+import {
+  isEmailLike,
+  isPhoneLike,
+  isPlaceholder,
+  parseCount,
+  parseYesNo,
+} from './cellValues';
 import type {ColumnMapping, CsvField} from './types';
 
 export interface MappedColumn {
@@ -21,14 +27,16 @@ export interface RowValues {
   attendanceAnswers: string[];
 }
 
-const MOBILE_HEADER_PATTERN = /mobil|cell|handy|portable|m[oó]vil|celular/i;
+// A mobile number beats a landline, and an attendee's own details beat those of the order.
+const PREFERRED_HEADER_PATTERN =
+  /mobil|cell|handy|portable|m[oó]vil|celular|^attendee/i;
 const LIST_HEADER_PATTERN =
   /^(tags|labels|groups|categories|kategorien|group membership)\b/i;
 const GOOGLE_VALUE_SEPARATOR = ':::';
 const CJK_PATTERN = /^[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]+$/;
 const UNNAMED_COMPANION_PATTERN = /^(guest|and guest|plus.?one|\+ ?1)$/i;
 
-/** Lists the imported columns in order of preference: file order, with mobile numbers first. */
+/** Lists the imported columns in order of preference: file order, with the preferred contact details first. */
 export function listMappedColumns(
   headers: readonly string[],
   mapping: ColumnMapping,
@@ -39,11 +47,12 @@ export function listMappedColumns(
       ? [{index, field, isList: LIST_HEADER_PATTERN.test(header)}]
       : [];
   });
-  const isMobile = ({index, field}: MappedColumn) =>
-    field === 'phone' && MOBILE_HEADER_PATTERN.test(headers[index]!);
+  const isPreferred = ({index, field}: MappedColumn) =>
+    (field === 'phone' || field === 'email') &&
+    PREFERRED_HEADER_PATTERN.test(headers[index]!);
   return [
-    ...columns.filter(isMobile),
-    ...columns.filter(column => !isMobile(column)),
+    ...columns.filter(isPreferred),
+    ...columns.filter(column => !isPreferred(column)),
   ];
 }
 
@@ -131,6 +140,14 @@ function readCompanions(
   };
 }
 
+/** A column such as "Email or phone" holds both. */
+function resolveContactField(field: CsvField, value: string): CsvField {
+  if (field === 'email' && isPhoneLike(value)) {
+    return 'phone';
+  }
+  return field === 'phone' && isEmailLike(value) ? 'email' : field;
+}
+
 export function readRowValues(
   cells: readonly string[],
   columns: readonly MappedColumn[],
@@ -141,7 +158,7 @@ export function readRowValues(
     const value =
       cell && field === 'category' ? extractCategory(cell, isList) : cell;
     if (value && !isPlaceholder(value)) {
-      (values[field] ??= []).push(value);
+      (values[resolveContactField(field, value)] ??= []).push(value);
     }
   }
   return {

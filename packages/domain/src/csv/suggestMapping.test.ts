@@ -172,6 +172,36 @@ describe('the suggested mapping', () => {
       {name: '山田花子', partySize: 2},
     ],
     [
+      'pretix',
+      'Order code,Email,Attendee name,Attendee email',
+      'AB1,bo@example.test,Ana Ruiz,ana@example.test',
+      {},
+    ],
+    [
+      'a sheet of delegates',
+      'Company,Delegate Name,Email',
+      'Acme,Ana Ruiz,ana@example.test',
+      {},
+    ],
+    [
+      'a sheet with parents’ details',
+      'Parent name,Child’s name,Parent phone',
+      `Bo Lee,Ana Ruiz,${PHONE}`,
+      {email: null, phone: PHONE},
+    ],
+    [
+      'a sheet with one contact column',
+      'Name,Email or phone',
+      `Ana Ruiz,${PHONE}`,
+      {email: null, phone: PHONE},
+    ],
+    [
+      'a form that counts other guests',
+      'Name,Email,Number of guests (not including you)',
+      'Ana Ruiz,ana@example.test,2',
+      {partySize: 3},
+    ],
+    [
       'a sheet in an unlisted language',
       'Vārds,E-pasts',
       'Ana Ruiz,ana@example.test',

@@ -109,7 +109,8 @@ function matchColumn(
     return {field: 'household', rank: WEAK_RANK};
   }
   const isContradicted =
-    (match.field === 'email' && !samples.some(value => value.includes('@'))) ||
+    (match.field === 'email' &&
+      !samples.some(value => value.includes('@') || isPhoneLike(value))) ||
     (match.field === 'phone' && !samples.some(value => /\d/.test(value))) ||
     (match.field === 'partySize' &&
       match.rank >= WEAK_RANK &&
