@@ -57,13 +57,15 @@ export async function linkRegistrations(
   _input: unknown,
   context: OperationContext,
 ): Promise<OperationOutput<'linkRegistrations'>> {
-  const {userId, email, isEmailVerified} = requireCaller(context);
-  if (!isEmailVerified) {
+  const {userId} = requireCaller(context);
+  // The ID token's `email_verified` claim stays stale for up to an hour.
+  const {email, emailVerified} = await context.auth.getUser(userId);
+  if (!emailVerified || email === undefined) {
     return {linkedCount: 0};
   }
   const claims = await context.firestore
     .collectionGroup('emailClaims')
-    .where('email', '==', email)
+    .where('email', '==', email.toLowerCase())
     .get();
   const results = await Promise.all(
     claims.docs.map(claim =>

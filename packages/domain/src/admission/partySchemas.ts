@@ -97,12 +97,25 @@ export function createPartyDetailsSchema(
     });
 }
 
-/** The registration form of `event`, on the web and in the app. */
-export function createRegistrationSchema(
-  event: Pick<Event, 'questions' | 'maxPartySize'>,
-) {
+type RegistrationRules = Pick<Event, 'questions' | 'maxPartySize'>;
+
+function buildRegistrationSchema(event: RegistrationRules) {
   const {name, email, phone} = registrationSchema.shape;
   return createPartyDetailsSchema(event).safeExtend({name, email, phone});
+}
+
+// Building a schema costs far more than a parse, and the requests of a rush share one event object.
+const registrationSchemas = new WeakMap<
+  RegistrationRules,
+  ReturnType<typeof buildRegistrationSchema>
+>();
+
+/** The registration form of `event`, on the web and in the app. */
+export function createRegistrationSchema(event: RegistrationRules) {
+  const schema =
+    registrationSchemas.get(event) ?? buildRegistrationSchema(event);
+  registrationSchemas.set(event, schema);
+  return schema;
 }
 
 /** Drops the names beyond the party's size, and trailing empty ones. */
