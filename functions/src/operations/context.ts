@@ -8,7 +8,6 @@ export type Caller = {
   userId: string;
   /** Lower-cased. */
   email: string;
-  isEmailVerified: boolean;
   /** When the password was last entered. */
   authenticatedAt: number;
 };
@@ -30,7 +29,6 @@ export function createCaller(token: DecodedIdToken): Caller {
   return {
     userId: token.uid,
     email: token.email.toLowerCase(),
-    isEmailVerified: token.email_verified === true,
     authenticatedAt: token.auth_time * 1000,
   };
 }
