@@ -1,7 +1,7 @@
 import type {CheckInCounts} from '@foyer/domain/checkIn';
 import {getEventStatus} from '@foyer/domain/events';
 import {useIsFocused} from '@react-navigation/native';
-import {useCallback, useMemo} from 'react';
+import {useCallback, useState} from 'react';
 import {pollCheckInCounts} from '../api/checkIns';
 import {getCorrectedTime} from '../store/clockSlice';
 import {useAppSelector} from '../store/hooks';
@@ -10,7 +10,7 @@ import {
   selectIsRosterLive,
   selectRoster,
 } from '../store/rosterSelectors';
-import type {Resource} from './resource';
+import {getResourceData, type Resource} from './resource';
 import {useIsOnline} from './useIsOnline';
 import {useSubscription, type Subscribe} from './useSubscription';
 
@@ -45,11 +45,18 @@ export function useCheckInCounts(eventId: string): Resource<CheckInCounts> {
     isFocused && isOnline && !isRosterLive ? subscribe : null,
   );
 
-  return useMemo(
-    () =>
-      rosterCounts && queriedCounts.status !== 'ready'
-        ? {status: 'ready', data: rosterCounts}
-        : queriedCounts,
-    [rosterCounts, queriedCounts],
-  );
+  // A screen stays visible while it loses focus, so its counts must not fall back to loading.
+  const [lastResult, setLastResult] = useState<{
+    eventId: string;
+    counts: CheckInCounts;
+  } | null>(null);
+  const currentCounts =
+    isRosterLive || !isOnline ? rosterCounts : getResourceData(queriedCounts);
+  if (currentCounts && currentCounts !== lastResult?.counts) {
+    setLastResult({eventId, counts: currentCounts});
+  }
+  const counts =
+    currentCounts ??
+    (lastResult?.eventId === eventId ? lastResult.counts : rosterCounts);
+  return counts ? {status: 'ready', data: counts} : queriedCounts;
 }

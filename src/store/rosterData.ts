@@ -22,22 +22,37 @@ type ListRules<T> = {
   merge?: (storedDocument: T, receivedDocument: T) => T;
 };
 
-export function sortByName<T extends {id: string}>(
-  documents: T[],
+/** Uses binary search, because sorting 10,000 guests again for each new one would block the scanner. */
+export function insertByName<T extends {id: string}>(
+  sortedDocuments: readonly T[],
+  addedDocuments: readonly T[],
   getSortName: (document: T) => string,
 ): T[] {
-  return documents.sort(
-    (left, right) =>
-      compareNames(getSortName(left), getSortName(right)) ||
-      (left.id < right.id ? -1 : 1),
-  );
+  const compareDocuments = (left: T, right: T) =>
+    compareNames(getSortName(left), getSortName(right)) ||
+    (left.id < right.id ? -1 : 1);
+  const documents = [...sortedDocuments];
+  let startIndex = 0;
+  for (const document of [...addedDocuments].sort(compareDocuments)) {
+    let endIndex = documents.length;
+    while (startIndex < endIndex) {
+      const middleIndex = Math.floor((startIndex + endIndex) / 2);
+      if (compareDocuments(documents[middleIndex]!, document) < 0) {
+        startIndex = middleIndex + 1;
+      } else {
+        endIndex = middleIndex;
+      }
+    }
+    documents.splice(startIndex++, 0, document);
+  }
+  return documents;
 }
 
 /** Keeps the identity of each unchanged document, and of `storedDocuments` if none changed. */
 function applyCollectionChange<T extends {id: string}>(
   storedDocuments: T[],
   change: CollectionChange<T> | undefined,
-  {getSortName, merge}: ListRules<T>,
+  {getSortName, merge = (_stored, received) => received}: ListRules<T>,
 ): T[] {
   if (!change) {
     return storedDocuments;
@@ -48,17 +63,17 @@ function applyCollectionChange<T extends {id: string}>(
   const removedIds = new Set(change.removedIds);
   const documents: T[] = [];
   let isChanged = false;
-  let isSorted = true;
 
   for (const stored of storedDocuments) {
     const received = receivedById.get(stored.id);
-    if (received) {
+    if (received && getSortName(received) !== getSortName(stored)) {
+      receivedById.set(stored.id, merge(stored, received));
+    } else if (received) {
       receivedById.delete(stored.id);
-      const merged = merge?.(stored, received) ?? received;
-      const document = isEqual(stored, merged) ? stored : merged;
-      documents.push(document);
-      isChanged ||= document !== stored;
-      isSorted &&= getSortName(document) === getSortName(stored);
+      const merged = merge(stored, received);
+      const isSame = isEqual(stored, merged);
+      documents.push(isSame ? stored : merged);
+      isChanged ||= !isSame;
     } else if (change.isComplete || removedIds.has(stored.id)) {
       isChanged = true;
     } else {
@@ -66,8 +81,8 @@ function applyCollectionChange<T extends {id: string}>(
     }
   }
 
-  if (receivedById.size > 0 || !isSorted) {
-    return sortByName([...documents, ...receivedById.values()], getSortName);
+  if (receivedById.size > 0) {
+    return insertByName(documents, [...receivedById.values()], getSortName);
   }
   return isChanged ? documents : storedDocuments;
 }

@@ -14,7 +14,7 @@ import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import type {RosterDocuments} from '../api/roster';
 import {selectEventEntries, type EntriesByGuestId} from './checkInQueueSlice';
 import type {RootState} from './createStore';
-import {sortByName} from './rosterData';
+import {insertByName} from './rosterData';
 
 /** `guests` is sorted by name and includes this phone's pending check-ins and walk-ins. */
 export type Roster = RosterDocuments & {
@@ -45,10 +45,10 @@ const getGuestLists = weakMapMemoize(
       }
     }
     const guests = [...guestsById.values()];
-    const hasWalkIns = guests.length > storedGuests.length;
+    const walkIns = guests.splice(storedGuests.length);
     return {
       guestsById,
-      guests: hasWalkIns ? sortByName(guests, guest => guest.name) : guests,
+      guests: insertByName(guests, walkIns, guest => guest.name),
     };
   },
 );

@@ -1,12 +1,12 @@
 import {paths} from '@foyer/domain/model';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {waitForStoredGuest} from '../door/doorFixtures';
+import {press} from '../support/interactions';
 import {
   findGreenCard,
   findRedCard,
   openRoute,
   openScanner,
-  press,
   scan,
 } from '../screens/door/doorScreen';
 import {

@@ -30,8 +30,12 @@ export async function startHeadlessPhone(
   const storedItems = new Map<string, string>();
   const storage: Storage = {
     getItem: async key => storedItems.get(key) ?? null,
-    setItem: async (key, value) => void storedItems.set(key, value),
-    removeItem: async key => void storedItems.delete(key),
+    async setItem(key, value) {
+      storedItems.set(key, value);
+    },
+    async removeItem(key) {
+      storedItems.delete(key);
+    },
     getAllKeys: async () => [...storedItems.keys()],
   };
   let isOnline = true;

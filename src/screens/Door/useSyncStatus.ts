@@ -14,7 +14,7 @@ import {joinDetails, type DoorData} from './guestDetails';
 type SyncStatus = {
   icon: LucideIcon;
   label: string;
-  /** Null while everything is synced. */
+  /** Null while the server is reachable. */
   lastSyncLabel: string | null;
 };
 
@@ -42,6 +42,6 @@ export function useSyncStatus({event, roster}: DoorData): SyncStatus {
     };
   }
   return pendingLabel
-    ? {icon: CloudUpload, label: pendingLabel, lastSyncLabel}
+    ? {icon: CloudUpload, label: pendingLabel, lastSyncLabel: null}
     : {icon: CloudCheck, label: 'Up to date', lastSyncLabel: null};
 }

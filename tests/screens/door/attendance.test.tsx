@@ -3,7 +3,8 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {disableNetwork} from 'firebase/firestore';
 import {createDoorEvent} from '../../door/doorFixtures';
 import {endEvent, setUpTestBackend} from '../../support';
-import {openRoute, press} from './doorScreen';
+import {press} from '../../support/interactions';
+import {openRoute} from './doorScreen';
 
 const backend = setUpTestBackend({deliversNotifications: false});
 const GUEST_ROWS = [

@@ -1,5 +1,5 @@
 import type {Event, Guest} from '@foyer/domain/model';
-import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {act, screen, within} from '@testing-library/react-native';
 import {getTicketPayload} from '../../door/doorFixtures';
 import {waitUntil, type TestUser} from '../../support';
 import {renderApp} from '../../support/renderApp';
@@ -53,12 +53,4 @@ export async function findGreenCard() {
 
 export async function findRedCard() {
   return within(await screen.findByTestId('scan-card-refused'));
-}
-
-export async function press(name: string | RegExp) {
-  const button = await screen.findByRole('button', {name});
-  // The handler's promise is not returned, since it may wait for a dialog.
-  await act(async () => {
-    fireEvent.press(button);
-  });
 }

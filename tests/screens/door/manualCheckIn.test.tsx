@@ -11,7 +11,8 @@ import {
   updateStoredEvent,
   waitUntil,
 } from '../../support';
-import {findGreenCard, openScanner, press, scan} from './doorScreen';
+import {press} from '../../support/interactions';
+import {findGreenCard, openScanner, scan} from './doorScreen';
 
 const backend = setUpTestBackend({deliversNotifications: false});
 
@@ -106,7 +107,7 @@ it('checks in a guest who had declined, outside the percentage', async () => {
   await openScanner(host, event);
 
   await searchFor('Guest 1');
-  await press(/^Guest 1.*Not coming$/);
+  await press(/^Guest 1.*Not coming$/s);
 
   expect(
     (await findGreenCard()).getByText('Had replied not coming'),
@@ -206,6 +207,7 @@ it('lists a double entry with both phones until it is reviewed', async () => {
     ),
   ).toEqual(['Front', 'Side']);
   await press('Mark Guest 1 as reviewed');
+  await screen.findByText('Marked as reviewed');
 
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
 });

@@ -16,11 +16,11 @@ import {
   waitUntil,
 } from '../../support';
 import {renderApp} from '../../support/renderApp';
+import {press} from '../../support/interactions';
 import {
   findGreenCard,
   findRedCard,
   openScanner,
-  press,
   scan,
   waitUntilReadyOffline,
 } from './doorScreen';

@@ -144,6 +144,7 @@ export function AttendanceOverview({data}: {data: DoorData}) {
         renderItem={renderGuest}
         keyExtractor={guest => guest.id}
         ListHeaderComponent={header}
+        maintainVisibleContentPosition={{autoscrollToTopThreshold: 1}}
         showsVerticalScrollIndicator={false}
       />
       {selectedGuest && (

@@ -91,7 +91,7 @@ export function ScannerHeader({data, torch}: Props) {
 const useStyles = createThemedStyles(({colours, sizes, spacing}) => ({
   // The scrim keeps white text readable over a bright camera image.
   header: {backgroundColor: colours.scrim},
-  // Tall enough for the last sync line, so the camera overlay does not shift with each scan.
+  // Tall enough for the last sync line, so the camera overlay does not shift when the signal drops.
   bar: {
     minHeight: sizes.header + spacing.md,
     paddingHorizontal: spacing.gutter,

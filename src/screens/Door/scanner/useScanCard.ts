@@ -1,6 +1,6 @@
 import {createFrameFilter, type WalkIn} from '@foyer/domain/checkIn';
 import type {Guest} from '@foyer/domain/model';
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useDevice} from '../../../services';
 import {useAppStore} from '../../../store/hooks';
 import type {ScanResult} from '../../../sync/checkInCommands';
@@ -48,13 +48,18 @@ export function useScanCard(eventId: string) {
       }
     }
 
-    async function showManualResult(result: Promise<ScanResult>) {
+    function cancelLookup() {
       presentationCount += 1;
+    }
+
+    async function showManualResult(result: Promise<ScanResult>) {
+      cancelLookup();
       showResult(await result);
     }
 
     return {
       scanCode,
+      cancelLookup,
       checkInGuest: (guest: Guest) =>
         showManualResult(commands.checkInGuest(guest)),
       addWalkIn: (walkIn: WalkIn) =>
@@ -74,6 +79,8 @@ export function useScanCard(eventId: string) {
       },
     };
   }, [commands, haptics, store]);
+
+  useEffect(() => actions.cancelLookup, [actions]);
 
   return {card, actions};
 }
