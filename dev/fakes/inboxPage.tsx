@@ -1,4 +1,4 @@
-/** @jsxImportSource preact */
+/** @jsxRuntime automatic @jsxImportSource preact */
 import {createServer} from 'node:http';
 import express from 'express';
 import type {ComponentChildren} from 'preact';

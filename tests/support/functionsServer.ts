@@ -2,6 +2,7 @@ import {createServer} from 'node:http';
 import express, {type Request, type Response} from 'express';
 import {closeHttpServer, listenOnLoopback} from '../../dev/loopback';
 import type {createFunctions} from '../../functions/src/createFunctions';
+import {waitUntil} from './waitUntil';
 
 export type FunctionsInstance = ReturnType<typeof createFunctions>;
 
@@ -24,6 +25,8 @@ const BODY_OPTIONS = {
 export async function startFunctionsServer(instances: FunctionsInstance[]) {
   const responsesToDrop = new Set<string>();
   let requestCount = 0;
+  // A client can disconnect while its handler still runs, so track the handler's end().
+  const openResponses = new Set<Response>();
 
   const app = express().use(
     express.json(BODY_OPTIONS),
@@ -36,9 +39,14 @@ export async function startFunctionsServer(instances: FunctionsInstance[]) {
   for (const name of HTTP_FUNCTION_NAMES) {
     app.use(`/${name}`, (request: Request, response: Response) => {
       const target = request.body?.data?.name ?? name;
-      if (request.method === 'POST' && responsesToDrop.delete(target)) {
-        response.end = () => response.destroy();
-      }
+      const isDropped =
+        request.method === 'POST' && responsesToDrop.delete(target);
+      const endResponse = response.end.bind(response);
+      openResponses.add(response);
+      response.end = (...args) => {
+        openResponses.delete(response);
+        return isDropped ? response.destroy() : endResponse(...args);
+      };
       requestCount += 1;
       return instances[requestCount % instances.length][name](
         request,
@@ -54,6 +62,11 @@ export async function startFunctionsServer(instances: FunctionsInstance[]) {
     dropNextResponse(name: string) {
       responsesToDrop.add(name);
     },
-    stop: () => closeHttpServer(server),
+    async stop() {
+      await waitUntil(() =>
+        [...openResponses].every(response => response.headersSent),
+      );
+      await closeHttpServer(server);
+    },
   };
 }

@@ -1,0 +1,15 @@
+import {buildApp, PLATFORMS} from './buildApp';
+import {buildFunctions} from './buildFunctions';
+import {runScript} from './runScript';
+
+runScript(async () => {
+  await buildFunctions();
+  console.log('functions: build/functions');
+  if (process.argv.includes('--functions-only')) {
+    return;
+  }
+  for (const platform of PLATFORMS) {
+    const sizeBytes = await buildApp(platform);
+    console.log(`${platform}: ${sizeBytes} bytes of Hermes bytecode`);
+  }
+});

@@ -1,0 +1,6 @@
+import {startPreview} from '../../dev/preview/startPreview';
+
+startPreview({mode: 'test'}).then(preview => {
+  process.once('disconnect', () => preview.stop().then(() => process.exit()));
+  process.send(preview.url);
+});
