@@ -99,6 +99,7 @@ div:has(> input[role='switch']) > div:nth-child(1) {
   border-radius: 16px !important;
 }
 div:has(> input[role='switch']) > div:nth-child(2) {
+  top: 2px;
   inset-inline-start: 2px !important;
   width: 27px !important;
   height: 27px !important;

@@ -66,7 +66,7 @@ export function useRegistration(
   if (isMissing) {
     return {status: 'ready', data: null};
   }
-  if (account.status === 'error') {
+  if (account.status === 'error' || account.status === 'offline') {
     return account;
   }
   return isOnline ? {status: 'loading'} : {status: 'offline'};

@@ -46,7 +46,7 @@ export const links: Links = {
   subscribe: () => () => undefined,
   openUrl,
   openSettings: async () =>
-    window.alert('On a phone, this opens the system settings.'),
+    console.info('On a phone, this opens the system settings.'),
   openMaps: query =>
     openUrl(
       `https://www.openstreetmap.org/search?${new URLSearchParams({query})}`,

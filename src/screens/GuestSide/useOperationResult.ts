@@ -9,8 +9,8 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {useOperationCaller} from '../../hooks/useOperation';
 
 /**
- * Calls an operation until it has succeeded once: on mount, on reconnect and on
- * retry. The result is kept, so a form under it survives going offline. `input` must be memoized.
+ * Calls an operation once, as soon as the device is online. The result is kept,
+ * so a form under it survives going offline. `input` must be memoized.
  */
 export function useOperationResult<Name extends OperationName>(
   name: Name,
