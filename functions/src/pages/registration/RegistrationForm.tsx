@@ -75,7 +75,7 @@ export function RegistrationForm(props: Props) {
   return (
     <>
       <div class="row">
-        <h2 class="grow">{isWaitlistOnly ? 'Waitlist' : 'Save your place'}</h2>
+        <h2 class="grow">{isWaitlistOnly ? 'Waitlist' : 'Registration'}</h2>
         {remainingCapacityLabel && (
           <span class="chip">{remainingCapacityLabel}</span>
         )}

@@ -44,14 +44,16 @@ p,h1{text-wrap:pretty}
 .badge{display:grid;place-content:center;width:64px;height:64px;background:var(--brandTint);border-radius:50%;color:var(--brandText)}
 .success{background:var(--successTint);color:var(--successText)}
 .danger{background:var(--dangerTint);color:var(--dangerText)}
-.outcome{display:grid;justify-items:center;gap:8px;padding:8px 0;text-align:center;text-wrap:balance}
+.outcome{display:grid;grid-template-columns:100%;justify-items:center;gap:8px;padding:8px 0;text-align:center;text-wrap:balance}
 .outcome h2{margin-top:8px;font-size:1.5rem}
 .hero{position:relative;isolation:isolate;display:flex;flex-direction:column;justify-content:end;gap:6px;min-height:260px;padding:72px 20px 20px;overflow:hidden;background:#222;color:var(--onDark)}
 .hero img,.hero:before{position:absolute;inset:0;z-index:-2;width:100%;height:100%;object-fit:cover}
 .hero:before{content:"";z-index:-1;background:linear-gradient(#0000 20%,#000b)}
 .hero:has(.banner):before{background:linear-gradient(#0000 10%,#0008 55%,#000c)}
+.hero.long-title:before{background:linear-gradient(#0006,#000c)}
+.hero.long-title h1{font-size:clamp(1.25rem,3.5vw,2rem)}
 .message-page{display:grid;place-content:center;justify-items:center;gap:12px;max-width:420px;padding:48px 20px;text-align:center}
-.message-page svg{margin-bottom:12px;padding:28px;background:var(--brandTint);border-radius:50%;color:var(--brand)}
+.message-page svg{margin-bottom:12px;padding:28px;overflow:visible;background:var(--brandTint);border-radius:50%;color:var(--brand)}
 footer{display:flex;flex-wrap:wrap;align-items:center;justify-content:space-between;gap:0 16px;width:100%;max-width:1000px;margin:0 auto;padding:8px 20px 20px;font-size:.875rem}
 .wordmark{display:flex;align-items:center;gap:6px;min-height:44px;font-size:1.125rem;font-weight:700;letter-spacing:-.02em}
 .wordmark svg{color:var(--brand)}

@@ -2,6 +2,7 @@ export const guestPageStyles = `
 .ticket{padding:0;overflow:hidden}
 .ticket .hero{min-height:168px;padding-top:56px}
 .ticket h1{font-size:1.5rem}
+.ticket .hero.long-title h1{font-size:1.25rem}
 .ticket dl{position:relative;display:flex;gap:24px;padding:16px 20px;border-bottom:2px dashed var(--border)}
 .ticket dl:before,.ticket dl:after{content:"";position:absolute;bottom:-13px;left:-12px;width:24px;height:24px;background:var(--border);border-radius:50%}
 .ticket dl:after{left:auto;right:-12px}
