@@ -61,7 +61,7 @@ export function Toolbar({
               }}>
               <Touchable
                 aria-label={`Add a ${SHAPE_NAMES[shape].singular}`}
-                onPress={() => onAddTable(shape)}
+                onPress={() => !controller.isDragRelease() && onAddTable(shape)}
                 style={styles.shape}>
                 {hasIcons && (
                   <Icon icon={SHAPE_ICONS[shape]} size={sizes.iconSmall} />

@@ -43,3 +43,38 @@ export async function dragPointer(page: Page, start: Point, end: Point) {
   await startPointerDrag(page, start, end);
   await page.mouse.up();
 }
+
+/** Counts React's commits in `window.reactCommitCount`, through the hook that its developer tools use. */
+export async function installCommitCounter(page: Page) {
+  await page.addInitScript(`
+    window.reactCommitCount = 0;
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+      supportsFiber: true,
+      inject: () => 1,
+      onCommitFiberRoot: () => void (window.reactCommitCount += 1),
+    };
+  `);
+}
+
+export function readCommitCount(page: Page): Promise<number> {
+  return page.evaluate('window.reactCommitCount');
+}
+
+/** Returns a function that reports the fingers now on the screen; an empty list lifts them. */
+export async function createTouchscreen(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  let isTouching = false;
+  return async (points: Point[]) => {
+    const type =
+      points.length === 0
+        ? 'touchEnd'
+        : isTouching
+          ? 'touchMove'
+          : 'touchStart';
+    isTouching = points.length > 0;
+    await session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: points.map((point, id) => ({...point, id})),
+    });
+  };
+}

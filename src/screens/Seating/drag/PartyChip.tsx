@@ -66,7 +66,7 @@ export function PartyChip({guest, seating, controller}: Props) {
         : seatTarget.get();
     },
     (next, previous) => {
-      if (JSON.stringify(next) !== JSON.stringify(previous)) {
+      if (next !== previous) {
         scheduleOnRN(scheduleTarget, next);
       }
     },

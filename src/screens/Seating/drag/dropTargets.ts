@@ -153,6 +153,14 @@ export function findSeatTarget(
   };
 }
 
+export function isSameTarget(
+  first: SeatTarget | null,
+  second: SeatTarget | null,
+): boolean {
+  'worklet';
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
 export function hasCollision(
   scene: Scene,
   itemId: string,

@@ -55,7 +55,7 @@ export const DrawerRow = memo(function DrawerRowView({
           title={formatPartyName(guest)}
           subtitle={subtitle}
           trailing={null}
-          onPress={() => onPress(guest.id)}
+          onPress={() => !controller.isDragRelease() && onPress(guest.id)}
         />
       </DragSource>
       {isDraggable && (
