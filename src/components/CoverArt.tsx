@@ -1,10 +1,10 @@
 import {renderCoverSvg, type CoverName} from '@foyer/domain/covers';
-import {memo, useId} from 'react';
+import {useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop, SvgXml} from 'react-native-svg';
 
 /** A generated cover that fills its parent. */
-export const CoverArt = memo(function CoverArt({name}: {name: CoverName}) {
+export function CoverArt({name}: {name: CoverName}) {
   const gradientId = useId();
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -15,7 +15,7 @@ export const CoverArt = memo(function CoverArt({name}: {name: CoverName}) {
       />
     </View>
   );
-});
+}
 
 /** Darkens its parent towards the bottom, so that white text is legible on any picture. */
 export function CoverScrim({topOpacity}: {topOpacity: number}) {

@@ -36,6 +36,7 @@ export function OptionSheet<Value>({
   ...sheetProps
 }: Props<Value>) {
   const styles = useStyles();
+  const hasColours = options.some(option => option.colour);
   return (
     <Sheet {...sheetProps}>
       <View style={styles.list}>
@@ -52,8 +53,13 @@ export function OptionSheet<Value>({
                 value === selectedValue ? `${label}, selected` : label
               }
               leading={
-                !!colour && (
-                  <View style={[styles.dot, {backgroundColor: colour}]} />
+                hasColours && (
+                  <View
+                    style={[
+                      styles.dot,
+                      colour ? {backgroundColor: colour} : styles.emptyDot,
+                    ]}
+                  />
                 )
               }
               trailing={
@@ -73,11 +79,12 @@ export function OptionSheet<Value>({
   );
 }
 
-const useStyles = createThemedStyles(({radii, sizes, spacing}) => ({
+const useStyles = createThemedStyles(({colours, radii, sizes, spacing}) => ({
   list: {gap: spacing.xs},
   dot: {
     width: sizes.iconSmall,
     height: sizes.iconSmall,
     borderRadius: radii.full,
   },
+  emptyDot: {borderWidth: 1, borderColor: colours.inputBorder},
 }));

@@ -1,3 +1,4 @@
+import {renderCoverSvg} from '@foyer/domain/covers';
 import {OCCASION_LABELS, OCCASION_TYPES, paths} from '@foyer/domain/model';
 import {DAY_MS, HOUR_MS} from '@foyer/domain/time';
 import {
@@ -38,6 +39,15 @@ async function createLiveWedding(host) {
       .update({checkedInAt: Date.now(), arrivedCount: 1});
   }
   return event;
+}
+
+/** A bright picture is the hardest background for a white title. */
+async function createBrightBanner(page) {
+  const bannerPage = await page.context().newPage();
+  await bannerPage.setContent(renderCoverSvg('brand'));
+  const bytes = await bannerPage.locator('svg').screenshot();
+  await bannerPage.close();
+  return bytes;
 }
 
 export const scenes: Scenes = {
@@ -120,8 +130,7 @@ export const scenes: Scenes = {
     const host = await createVerifiedHost(backend);
     await openApp({user: host, route: 'EventEditor'});
     await page.getByLabel('Title').fill('Spring Seminar');
-    // A white picture with fine detail is the worst background for the title.
-    queuePickedFile('banner.png', 'image/png', await page.screenshot());
+    queuePickedFile('banner.png', 'image/png', await createBrightBanner(page));
     await press('Add banner');
     await waitForText('Change banner');
     backend.fileServer.setAvailable(false);
@@ -190,6 +199,21 @@ export const scenes: Scenes = {
     await setOffline();
     await waitForText(/Figures will update/);
     await capture('offline');
+  },
+
+  async loading({
+    backend,
+    openApp,
+    navigate,
+    waitForText,
+    capture,
+    holdServer,
+  }) {
+    await openApp({user: await createVerifiedHost(backend)});
+    await waitForText('No events yet');
+    await holdServer();
+    await navigate('EventDashboard', {eventId: 'pending'});
+    await capture();
   },
 
   async dashboardStages({

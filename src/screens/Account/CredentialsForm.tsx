@@ -1,7 +1,8 @@
 import {signInSchema, signUpSchema} from '@foyer/domain/accounts';
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useState} from 'react';
-import {Controller, useForm} from 'react-hook-form';
+import {useNavigationState} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useController, useForm} from 'react-hook-form';
 import {z} from 'zod';
 import {createAuthUser, getAuthErrorMessage, signIn} from '../../api/auth';
 import {
@@ -39,6 +40,7 @@ export function CredentialsForm({onSubmit}: {onSubmit: (mode: Mode) => void}) {
     handleSubmit,
     setError,
     setFocus,
+    setValue,
     getValues,
     reset,
     formState,
@@ -46,6 +48,15 @@ export function CredentialsForm({onSubmit}: {onSubmit: (mode: Mode) => void}) {
     resolver: zodResolver(isSignUp ? signUpSchema : signInFormSchema),
     defaultValues: {role: 'host', name: '', email: '', password: ''},
   });
+  const {field: roleField} = useController({control, name: 'role'});
+
+  // While signed out, only a registration or guest link opens a screen above this one.
+  const isLinkOpen = useNavigationState(state => state.index > 0);
+  useEffect(() => {
+    if (isLinkOpen) {
+      setValue('role', 'guest');
+    }
+  }, [isLinkOpen, setValue]);
 
   const submitForm = handleSubmit(async values => {
     onSubmit(mode);
@@ -75,13 +86,7 @@ export function CredentialsForm({onSubmit}: {onSubmit: (mode: Mode) => void}) {
       />
       {isSignUp && (
         <>
-          <Controller
-            control={control}
-            name="role"
-            render={({field}) => (
-              <RolePicker value={field.value} onChange={field.onChange} />
-            )}
-          />
+          <RolePicker value={roleField.value} onChange={roleField.onChange} />
           <FormTextField
             control={control}
             name="name"

@@ -1,7 +1,7 @@
 import {newProfileSchema} from '@foyer/domain/accounts';
 import {getErrorMessage} from '@foyer/domain/refusals';
 import {zodResolver} from '@hookform/resolvers/zod';
-import {Controller, useForm} from 'react-hook-form';
+import {useController, useForm} from 'react-hook-form';
 import {Button, FormTextField, Notice, Stack, Text} from '../../components';
 import {RolePicker} from './RolePicker';
 import {useCompleteSignUp} from './useCompleteSignUp';
@@ -13,6 +13,7 @@ export function FinishSignUpForm({email}: {email: string}) {
     resolver: zodResolver(newProfileSchema),
     defaultValues: {role: 'host' as const, name: ''},
   });
+  const {field: roleField} = useController({control, name: 'role'});
 
   const submitForm = handleSubmit(values =>
     completeSignUp(values).catch(error =>
@@ -30,13 +31,7 @@ export function FinishSignUpForm({email}: {email: string}) {
           Your account for {email} is nearly ready.
         </Text>
       </Stack>
-      <Controller
-        control={control}
-        name="role"
-        render={({field}) => (
-          <RolePicker value={field.value} onChange={field.onChange} />
-        )}
-      />
+      <RolePicker value={roleField.value} onChange={roleField.onChange} />
       <FormTextField
         control={control}
         name="name"

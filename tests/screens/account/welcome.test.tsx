@@ -1,6 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {
   createHost,
+  createPublishedEvent,
   createUniqueEmail,
   createUser,
   setUpTestBackend,
@@ -35,6 +36,18 @@ describe('sign-up', () => {
     await submitSignUp(createUniqueEmail());
 
     await waitFor(() => expect(app.getRouteName()).toBe('GuestHome'));
+  });
+
+  it('preselects the guest role after a registration link was opened', async () => {
+    const {slug} = await createPublishedEvent(await createHost(backend));
+    const app = await renderApp(backend, {
+      route: 'Registration',
+      params: {slug},
+    });
+
+    await app.goBack();
+
+    expect(screen.getByRole('radio', {name: 'I’m a guest'})).toBeChecked();
   });
 
   it('shows each invalid field’s error', async () => {
