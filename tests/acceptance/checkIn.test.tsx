@@ -97,7 +97,7 @@ it('10. Camera permission denied: explains why the camera is needed and offers m
     await screen.findByPlaceholderText('Name, email or phone'),
     'chen',
   );
-  await press(/^Chen Wei/);
+  await press(/Chen Wei/);
 
   expect((await findGreenCard()).getByText('Chen Wei')).toBeOnTheScreen();
   expect((await waitForStoredGuest(backend, chen)).checkedInBy).toBe(

@@ -90,7 +90,7 @@ it('finds a party by a companion’s name while offline', async () => {
 
   await searchFor('munoz');
   expect(screen.queryByText('Guest 1')).toBeNull();
-  await press(/^Ana Ribeiro/);
+  await press(/Ana Ribeiro/);
 
   expect(
     (await findGreenCard()).getByText('With Inés Muñoz'),
@@ -107,7 +107,8 @@ it('checks in a guest who had declined, outside the percentage', async () => {
   await openScanner(host, event);
 
   await searchFor('Guest 1');
-  await press(/^Guest 1.*Not coming$/s);
+  expect(await screen.findByText('Not coming')).toBeOnTheScreen();
+  await press(/Guest 1/);
 
   expect(
     (await findGreenCard()).getByText('Had replied not coming'),
@@ -174,7 +175,7 @@ it('adds a refused walk-in again after the capacity is raised, with the original
   const [{scannedAt}] = await readConflicts(backend, event);
 
   await updateStoredEvent(host, event, {capacity: 2});
-  await press('Add Omar Haddad again');
+  await press('Add again: Omar Haddad');
   await press('Add and check in');
 
   expect(await waitForArrivedGuest(event, 'Omar Haddad')).toMatchObject({
@@ -206,7 +207,7 @@ it('lists a double entry with both phones until it is reviewed', async () => {
       text => text.props.children.split(' · ')[2],
     ),
   ).toEqual(['Front', 'Side']);
-  await press('Mark Guest 1 as reviewed');
+  await press('Mark as reviewed: Guest 1');
   await screen.findByText('Marked as reviewed');
 
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();

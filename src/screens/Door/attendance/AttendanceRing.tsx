@@ -1,10 +1,10 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
-import {Text, useTheme} from '../../../components';
+import {Text, useIsCompact, useTheme} from '../../../components';
 
 const SIZE = 122;
 const COMPACT_SIZE = 88;
-const COMPACT_WINDOW_WIDTH = 360;
+
 const STROKE_WIDTH = 13;
 const CENTRE = SIZE / 2;
 const RADIUS = (SIZE - STROKE_WIDTH) / 2;
@@ -12,7 +12,7 @@ const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 
 export function AttendanceRing({percentage}: {percentage: number}) {
   const {colours, scheme} = useTheme();
-  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const isCompact = useIsCompact();
   const size = isCompact ? COMPACT_SIZE : SIZE;
   const circleProps = {
     cx: CENTRE,

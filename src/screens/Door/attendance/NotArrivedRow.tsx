@@ -4,21 +4,19 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import {memo} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {
   Avatar,
   createThemedStyles,
   IconButton,
   ListRow,
   Row,
+  useIsCompact,
   useToast,
 } from '../../../components';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useDevice} from '../../../services';
 import {usePhoneDialer} from '../../Guests/usePhoneDialer';
-
-/** Below this width, three buttons leave no room for both an avatar and a name. */
-const MIN_AVATAR_WINDOW_WIDTH = 375;
 
 type Props = {
   guest: Guest;
@@ -38,7 +36,7 @@ export const NotArrivedRow = memo(function NotArrivedRowContent({
   const toast = useToast();
   const {links} = useDevice();
   const dialPhone = usePhoneDialer();
-  const {width, fontScale} = useWindowDimensions();
+  const isCompact = useIsCompact();
   const {id: guestId, eventId, name, email, phone} = guest;
 
   function composeEmail(address: string) {
@@ -54,11 +52,7 @@ export const NotArrivedRow = memo(function NotArrivedRowContent({
       <ListRow
         title={formatPartyName(guest)}
         subtitle={subtitle}
-        leading={
-          width / fontScale >= MIN_AVATAR_WINDOW_WIDTH && (
-            <Avatar name={name} colour={colour} />
-          )
-        }
+        leading={!isCompact && <Avatar name={name} colour={colour} />}
         onPress={onPress && (() => onPress(guest))}
         actions={
           <Row gap="xs" style={styles.actions}>

@@ -92,14 +92,14 @@ export function ConflictCard({
         {onRetry && (
           <Button
             label="Add again"
-            accessibilityLabel={`Add ${conflict.guestName} again`}
+            accessibilityLabel={`Add again: ${conflict.guestName}`}
             size="small"
             onPress={onRetry}
           />
         )}
         <Button
           label="Mark as reviewed"
-          accessibilityLabel={`Mark ${conflict.guestName} as reviewed`}
+          accessibilityLabel={`Mark as reviewed: ${conflict.guestName}`}
           variant="neutral"
           size="small"
           onPress={onResolve}
