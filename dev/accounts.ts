@@ -3,7 +3,7 @@ import type {BackendSettings} from './backendSettings';
 import {requestJson} from './fetchOrThrow';
 import {createOperationCaller} from './operationClient';
 
-export const TEST_PASSWORD = 'foyer-demo';
+const TEST_PASSWORD = 'foyer-demo';
 
 type AccountDetails = {
   email: string;

@@ -29,7 +29,7 @@ type EmulatorOptions = {
   buildFunctions?: (outputDirectory: string) => Promise<void>;
 };
 
-export function assertPrerequisites(): void {
+function assertPrerequisites(): void {
   for (const {command, flag, advice} of PREREQUISITES) {
     if (spawnSync(command, [flag]).status !== 0) {
       throw new Error(`"${command} ${flag}" failed. ${advice}`);

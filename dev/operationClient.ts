@@ -12,8 +12,6 @@ type CallableResponse<Result> = {
   error?: {status: string; message: string; details?: Refusal};
 };
 
-export type OperationCaller = ReturnType<typeof createOperationCaller>;
-
 /** Speaks the callable protocol without the Firebase SDK. A refusal is thrown as a `RefusalError`. */
 export function createOperationCaller(functionsUrl: string, idToken?: string) {
   return async <Name extends OperationName>(

@@ -19,7 +19,7 @@ export const GUEST = ['guest'];
 export const HOST_AND_GUEST = ['host', 'guest'];
 export const MEMBERS = ['host', 'guest', 'otherGuest'];
 export const SIGNED_IN = ['host', 'otherHost', 'guest', 'otherGuest'];
-export const EVERYONE = ACTORS;
+export const EVERYONE = [...ACTORS];
 
 export function createImage() {
   return sharp({

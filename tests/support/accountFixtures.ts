@@ -29,7 +29,7 @@ export async function createUser(
   return {...(await createAccount(backend.settings, details)), backend};
 }
 
-export async function setPlanLimits(
+async function setPlanLimits(
   {backend, userId}: TestUser,
   limits: PlanLimits,
 ): Promise<void> {
