@@ -1,6 +1,6 @@
 import CameraIcon from 'lucide-react-native/icons/camera';
-import {ScrollView, StyleSheet} from 'react-native';
-import {EmptyState} from '../../../components';
+import {ScrollView} from 'react-native';
+import {createThemedStyles, EmptyState} from '../../../components';
 import {useDevice} from '../../../services';
 import type {CameraStatus} from './useCamera';
 
@@ -13,6 +13,7 @@ type Props = {
 };
 
 export function CameraExplanation({status, onRequest}: Props) {
+  const styles = useStyles();
   const {links} = useDevice();
   const allow = {label: 'Allow camera', icon: CameraIcon, onPress: onRequest};
   const openSettings = {
@@ -49,4 +50,7 @@ export function CameraExplanation({status, onRequest}: Props) {
   );
 }
 
-const styles = StyleSheet.create({content: {flexGrow: 1}});
+const useStyles = createThemedStyles(({spacing}) => ({
+  // The padding keeps the last button clear of the floating shortcuts.
+  content: {flexGrow: 1, paddingBottom: spacing.xxl},
+}));

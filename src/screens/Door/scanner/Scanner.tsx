@@ -1,10 +1,8 @@
-import {getOpenConflicts} from '@foyer/domain/checkIn';
 import type {Guest} from '@foyer/domain/model';
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {createThemedStyles, Screen} from '../../../components';
-import {useAppNavigation} from '../../../navigation/routes';
 import {useDevice} from '../../../services';
 import type {DoorData} from '../guestDetails';
 import {WalkInSheet} from '../WalkInSheet';
@@ -14,6 +12,7 @@ import {RecentScansSheet} from './RecentScansSheet';
 import {ScanCard} from './ScanCard';
 import {ScannerDock} from './ScannerDock';
 import {ScannerHeader} from './ScannerHeader';
+import {ScannerShortcuts} from './ScannerShortcuts';
 import {useCamera} from './useCamera';
 import {useScanCard} from './useScanCard';
 import {Viewfinder} from './Viewfinder';
@@ -21,16 +20,14 @@ import {Viewfinder} from './Viewfinder';
 type OpenSheet = {type: 'search' | 'recent'} | {type: 'walkIn'; name?: string};
 
 export function Scanner({data}: {data: DoorData}) {
-  const {event, roster} = data;
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const {
     camera: {ScannerView},
     keepAwake,
   } = useDevice();
   const camera = useCamera();
-  const {card, actions} = useScanCard(event.id);
+  const {card, actions} = useScanCard(data.event.id);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const hasCamera = camera.status === 'granted';
@@ -81,15 +78,12 @@ export function Scanner({data}: {data: DoorData}) {
             onRequest={camera.requestPermission}
           />
         )}
+        <ScannerShortcuts
+          data={data}
+          onOpenRecentScans={() => setSheet({type: 'recent'})}
+        />
       </View>
-      <ScannerDock
-        conflictCount={
-          getOpenConflicts(roster.checkInConflicts, roster.guestsById).length
-        }
-        onOpenConflicts={() =>
-          navigation.navigate('CheckInConflicts', {eventId: event.id})
-        }
-        onOpenSheet={type => setSheet({type})}>
+      <ScannerDock onOpenSheet={type => setSheet({type})}>
         {card && <ScanCard data={data} card={card} actions={actions} />}
       </ScannerDock>
 
@@ -128,7 +122,7 @@ export function Scanner({data}: {data: DoorData}) {
   );
 }
 
-const useStyles = createThemedStyles(({spacing}) => ({
-  stage: {flex: 1},
+const useStyles = createThemedStyles(({sizes, spacing}) => ({
+  stage: {flex: 1, minHeight: sizes.header},
   viewfinder: {flex: 1, paddingTop: spacing.xl, paddingBottom: spacing.sm},
 }));

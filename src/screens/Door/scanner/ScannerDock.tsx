@@ -1,6 +1,4 @@
-import History from 'lucide-react-native/icons/history';
 import Search from 'lucide-react-native/icons/search';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
@@ -14,77 +12,48 @@ import {
 } from '../../../components';
 
 type Props = {
-  conflictCount: number;
-  onOpenConflicts: () => void;
-  onOpenSheet: (sheet: 'search' | 'walkIn' | 'recent') => void;
+  onOpenSheet: (type: 'search' | 'walkIn') => void;
   /** The scan card, if there is one. */
   children: ReactNode;
 };
 
-export function ScannerDock({
-  conflictCount,
-  onOpenConflicts,
-  onOpenSheet,
-  children,
-}: Props) {
+export function ScannerDock({onOpenSheet, children}: Props) {
   const {spacing} = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Stack gap="sm" style={styles.container}>
-      <Row gap="sm" justify="center" canWrap>
+    <Stack style={[styles.dock, {paddingBottom: insets.bottom + spacing.md}]}>
+      {!!children && (
+        <ScrollView alwaysBounceVertical={false} style={styles.card}>
+          {children}
+        </ScrollView>
+      )}
+      <Row align="stretch">
         <Button
-          label="Recent scans"
-          icon={History}
+          label="Find by name"
+          icon={Search}
           variant="neutral"
-          size="small"
-          onPress={() => onOpenSheet('recent')}
+          onPress={() => onOpenSheet('search')}
+          style={styles.button}
         />
-        {conflictCount > 0 && (
-          <Button
-            label={`${conflictCount} to review`}
-            icon={TriangleAlert}
-            size="small"
-            onPress={onOpenConflicts}
-          />
-        )}
+        <Button
+          label="Walk-in"
+          icon={UserPlus}
+          variant="neutral"
+          onPress={() => onOpenSheet('walkIn')}
+          style={styles.button}
+        />
       </Row>
-      <Stack style={[styles.dock, {paddingBottom: insets.bottom + spacing.md}]}>
-        {!!children && (
-          <ScrollView alwaysBounceVertical={false} style={styles.card}>
-            {children}
-          </ScrollView>
-        )}
-        <Row align="stretch">
-          <Button
-            label="Find by name"
-            icon={Search}
-            variant="neutral"
-            onPress={() => onOpenSheet('search')}
-            style={styles.button}
-          />
-          <Button
-            label="Walk-in"
-            icon={UserPlus}
-            variant="neutral"
-            onPress={() => onOpenSheet('walkIn')}
-            style={styles.button}
-          />
-        </Row>
-      </Stack>
     </Stack>
   );
 }
 
 const useStyles = createThemedStyles(({colours, radii, sizes, spacing}) => ({
-  container: {
+  dock: {
     flexShrink: 1,
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
-  },
-  dock: {
-    flexShrink: 1,
     padding: spacing.md,
     borderTopLeftRadius: radii.sheet + spacing.sm,
     borderTopRightRadius: radii.sheet + spacing.sm,

@@ -3,7 +3,7 @@ import Svg, {Path} from 'react-native-svg';
 import {useTheme} from '../../../components';
 
 const SIZE = 250;
-const MIN_SIZE = 150;
+const MIN_SIZE = 110;
 const BRACKETS_PATH =
   'M3 54V29A26 26 0 0 1 29 3H54M196 3H221A26 26 0 0 1 247 29V54M247 196V221A26 26 0 0 1 221 247H196M54 247H29A26 26 0 0 1 3 221V196';
 
