@@ -12,7 +12,7 @@ import type {
   DragSubject,
 } from './drag/useDragController';
 import {buildTableFields} from './editing/newItems';
-import {formatOccupancy} from './labels';
+import {formatTableDetail} from './labels';
 
 type Props = {
   plan: FloorPlan;
@@ -59,7 +59,7 @@ export function PlanCanvas({
     <PlanViewport
       plan={plan}
       getSeatAppearances={getSeatAppearances}
-      getTableDetail={formatOccupancy}
+      getTableDetail={formatTableDetail}
       cameraControls={cameraControls}
       gesture={gesture}
       label={`Floor plan with ${formatCount(plan.tables.length, 'table')}. “More seating actions” lists them.`}>

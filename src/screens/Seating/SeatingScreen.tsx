@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {
   EmptyState,
   ResourceView,
@@ -16,6 +17,8 @@ const PLAN_SKELETON_HEIGHT = 380;
 
 export function SeatingScreen({route, navigation}: ScreenProps<'Seating'>) {
   const {eventId, guestId = null} = route.params;
+  // On iOS, the swipe that goes back would compete with every drag to the right.
+  useEffect(() => navigation.setOptions({gestureEnabled: false}), [navigation]);
   const resource = combineResources({
     event: useEvent(eventId),
     roster: useRoster(eventId),

@@ -13,8 +13,14 @@ export const UNSEATED_REASON_LABELS: Record<UnseatedReason, string> = {
 };
 
 /** "5 of 8". */
-export function formatOccupancy(table: SeatingTable): string {
+function formatOccupancy(table: SeatingTable): string {
   return `${table.seatCount - countFreeSeats(table.seats)} of ${table.seatCount}`;
+}
+
+/** The line below a table's label on the plan. */
+export function formatTableDetail(table: SeatingTable): string {
+  const isEmpty = countFreeSeats(table.seats) === table.seatCount;
+  return table.isReserved && isEmpty ? 'Reserved' : formatOccupancy(table);
 }
 
 /** "5 of 8 seats taken · Reserved". */

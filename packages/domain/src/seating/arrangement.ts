@@ -1,10 +1,10 @@
 import type {TableShape} from '../model';
 import {
   areFootprintsOverlapping,
-  getDistance,
   getFootprintBounds,
   GRID_SIZE,
   snapToGrid,
+  transformPoint,
   type Footprint,
   type Point,
 } from './footprint';
@@ -19,28 +19,13 @@ const AISLE_WIDTH = 24;
 /** Width over height of an arranged block; slightly tall, like the phone that shows it. */
 const BLOCK_ASPECT_RATIO = 0.8;
 const ALPHABET_LENGTH = 26;
+/** In degrees. The axes come first, so that a duplicate lines up with its original. */
+const SEARCH_ANGLES = [0, 45, 22.5, 67.5].flatMap(offset =>
+  [0, 90, 180, 270].map(angle => angle + offset),
+);
 
 function roundUpToGrid(value: number): number {
   return Math.ceil(value / GRID_SIZE) * GRID_SIZE;
-}
-
-function getRingOffsets(ringIndex: number): Point[] {
-  const steps = Array.from(
-    {length: 2 * ringIndex + 1},
-    (_, index) => index - ringIndex,
-  );
-  const origin = {x: 0, y: 0};
-  return steps
-    .flatMap(step => [
-      {x: ringIndex, y: step},
-      {x: step, y: ringIndex},
-      {x: -ringIndex, y: step},
-      {x: step, y: -ringIndex},
-    ])
-    .sort(
-      (first, second) =>
-        getDistance(first, origin) - getDistance(second, origin),
-    );
 }
 
 /** A grid point near the centre of `footprint` at which it is clear of every item of `plan`. */
@@ -51,10 +36,14 @@ export function findFreePosition(plan: FloorPlan, footprint: Footprint): Point {
     width: footprint.width + AISLE_WIDTH,
     height: footprint.height + AISLE_WIDTH,
   };
-  for (let ringIndex = 0; ; ringIndex++) {
-    for (const offset of getRingOffsets(ringIndex)) {
-      const x = snapToGrid(footprint.x) + offset.x * GRID_SIZE;
-      const y = snapToGrid(footprint.y) + offset.y * GRID_SIZE;
+  for (let distance = 0; ; distance += GRID_SIZE) {
+    for (const rotation of SEARCH_ANGLES) {
+      const point = transformPoint(
+        {x: distance, y: 0},
+        {...footprint, rotation},
+      );
+      const x = snapToGrid(point.x);
+      const y = snapToGrid(point.y);
       const candidate = {...padded, x, y};
       if (
         !obstacles.some(obstacle =>

@@ -135,3 +135,14 @@ export function getFootprintBounds(
     height: Math.max(...ys) + margin - y,
   };
 }
+
+export function convertToFootprint({x, y, width, height}: Bounds): Footprint {
+  return {
+    x: x + width / 2,
+    y: y + height / 2,
+    width,
+    height,
+    rotation: 0,
+    isRound: false,
+  };
+}

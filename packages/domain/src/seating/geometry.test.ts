@@ -116,12 +116,9 @@ describe('areFootprintsOverlapping', () => {
   });
 
   it('is symmetric', () => {
-    checkProperty(
-      tables,
-      tables,
-      (first, second) =>
-        areOverlapping(first, second) === areOverlapping(second, first),
-    );
+    checkProperty(tables, tables, (first, second) => {
+      expect(areOverlapping(first, second)).toBe(areOverlapping(second, first));
+    });
   });
 
   it('never accepts two tables whose seats overlap', () => {

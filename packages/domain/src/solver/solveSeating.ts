@@ -6,9 +6,9 @@ import type {SeatingProblem, SeatingSolution, UnseatedReason} from './types';
 
 // The budget counts iterations, never time, so that a seed gives the same plan on any machine.
 const SMALL_PLAN_ITERATIONS_PER_UNIT = 40_000;
-const BASE_ITERATION_COUNT = 900_000;
-const LARGE_PLAN_ITERATIONS_PER_UNIT = 2_000;
-const MAX_ITERATION_COUNT = 8_000_000;
+const BASE_ITERATION_COUNT = 750_000;
+const LARGE_PLAN_ITERATIONS_PER_UNIT = 1_500;
+const MAX_ITERATION_COUNT = 2_000_000;
 
 function getDefaultIterationCount(unitCount: number): number {
   const smallPlanCount = Math.min(

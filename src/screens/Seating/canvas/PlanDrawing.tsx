@@ -3,11 +3,11 @@ import {
   areFootprintsOverlapping,
   buildCirclePath,
   buildOutlinePath,
+  convertToFootprint,
   getFootprint,
   getSeatPositions,
   getTableTop,
   SEAT_RADIUS,
-  type Bounds,
   type FloorPlan,
 } from '@foyer/domain/seating';
 import {memo} from 'react';
@@ -67,22 +67,6 @@ const PlanShapes = memo(function PlanShapesView(content: PlanContent) {
   );
 });
 
-function isTableInside(
-  table: SeatingTable,
-  {x, y, width, height}: Bounds,
-): boolean {
-  return areFootprintsOverlapping(
-    getFootprint(table),
-    getFootprint({
-      x: x + width / 2,
-      y: y + height / 2,
-      width,
-      height,
-      rotation: 0,
-    }),
-  );
-}
-
 /** SVG children in plan coordinates. Text is drawn only inside `renderWindow`. */
 export function PlanDrawing({
   plan,
@@ -90,10 +74,13 @@ export function PlanDrawing({
   getTableDetail,
   renderWindow,
 }: PlanContent & {renderWindow: RenderWindow}) {
+  const windowFootprint = convertToFootprint(renderWindow);
   const labelledTables =
     renderWindow.scale < MIN_LABEL_SCALE
       ? []
-      : plan.tables.filter(table => isTableInside(table, renderWindow));
+      : plan.tables.filter(table =>
+          areFootprintsOverlapping(getFootprint(table), windowFootprint),
+        );
   return (
     <>
       <PlanShapes plan={plan} getSeatAppearances={getSeatAppearances} />

@@ -69,6 +69,10 @@ export function useCanvasGesture(
     onBegin: ({x, y}) => {
       'worklet';
       touchStart.set({x, y, time: Date.now()});
+      // A drag from the drawer never ends if another phone's change removes its row.
+      if (subject.get()) {
+        endDrag(true);
+      }
     },
     onActivate: event => {
       'worklet';

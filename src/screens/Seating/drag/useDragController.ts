@@ -117,16 +117,12 @@ export function useDragController(
         );
       } else if (current) {
         const isOverPlan = point.y <= viewport.get().height;
-        seatTarget.set(
-          isOverPlan
-            ? findSeatTarget(
-                scene.get(),
-                current,
-                planPoint,
-                camera.get().scale,
-              )
-            : null,
-        );
+        const target = isOverPlan
+          ? findSeatTarget(scene.get(), current, planPoint, camera.get().scale)
+          : null;
+        if (!isSameTarget(target, seatTarget.get())) {
+          seatTarget.set(target);
+        }
       }
     };
 

@@ -7,6 +7,7 @@ import type {
 import {
   arrangeTables,
   buildTableLabels,
+  convertToFootprint,
   findFreePosition,
   getFootprint,
   getFootprintBounds,
@@ -66,10 +67,7 @@ export function useLayoutActions(
   /** Adds an item at the free position nearest to `near`, and moves the camera if that is out of view. */
   function addItem(fields: TableFields | LandmarkFields, near?: Point): void {
     const visible = getVisibleBounds();
-    const centre = near ?? {
-      x: visible.x + visible.width / 2,
-      y: visible.y + visible.height / 2,
-    };
+    const centre = near ?? convertToFootprint(visible);
     const position = findFreePosition(
       plan,
       getFootprint({...fields, x: centre.x, y: centre.y}),
@@ -80,25 +78,13 @@ export function useLayoutActions(
         ? {type: 'addTable', id, fields: {...fields, ...position}}
         : {type: 'addLandmark', id, fields: {...fields, ...position}},
     ]);
-    const {width, height} = visible;
-    const visibleArea = getFootprint({
-      x: visible.x + width / 2,
-      y: visible.y + height / 2,
-      width,
-      height,
-      rotation: 0,
-    });
-    const union = getFootprintBounds([
-      visibleArea,
+    const footprints = [
+      convertToFootprint(visible),
       getFootprint({...fields, ...position}),
-    ]);
-    if (union.width > width + 1 || union.height > height + 1) {
-      showBounds(
-        getFootprintBounds(
-          [visibleArea, getFootprint({...fields, ...position})],
-          PLAN_MARGIN,
-        ),
-      );
+    ];
+    const union = getFootprintBounds(footprints);
+    if (union.width > visible.width + 1 || union.height > visible.height + 1) {
+      showBounds(getFootprintBounds(footprints, PLAN_MARGIN));
     }
   }
 
