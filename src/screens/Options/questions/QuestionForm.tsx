@@ -122,7 +122,7 @@ export function QuestionForm({
           control={control}
           name="label"
           label="Question"
-          placeholder="Which main course would you like?"
+          placeholder="Which main course?"
           hint={questionId && 'Answers already given are kept.'}
         />
         <Controller
