@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import {getErrorMessage, isRefusal, RefusalError} from '@foyer/domain/refusals';
 import type {ErrorRequestHandler} from 'express';
 import * as logger from 'firebase-functions/logger';

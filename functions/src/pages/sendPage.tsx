@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import type {Response} from 'express';
 import type {ComponentChild} from 'preact';
 import {render} from 'preact-render-to-string';

@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import type {ComponentChildren} from 'preact';
 import {render} from 'preact-render-to-string';
 import {TICKET_CONTENT_ID, type EmailContent} from './emailContent';

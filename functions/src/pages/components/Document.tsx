@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import {MARK_PATH} from '@foyer/domain/brand';
 import type {CoverName} from '@foyer/domain/covers';
 import type {ComponentChildren} from 'preact';

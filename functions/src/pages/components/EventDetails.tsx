@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import type {PublicEvent} from '@foyer/domain/guestView';
 import {buildMapsUrl} from '@foyer/domain/links';
 import {formatDate, formatTimeRange} from '@foyer/domain/time';

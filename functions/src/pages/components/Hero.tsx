@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import type {PublicEvent} from '@foyer/domain/guestView';
 import {buildBannerUrl} from '@foyer/domain/links';
 import type {ComponentChildren} from 'preact';

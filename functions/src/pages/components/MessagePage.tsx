@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import {Document, Mark} from './Document';
 
 /** A whole page for a link that leads to no event, or for a failure. */

@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import {CircleAlert, CircleCheck, Info, type LucideIcon} from 'lucide-preact';
 import type {ComponentChildren} from 'preact';
 

@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import type {ComponentChildren} from 'preact';
 import {Notice} from '../components/Notice';
 import type {FormState} from './formState';

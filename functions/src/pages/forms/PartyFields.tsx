@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import {MAX_NAME_LENGTH, type Question} from '@foyer/domain/model';
 import {MAX_ANSWER_LENGTH} from '@foyer/domain/questions';
 import {SelectField, TextField} from './Fields';

@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import {formatFileSummary, getFileType} from '@foyer/domain/files';
 import type {EventFile} from '@foyer/domain/model';
 import {

@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import {getGuestStatus, isReplyPending} from '@foyer/domain/guestView';
 import {buildGuestPageUrl} from '@foyer/domain/links';
 import {

@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import {isMessageRead} from '@foyer/domain/messages';
 import {MAX_MESSAGE_LENGTH, type Message} from '@foyer/domain/model';
 import {formatRelativeDateTime} from '@foyer/domain/time';

@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import {isReplyPending} from '@foyer/domain/guestView';
 import type {Event, Guest} from '@foyer/domain/model';
 import {

@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import {getTicketFields, type GuestStatus} from '@foyer/domain/guestView';
 import {formatPartyName} from '@foyer/domain/model';
 import {formatDateTime} from '@foyer/domain/time';

@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import {buildFileName} from '@foyer/domain/files';
 import {isGuest} from '@foyer/domain/guestView';
 import {buildGuestPageUrl} from '@foyer/domain/links';

@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import type {RegistrationResult} from '@foyer/domain/admission';
 import {
   getNextStepMessage,

@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import {formatEventByline, type PublicEvent} from '@foyer/domain/guestView';
 import {buildRegistrationUrl} from '@foyer/domain/links';
 import {formatDateTime} from '@foyer/domain/time';

@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import {createRegistrationSchema} from '@foyer/domain/admission';
 import {
   REGISTRATION_NOTICES,
