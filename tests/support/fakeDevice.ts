@@ -187,5 +187,3 @@ export function createFakeDevice({
     pressNotification: notificationPresses.emit,
   };
 }
-
-export type FakeDevice = ReturnType<typeof createFakeDevice>;
