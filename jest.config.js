@@ -3,6 +3,9 @@ const reactNativePreset = require('@react-native/jest-preset');
 const REACT_NATIVE_PACKAGES =
   '(@[^/]+/)?react-native[^/]*|@react-native[^/]*|@react-navigation|@shopify|standard-navigation';
 
+// Jest does not expand <rootDir> in the keys of `transform`.
+const ROOT_PATTERN = __dirname.replace(/\W/g, '\\$&');
+
 const esbuildTransformer = '<rootDir>/tests/jest/esbuildTransformer.js';
 
 const nodeProject = {
@@ -25,8 +28,9 @@ const reactNativeProject = {
   transform: {
     [`/node_modules/(${REACT_NATIVE_PACKAGES})/.*\\.(js|tsx?)$`]: 'babel-jest',
     '/node_modules/.*\\.m?js$': esbuildTransformer,
-    '<rootDir>/(functions|packages)/.*\\.tsx?$': esbuildTransformer,
-    '<rootDir>/(dev|scripts|tests/support)/.*\\.ts$': esbuildTransformer,
+    [`^${ROOT_PATTERN}/(functions|packages)/.*\\.tsx?$`]: esbuildTransformer,
+    [`^${ROOT_PATTERN}/(dev|scripts|tests/support)/.*\\.ts$`]:
+      esbuildTransformer,
     ...reactNativePreset.transform,
   },
   setupFiles: [
