@@ -2,9 +2,16 @@ import {formatPartyName, type Guest} from '@foyer/domain/model';
 import Check from 'lucide-react-native/icons/check';
 import {memo} from 'react';
 import {View} from 'react-native';
-import {Avatar, Chip, Icon, Stack, Text, Touchable} from '../../components';
+import {
+  Avatar,
+  Chip,
+  Icon,
+  Stack,
+  Text,
+  Touchable,
+  useIsCompact,
+} from '../../components';
 import {createThemedStyles, type Tone} from '../../theme';
-import {useIsNarrowLayout} from './useIsNarrowLayout';
 
 type Props = {
   guest: Guest;
@@ -31,7 +38,7 @@ export const GuestRow = memo(function GuestRowContent({
   onLongPress,
 }: Props) {
   const styles = useStyles();
-  const isNarrow = useIsNarrowLayout();
+  const isCompact = useIsCompact();
   const statusChip = !!statusLabel && (
     <Chip label={statusLabel} tone={statusTone} />
   );
@@ -59,11 +66,11 @@ export const GuestRow = memo(function GuestRowContent({
             {subtitle}
           </Text>
         )}
-        {isNarrow && statusChip && (
+        {isCompact && statusChip && (
           <View style={styles.stackedStatus}>{statusChip}</View>
         )}
       </Stack>
-      {!isNarrow && statusChip && <View>{statusChip}</View>}
+      {!isCompact && statusChip && <View>{statusChip}</View>}
     </Touchable>
   );
 });

@@ -1,6 +1,6 @@
 import type {Category, SeatingMode} from '@foyer/domain/model';
 import type {GuestFilters} from '@foyer/domain/search';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {ScrollView} from 'react-native';
 import {
   createThemedStyles,
@@ -64,7 +64,12 @@ type Props = {
   onChange: (filters: GuestFilters) => void;
 };
 
-export function FilterBar({filters, categories, seatingMode, onChange}: Props) {
+export const FilterBar = memo(function FilterBarContent({
+  filters,
+  categories,
+  seatingMode,
+  onChange,
+}: Props) {
   const styles = useStyles();
   const categoryOptions: Option<string | null>[] = [
     ...categories.map(({id, name, colour}) => ({
@@ -109,7 +114,7 @@ export function FilterBar({filters, categories, seatingMode, onChange}: Props) {
       />
     </ScrollView>
   );
-}
+});
 
 const useStyles = createThemedStyles(({spacing}) => ({
   bar: {

@@ -1,6 +1,6 @@
-import type {Category, Guest} from '@foyer/domain/model';
+import type {Guest} from '@foyer/domain/model';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef, type ReactElement} from 'react';
+import {useCallback, useEffect, useRef, type ReactElement} from 'react';
 import {EmptyState, SearchBar} from '../../../components';
 import {formatGuestSubtitle, getGuestStatus} from '../guestLabels';
 import {GuestRow} from '../GuestRow';
@@ -10,6 +10,13 @@ import type {GuestSearch} from './useGuestSearch';
 
 // Search results replace the rows, so the list must not follow the row that was on top.
 const SCROLL_ANCHORING = {disabled: true};
+
+// Each keystroke renders every row within this distance of the viewport.
+const DRAW_DISTANCE = 120;
+
+function getGuestId(guest: Guest): string {
+  return guest.id;
+}
 
 type Props = GuestData & {
   search: GuestSearch;
@@ -31,34 +38,41 @@ export function GuestList({
 }: Props) {
   const {query, filters, matches} = search;
   const listRef = useRef<FlashListRef<Guest>>(null);
-  const categoriesById = new Map<string | null, Category>(
-    roster.categories.map(category => [category.id, category]),
-  );
+  const {seatingMode} = event;
+  const {categories, seatsByGuestId} = roster;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
   }, [query, filters]);
 
-  function renderGuest({item: guest}: {item: Guest}) {
-    const category = categoriesById.get(guest.categoryId);
-    const seat =
-      event.seatingMode === 'assigned'
-        ? roster.seatsByGuestId.get(guest.id)
-        : undefined;
-    const status = getGuestStatus(guest, seat !== undefined, event.seatingMode);
-    return (
-      <GuestRow
-        guest={guest}
-        subtitle={formatGuestSubtitle(guest, category, seat)}
-        colour={category?.colour}
-        statusLabel={status.label}
-        statusTone={status.tone}
-        isSelected={selectedIds?.has(guest.id)}
-        onPress={onPress}
-        onLongPress={onLongPress}
-      />
-    );
-  }
+  const renderGuest = useCallback(
+    ({item: guest}: {item: Guest}) => {
+      const category = categories.find(({id}) => id === guest.categoryId);
+      const seat =
+        seatingMode === 'assigned' ? seatsByGuestId.get(guest.id) : undefined;
+      const status = getGuestStatus(guest, seat !== undefined, seatingMode);
+      return (
+        <GuestRow
+          guest={guest}
+          subtitle={formatGuestSubtitle(guest, category, seat)}
+          colour={category?.colour}
+          statusLabel={status.label}
+          statusTone={status.tone}
+          isSelected={selectedIds?.has(guest.id)}
+          onPress={onPress}
+          onLongPress={onLongPress}
+        />
+      );
+    },
+    [
+      categories,
+      seatingMode,
+      seatsByGuestId,
+      selectedIds,
+      onPress,
+      onLongPress,
+    ],
+  );
 
   return (
     <>
@@ -77,7 +91,8 @@ export function GuestList({
       <FlashList
         ref={listRef}
         data={matches}
-        keyExtractor={guest => guest.id}
+        keyExtractor={getGuestId}
+        drawDistance={DRAW_DISTANCE}
         renderItem={renderGuest}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"

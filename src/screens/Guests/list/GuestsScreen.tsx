@@ -8,6 +8,7 @@ import {
   IconButton,
   ResourceView,
   Screen,
+  useIsCompact,
 } from '../../../components';
 import {getResourceData} from '../../../hooks/resource';
 import {useIsEventReadOnly} from '../../../hooks/useEvent';
@@ -17,7 +18,6 @@ import {ChangeNotice} from '../ChangeNotice';
 import {formatGuestCounts} from '../guestLabels';
 import {GuestSheet} from '../sheet/GuestSheet';
 import {useGuestData, type GuestData} from '../useGuestData';
-import {useIsNarrowLayout} from '../useIsNarrowLayout';
 import {GuestList} from './GuestList';
 import {ListMenu} from './ListMenu';
 import {ListShortcuts} from './ListShortcuts';
@@ -30,7 +30,7 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
   const resource = useGuestData(eventId);
   const data = getResourceData(resource);
   const isReadOnly = useIsEventReadOnly(eventId);
-  const isNarrow = useIsNarrowLayout();
+  const isCompact = useIsCompact();
   const search = useGuestSearch(data?.roster);
   const {selectedIds, toggleGuest, selectGuests, endSelection} = useSelection();
   const openGuest = useCallback(
@@ -81,7 +81,7 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
     if (!selectedGuests && search.query !== '') {
       return null;
     }
-    const iconOverride = isNarrow && {icon: undefined};
+    const iconOverride = isCompact && {icon: undefined};
     return selectedGuests ? (
       <SelectionActions
         {...guestData}

@@ -2,6 +2,7 @@ import {needsInvitation} from '@foyer/domain/admission';
 import {formatCount, paths, type Guest} from '@foyer/domain/model';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Mail from 'lucide-react-native/icons/mail';
+import {useMemo} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles} from '../../../components';
 import {getResourceData} from '../../../hooks/resource';
@@ -23,7 +24,10 @@ export function ListShortcuts({
   const navigation = useAppNavigation();
   const waitlistCount =
     getResourceData(useDocument(paths.counters(eventId)))?.waitlistCount ?? 0;
-  const uninvitedCount = guests.filter(needsInvitation).length;
+  const uninvitedCount = useMemo(
+    () => guests.filter(needsInvitation).length,
+    [guests],
+  );
   if (uninvitedCount === 0 && waitlistCount === 0) {
     return null;
   }

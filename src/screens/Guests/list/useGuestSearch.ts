@@ -5,7 +5,7 @@ import {
   searchGuests,
   type GuestFilters,
 } from '@foyer/domain/search';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import type {Roster} from '../../../hooks/useRoster';
 
 const NO_GUESTS: Guest[] = [];
@@ -13,8 +13,7 @@ const NO_GUESTS: Guest[] = [];
 export function useGuestSearch(roster: Roster | undefined) {
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<GuestFilters>({});
-  // The text field updates at once; the rows follow in an interruptible render.
-  const deferredQuery = useDeferredValue(query);
+
   const index = useMemo(
     () =>
       buildSearchIndex(
@@ -24,10 +23,7 @@ export function useGuestSearch(roster: Roster | undefined) {
       ),
     [roster, filters],
   );
-  const matches = useMemo(
-    () => searchGuests(index, deferredQuery),
-    [index, deferredQuery],
-  );
+  const matches = useMemo(() => searchGuests(index, query), [index, query]);
 
   function clearSearch() {
     setQuery('');
