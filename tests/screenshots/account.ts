@@ -64,6 +64,23 @@ export const scenes: Scenes = {
     await capture('delete');
   },
 
+  async deletedAccount({backend, page, openApp, press, waitForText, capture}) {
+    const host = await createHost(backend);
+    await createPublishedEvent(host);
+    await openApp({user: host});
+    await waitForText('0 registered');
+    await press('Settings');
+    await press('Delete account');
+    await page.getByLabel('Password', {exact: true}).fill('not-the-password');
+    await press('Delete my account');
+    await waitForText('That isn’t your password');
+    await capture('refused');
+    await page.getByLabel('Password', {exact: true}).fill(host.password);
+    await press('Delete my account');
+    await waitForText('Your account has been deleted');
+    await capture('done');
+  },
+
   async guestSettings({backend, openApp, waitForText, capture}) {
     const name = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff';
     await openApp({

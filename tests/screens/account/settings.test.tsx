@@ -124,7 +124,9 @@ describe('account deletion', () => {
 
   it('removes the profile and events, and signs out', async () => {
     const host = await createHost(backend);
-    const event = await createPublishedEvent(host);
+    // An ended event has no listeners on Host Home. The emulator fails a commit that revokes
+    // a listener on a closed gRPC stream, and reauthentication closes the stream.
+    const event = await endEvent(host, await createPublishedEvent(host));
 
     const app = await submitDeletion(host, host.password);
     await screen.findByText('Your account has been deleted');
