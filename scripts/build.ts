@@ -8,8 +8,11 @@ runScript(async () => {
   if (process.argv.includes('--functions-only')) {
     return;
   }
-  for (const platform of PLATFORMS) {
-    const sizeBytes = await buildApp(platform);
-    console.log(`${platform}: ${sizeBytes} bytes of Hermes bytecode`);
-  }
+  // The Hermes compiler is single-threaded, so the platforms build in parallel.
+  await Promise.all(
+    PLATFORMS.map(async platform => {
+      const sizeBytes = await buildApp(platform);
+      console.log(`${platform}: ${sizeBytes} bytes of Hermes bytecode`);
+    }),
+  );
 });
