@@ -59,17 +59,19 @@ export function Toolbar({
                 footprint: getFootprint(buildTableFields(plan, shape)),
                 grabOffset: {x: 0, y: 0},
               }}>
-              <Touchable
-                aria-label={`Add a ${SHAPE_NAMES[shape].singular}`}
-                onPress={() => !controller.isDragRelease() && onAddTable(shape)}
-                style={styles.shape}>
-                {hasIcons && (
-                  <Icon icon={SHAPE_ICONS[shape]} size={sizes.iconSmall} />
-                )}
-                <Text variant="label" maxFontSizeMultiplier={1.15}>
-                  {SHAPE_NAMES[shape].short}
-                </Text>
-              </Touchable>
+              {runUnlessDragged => (
+                <Touchable
+                  aria-label={`Add a ${SHAPE_NAMES[shape].singular}`}
+                  onPress={() => runUnlessDragged(() => onAddTable(shape))}
+                  style={styles.shape}>
+                  {hasIcons && (
+                    <Icon icon={SHAPE_ICONS[shape]} size={sizes.iconSmall} />
+                  )}
+                  <Text variant="label" maxFontSizeMultiplier={1.15}>
+                    {SHAPE_NAMES[shape].short}
+                  </Text>
+                </Touchable>
+              )}
             </DragSource>
           ))}
         </View>

@@ -58,7 +58,7 @@ it('seats a guest through labelled buttons alone', async () => {
   await press(/Grace Mensah/);
   await press('Choose a table');
   await press(/Table 2/);
-  await press('Seat 4, Free');
+  await press(/Seat 4/);
 
   await expectSeat(fixture.grace, 'Table 2, seats 3–5');
 });

@@ -1,9 +1,5 @@
 import type {SeatingRule, SeatLocation} from '../model';
 
-export function getOtherGuestId(rule: SeatingRule, guestId: string): string {
-  return rule.guestIds[0] === guestId ? rule.guestIds[1] : rule.guestIds[0];
-}
-
 /** The ID depends on the pair alone, so a new rule for two guests replaces their old one. */
 export function createSeatingRule(
   type: SeatingRule['type'],

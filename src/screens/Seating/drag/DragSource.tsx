@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {useSharedValue} from 'react-native-reanimated';
 import type {DragController, DragSubject} from './useDragController';
 
 export const LONG_PRESS_DURATION_MS = 250;
@@ -15,7 +16,8 @@ type Props = {
   isEnabled?: boolean;
   testID: string;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  /** A button among the children calls `runUnlessDragged`, since the release of a drag can also press it. */
+  children: (runUnlessDragged: (action: () => void) => void) => ReactNode;
 };
 
 /** Starts a drag from outside the viewport. */
@@ -43,14 +45,26 @@ export function DragSource({
       y: absoluteY - viewportOrigin.get().y,
     };
   };
+  const hasDragged = useSharedValue(false);
+  function runUnlessDragged(action: () => void) {
+    if (!hasDragged.get()) {
+      action();
+    }
+    hasDragged.set(false);
+  }
   const gesture = usePanGesture({
     testID,
     enabled: isEnabled,
     maxPointers: 1,
     activateAfterLongPress: needsLongPress ? LONG_PRESS_DURATION_MS : 0,
     minDistance: needsLongPress ? undefined : ACTIVATION_DISTANCE,
+    onBegin: () => {
+      'worklet';
+      hasDragged.set(false);
+    },
     onActivate: event => {
       'worklet';
+      hasDragged.set(true);
       startDrag(subject, getViewportPoint(event));
     },
     onUpdate: event => {
@@ -67,7 +81,7 @@ export function DragSource({
       gesture={gesture}
       touchAction={needsLongPress ? 'pan-y' : 'none'}>
       <View testID={testID} collapsable={false} style={style}>
-        {children}
+        {children(runUnlessDragged)}
       </View>
     </GestureDetector>
   );

@@ -30,7 +30,6 @@ import {getEdgePanVelocity} from './edgePan';
 
 /** A drag from the drawer crosses the bottom edge, which must not pan. */
 const EDGE_PAN_DELAY_MS = 200;
-const RELEASE_DURATION_MS = 100;
 const UNLIMITED_BOUNDS = {
   x: -MAX_COORDINATE,
   y: -MAX_COORDINATE,
@@ -70,7 +69,6 @@ export function useDragController(
   const seatTarget = useSharedValue<SeatTarget | null>(null);
   const itemPosition = useSharedValue<Point>({x: 0, y: 0});
   const isColliding = useSharedValue(false);
-  const lastEndTime = useSharedValue(0);
   const edgeDurationMs = useSharedValue(0);
   useEffect(() => scene.set(planScene), [scene, planScene]);
 
@@ -157,7 +155,6 @@ export function useDragController(
       'worklet';
       const current = subject.get();
       subject.set(null);
-      lastEndTime.set(Date.now());
       const isOverDrawer = pointer.get().y > viewport.get().height;
       if (current && 'itemId' in current) {
         endItemDrag(
@@ -185,8 +182,6 @@ export function useDragController(
       startDrag,
       moveDrag,
       endDrag,
-      /** Whether a press now would be the release of a drag, which a button inside the drag source must ignore. */
-      isDragRelease: () => Date.now() - lastEndTime.get() < RELEASE_DURATION_MS,
     };
   }, [
     camera,
@@ -198,7 +193,6 @@ export function useDragController(
     seatTarget,
     itemPosition,
     isColliding,
-    lastEndTime,
     handleStart,
     handlePartyEnd,
     handleItemEnd,

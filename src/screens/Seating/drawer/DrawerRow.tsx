@@ -49,21 +49,23 @@ export const DrawerRow = memo(function DrawerRowView({
         isEnabled={isDraggable}
         testID={`guest-row-${guest.id}`}
         style={styles.guest}>
-        <ListRow
-          variant="plain"
-          leading={<Avatar name={guest.name} colour={colour} />}
-          title={formatPartyName(guest)}
-          subtitle={subtitle}
-          trailing={null}
-          onPress={() => !controller.isDragRelease() && onPress(guest.id)}
-        />
+        {runUnlessDragged => (
+          <ListRow
+            variant="plain"
+            leading={<Avatar name={guest.name} colour={colour} />}
+            title={formatPartyName(guest)}
+            subtitle={subtitle}
+            trailing={null}
+            onPress={() => runUnlessDragged(() => onPress(guest.id))}
+          />
+        )}
       </DragSource>
       {isDraggable && (
         <DragSource
           {...sourceProps}
           testID={`guest-grip-${guest.id}`}
           style={styles.grip}>
-          <Icon icon={GripVertical} colour="textSecondary" />
+          {() => <Icon icon={GripVertical} colour="textSecondary" />}
         </DragSource>
       )}
     </Row>

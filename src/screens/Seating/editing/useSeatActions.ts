@@ -21,8 +21,6 @@ import type {SeatingData} from '../useSeatingData';
 import type {Edit} from './edits';
 import type {EditQueue} from './useEditQueue';
 
-export type SeatActions = ReturnType<typeof useSeatActions>;
-
 export function useSeatActions(
   {plan, guestsById, rules}: SeatingData,
   {submitEdits}: EditQueue,

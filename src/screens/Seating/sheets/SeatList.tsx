@@ -59,14 +59,12 @@ export function SeatList({
           personIndex > 0 &&
           (guest.companionNames[personIndex - 1] || `Guest of ${guest.name}`);
         const title = guest ? companionName || formatPartyName(guest) : 'Free';
-        const subtitle = `Seat ${seatIndex + 1}`;
         return (
           <ListRow
             key={seatIndex}
             variant="plain"
             title={title}
-            subtitle={subtitle}
-            accessibilityLabel={`${subtitle}, ${title}`}
+            subtitle={`Seat ${seatIndex + 1}`}
             leading={
               <Avatar
                 name={
