@@ -17,6 +17,8 @@ import {
 import type {SceneContext, Scenes} from './runner/scene';
 
 const CATEGORY_NAMES = ['Family', 'Family', 'Friends', 'Work', 'Wedding party'];
+const ROUND_SEAT_INDEXES = [1, 5, 6, 7];
+const HEAD_SEAT_INDEXES = [1, 2, 3, 4];
 const UNSEATED_ROWS = [
   {name: 'Ana Ribeiro', category: 'Friends', partySize: 2},
   {name: 'Émile Laurent', category: 'Wedding party'},
@@ -47,7 +49,7 @@ async function createWedding({backend}: SceneContext, {isSeated = true} = {}) {
     }),
   ];
   const rows = Array.from({length: 20}, (_, index) => ({
-    name: `${buildPerson(index + 7).name.replace(/^A/, 'Z')}`,
+    name: buildPerson(index + 7).name,
     category: CATEGORY_NAMES[index % 5],
     partySize: index < 2 ? 3 : 1,
   }));
@@ -59,8 +61,9 @@ async function createWedding({backend}: SceneContext, {isSeated = true} = {}) {
       host,
       guest,
       tables[index % 5],
-      ([1, 5, 6, 7][Math.floor(index / 5)] % (index % 5 === 4 ? 4 : 8)) -
-        (index === 9 ? 1 : 0),
+      (index % 5 === 4 ? HEAD_SEAT_INDEXES : ROUND_SEAT_INDEXES)[
+        Math.floor(index / 5)
+      ],
     );
   }
   for (const rule of [
@@ -113,7 +116,6 @@ export const scenes: Scenes = {
     );
     await waitForText('Table 3, seats 3–4');
     await capture('guest');
-    await page.mouse.up();
   },
 
   async collision(context) {

@@ -5,7 +5,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Menu from 'lucide-react-native/icons/menu';
 import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
 import Scan from 'lucide-react-native/icons/scan';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {
   createThemedStyles,
   Icon,
@@ -17,9 +17,10 @@ import {
 import {DragSource} from './drag/DragSource';
 import type {DragController} from './drag/useDragController';
 import {buildTableFields, SHAPE_NAMES} from './editing/newItems';
+import {useIsCompactWidth} from './useIsCompactWidth';
 
 export const TOOLBAR_HEIGHT = 56;
-const MIN_WIDTH_FOR_ICONS = 360;
+
 const SHAPE_ICONS = {round: Circle, long: RectangleHorizontal, row: Ellipsis};
 
 type Props = {
@@ -42,7 +43,7 @@ export function Toolbar({
 }: Props) {
   const {sizes} = useTheme();
   const styles = useStyles();
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
+  const hasIcons = !useIsCompactWidth();
   return (
     <View style={styles.toolbar}>
       <IconButton icon={Scan} label="Show the whole plan" onPress={onFit} />

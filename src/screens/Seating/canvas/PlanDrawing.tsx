@@ -61,7 +61,7 @@ const PlanShapes = memo(function PlanShapesView(content: PlanContent) {
         {...outline}
       />
       {buildSeatPaths(content).map(([key, path]) => (
-        <Path key={key} {...path} />
+        <Path key={key} {...path} strokeWidth={outline.strokeWidth} />
       ))}
     </>
   );

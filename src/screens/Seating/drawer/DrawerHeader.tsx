@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../../components';
 import type {Designer} from '../useDesigner';
+import {useIsCompactWidth} from '../useIsCompactWidth';
 
 const SWIPE_DISTANCE = 12;
 
@@ -33,6 +34,7 @@ function getTitle({seating}: Designer): string {
 
 export function DrawerHeader({designer, isExpanded, onExpandedChange}: Props) {
   const styles = useStyles();
+  const isCompactWidth = useIsCompactWidth();
   const {seating, proposalControls, editQueue, isEditable, activeSubject} =
     designer;
   const canPropose =
@@ -74,7 +76,7 @@ export function DrawerHeader({designer, isExpanded, onExpandedChange}: Props) {
           {canPropose && !isUnseating && (
             <Button
               label="Seat everyone"
-              icon={WandSparkles}
+              icon={isCompactWidth ? undefined : WandSparkles}
               variant="tinted"
               size="small"
               isLoading={proposalControls.isRequesting}
