@@ -52,8 +52,11 @@ describe('submitting', () => {
   });
 
   it('registers once for a double submit', async () => {
-    const {submit, readGuests} = await createPage();
-    const fields = {email: createUniqueEmail(), requestId: 'request-1'};
+    const {load, submit, readGuests} = await createPage();
+    const [, requestId] = /name="requestId" value="(\w+)"/.exec(
+      (await load()).html,
+    );
+    const fields = {email: createUniqueEmail(), requestId};
 
     const responses = await Promise.all([submit(fields), submit(fields)]);
 

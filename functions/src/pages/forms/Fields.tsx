@@ -2,7 +2,7 @@
 /** @jsxImportSource preact */
 import type {ComponentChildren} from 'preact';
 import {Notice} from '../components/Notice';
-import type {FormState} from './formState';
+import {readRequestId, type FormState} from './formState';
 
 type FieldProps = {
   form: FormState;
@@ -124,4 +124,11 @@ export function Form({action, intent, children}: FormProps) {
 
 export function FormFailure({form}: {form: FormState}) {
   return form.failure && <Notice tone="danger" title={form.failure.message} />;
+}
+
+/** A second submit of the same page carries the same ID, and creates nothing. */
+export function RequestIdField({form}: {form: FormState}) {
+  return (
+    <input type="hidden" name="requestId" value={readRequestId(form.values)} />
+  );
 }

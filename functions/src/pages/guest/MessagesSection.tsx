@@ -4,8 +4,12 @@ import {isMessageRead} from '@foyer/domain/messages';
 import {MAX_MESSAGE_LENGTH, type Message} from '@foyer/domain/model';
 import {formatRelativeDateTime} from '@foyer/domain/time';
 import {Send} from 'lucide-preact';
-import {createId} from '../../identifiers';
-import {Form, FormFailure, TextAreaField} from '../forms/Fields';
+import {
+  Form,
+  FormFailure,
+  RequestIdField,
+  TextAreaField,
+} from '../forms/Fields';
 import type {FormState} from '../forms/formState';
 import type {GuestPageData} from './readGuestPage';
 
@@ -85,11 +89,7 @@ export function MessagesSection({
         <FormFailure form={form} />
         {!isReadOnly && (
           <Form action={`${pagePath}#compose`} intent="sendMessage">
-            <input
-              type="hidden"
-              name="requestId"
-              value={form.values.requestId ?? createId()}
-            />
+            <RequestIdField form={form} />
             <TextAreaField
               form={form}
               name="body"

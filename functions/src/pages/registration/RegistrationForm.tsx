@@ -11,9 +11,8 @@ import {
   MAX_NAME_LENGTH,
   MAX_PHONE_LENGTH,
 } from '@foyer/domain/model';
-import {createId} from '../../identifiers';
 import {Notice} from '../components/Notice';
-import {Form, FormFailure, TextField} from '../forms/Fields';
+import {Form, FormFailure, RequestIdField, TextField} from '../forms/Fields';
 import type {FormState} from '../forms/formState';
 import {PartyFields} from '../forms/PartyFields';
 
@@ -83,12 +82,7 @@ export function RegistrationForm(props: Props) {
       </div>
       <RegistrationNotice {...props} />
       <Form action={action} intent="register">
-        {/* A second submit of this page carries the same ID and registers nobody again. */}
-        <input
-          type="hidden"
-          name="requestId"
-          value={form.values.requestId ?? createId()}
-        />
+        <RequestIdField form={form} />
         <TextField
           form={form}
           name="name"
