@@ -50,7 +50,9 @@ export function OptionSheet<Value>({
               icon={icon}
               isDestructive={isDestructive}
               accessibilityLabel={
-                value === selectedValue ? `${label}, selected` : label
+                value === selectedValue
+                  ? [label, description, 'selected'].filter(Boolean).join(', ')
+                  : undefined
               }
               leading={
                 hasColours && (

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {ScrollView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -36,6 +37,7 @@ export function Screen({
   const {isDark, spacing} = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const [isScrolled, setIsScrolled] = useState(false);
   const isOverHero = !!hero && !isScrolled;
   const themeBarStyle = isDark ? 'light-content' : 'dark-content';
@@ -50,9 +52,12 @@ export function Screen({
         styles.screen,
         {paddingLeft: insets.left, paddingRight: insets.right},
       ]}>
-      <StatusBar
-        barStyle={hero ? heroBarStyle : (statusBarStyle ?? themeBarStyle)}
-      />
+      {/* The most recently mounted StatusBar applies, even on a covered screen. */}
+      {isFocused && (
+        <StatusBar
+          barStyle={hero ? heroBarStyle : (statusBarStyle ?? themeBarStyle)}
+        />
+      )}
       <View style={!!hero && styles.floatingHeader}>
         {header === undefined ? (
           <ScreenHeader {...headerProps} isTransparent={isOverHero} />

@@ -47,7 +47,6 @@ export function Sheet({
   return isVisible ? (
     <Overlay>
       <ThemeProvider scheme={scheme}>
-        {' '}
         <SheetPanel {...panelProps} />
       </ThemeProvider>
     </Overlay>
