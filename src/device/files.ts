@@ -1,5 +1,5 @@
 export interface PickedFile {
-  /** Readable by `Files` for the lifetime of the process. */
+  /** Readable by `Files` until `deleteCachedFiles` is called. */
   uri: string;
   name: string;
   mimeType: string;
@@ -35,6 +35,8 @@ export interface Files {
    * rejects on a network error or a timeout.
    */
   uploadFile(request: UploadRequest): Promise<UploadResponse>;
+  /** Deletes the app's copies of picked, viewed, shared and saved files. */
+  deleteCachedFiles(): Promise<void>;
 }
 
 /** `{url}` is downloaded first, and rejects unless the status is 200. */

@@ -64,7 +64,10 @@ export function startSessionSync(context: SyncContext): StopTask {
     stopAccountTasks = null;
     store.dispatch(sessionEnded());
     // If this fails, the next launch finds Auth signed out and clears the cache again.
-    await clearCache(device.storage).catch(() => {});
+    await Promise.allSettled([
+      clearCache(device.storage),
+      device.files.deleteCachedFiles(),
+    ]);
   }
 
   async function restoreSession() {
@@ -72,9 +75,13 @@ export function startSessionSync(context: SyncContext): StopTask {
       device.storage,
       SESSION_KEY,
     );
-    await (cachedSession?.account
-      ? startSession(cachedSession.account, cachedSession.profile)
-      : endSession());
+    if (!cachedSession?.account) {
+      await endSession();
+      return;
+    }
+    // Another app may read a shared file after the share sheet closes, so it is kept until the next launch.
+    device.files.deleteCachedFiles().catch(() => {});
+    await startSession(cachedSession.account, cachedSession.profile);
   }
 
   async function applyAccount(account: Account | null) {

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {request} from 'node:http';
 import {buffer} from 'node:stream/consumers';
 import type {
@@ -57,7 +58,7 @@ async function storeFile({content, ...file}: OutgoingFile) {
 }
 
 export function createFakeFiles() {
-  const pickerResults: PickedFile[] = [];
+  const queuedFiles: StoredFile[] = [];
   const bytesByUri = new Map<string, Buffer>();
   const sharedTexts: string[] = [];
   const sharedFiles: StoredFile[] = [];
@@ -73,19 +74,27 @@ export function createFakeFiles() {
 
   /** Sets the result of the next picker; without one, a picker is cancelled. */
   function queuePickedFile({name, mimeType = 'text/csv', content}: FileToPick) {
-    const uri = `file:///picked/${bytesByUri.size}`;
-    const bytes = Buffer.from(content);
-    bytesByUri.set(uri, bytes);
-    pickerResults.push({uri, name, mimeType, sizeBytes: bytes.length});
+    queuedFiles.push({name, mimeType, bytes: Buffer.from(content)});
   }
 
-  const pickFile = async () => pickerResults.shift() ?? null;
+  async function pickFile(): Promise<PickedFile | null> {
+    const queuedFile = queuedFiles.shift();
+    if (!queuedFile) {
+      return null;
+    }
+    const {name, mimeType, bytes} = queuedFile;
+    const uri = `file:///picked/${randomUUID()}`;
+    bytesByUri.set(uri, bytes);
+    return {uri, name, mimeType, sizeBytes: bytes.length};
+  }
+
   const pickers: Pickers = {
     pickCsvFile: pickFile,
     pickEventFile: pickFile,
     pickBanner: pickFile,
   };
   const files: Files = {
+    deleteCachedFiles: async () => bytesByUri.clear(),
     readBytes: async file => new Uint8Array(getBytes(file)),
     async uploadFile({file, url, headers, onProgress}) {
       onProgress?.(0);

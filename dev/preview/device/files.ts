@@ -80,6 +80,8 @@ export const pickers: Pickers = {
 };
 
 export const files: Files = {
+  // The browser holds picked files in memory and writes no copies.
+  deleteCachedFiles: () => Promise.resolve(),
   async readBytes(file) {
     return new Uint8Array(await (await fetchBlob(file.uri)).arrayBuffer());
   },

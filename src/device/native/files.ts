@@ -2,10 +2,13 @@ import {readFile} from '@dr.pogodin/react-native-fs';
 import {toByteArray} from 'base64-js';
 import BlobUtil from 'react-native-blob-util';
 import type {Files} from '../files';
+import {deleteCachedFiles} from './cachedFiles';
 
 const UPLOAD_IDLE_TIMEOUT_MS = 60_000;
 
 export const files: Files = {
+  deleteCachedFiles,
+
   async readBytes(file) {
     return toByteArray(await readFile(file.uri, 'base64'));
   },

@@ -9,6 +9,7 @@ import {fromByteArray} from 'base64-js';
 import {nanoid} from 'nanoid/non-secure';
 import Share from 'react-native-share';
 import type {FileContent, OutgoingFile, Sharing} from '../files';
+import {OUTGOING_DIRECTORY_NAME} from './cachedFiles';
 import {ignoreCancellation} from './pickers';
 
 /** Characters that the native modules would parse as part of a path or URI. */
@@ -35,7 +36,7 @@ async function writeContent(path: string, content: FileContent) {
  * library's Android file provider exposes, and it is never backed up.
  */
 async function writeToCache({name, content}: OutgoingFile): Promise<string> {
-  const directory = `${CachesDirectoryPath}/outgoing/${nanoid()}`;
+  const directory = `${CachesDirectoryPath}/${OUTGOING_DIRECTORY_NAME}/${nanoid()}`;
   const fileName = name.replace(RESERVED_CHARACTERS, '_');
   await mkdir(directory);
   await writeContent(`${directory}/${fileName}`, content);

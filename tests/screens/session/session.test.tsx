@@ -31,6 +31,36 @@ it('removes the cached events from the phone at sign-out', async () => {
   await waitFor(() => expect(app.getRouteName()).toBe('Welcome'));
 });
 
+describe('the cached copy of a picked file', () => {
+  let app;
+  let file;
+
+  beforeEach(async () => {
+    app = await renderApp(backend, {user: host});
+    await screen.findByText('Spring Seminar');
+    app.device.queuePickedFile({name: 'guests.csv', content: 'Name\nAda'});
+    file = await app.device.pickers.pickCsvFile();
+  });
+
+  it('is deleted at sign-out', async () => {
+    await signOut(app.client.auth);
+    await waitFor(() => expect(app.getRouteName()).toBe('Welcome'));
+
+    await expect(app.device.files.readBytes(file)).rejects.toThrow(
+      'No picked file',
+    );
+  });
+
+  it('is deleted at the next launch', async () => {
+    await app.restart();
+    await screen.findByText('Spring Seminar');
+
+    await expect(app.device.files.readBytes(file)).rejects.toThrow(
+      'No picked file',
+    );
+  });
+});
+
 it('launches when every cached value is corrupt', async () => {
   const app = await renderApp(backend, {user: host});
   await screen.findByText('Spring Seminar');
