@@ -1,3 +1,4 @@
+import {getCompatibleTimeZone} from '@foyer/domain/time';
 import NativePicker from '@react-native-community/datetimepicker';
 import {useState} from 'react';
 import {Button, Sheet, Stack, useTheme} from '../../components';
@@ -21,7 +22,7 @@ export function DateTimePicker(props: DateTimePickerProps) {
           mode={mode}
           display={mode === 'date' ? 'inline' : 'spinner'}
           value={date}
-          timeZoneName={timeZone}
+          timeZoneName={getCompatibleTimeZone(timeZone)}
           accentColor={colours.brandText}
           themeVariant={scheme}
           onValueChange={(_event, selectedDate) => setDate(selectedDate)}

@@ -1,3 +1,4 @@
+import {getCompatibleTimeZone} from '@foyer/domain/time';
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {useEffect, useEffectEvent} from 'react';
 import type {DateTimePickerProps} from '../views';
@@ -15,7 +16,7 @@ export function DateTimePicker(props: DateTimePickerProps) {
     DateTimePickerAndroid.open({
       mode,
       value: new Date(value),
-      timeZoneName: timeZone,
+      timeZoneName: getCompatibleTimeZone(timeZone),
       is24Hour: true,
       onValueChange: (_event, date) => confirmValue(date.getTime()),
       onDismiss: () => cancelDialog(),

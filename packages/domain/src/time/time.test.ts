@@ -12,6 +12,26 @@ it('formats a time in the given zone', () => {
   );
 });
 
+it("formats a time in a zone that is missing from the phone's database", () => {
+  const {DateTimeFormat} = Intl;
+  const constructorSpy = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((locale, options) => {
+      if (options.timeZone === 'Europe/Kyiv') {
+        throw new RangeError('Invalid timezone name!');
+      }
+      return new DateTimeFormat(locale, options);
+    });
+
+  try {
+    expect(formatTime(Date.parse('2027-06-12T15:00Z'), 'Europe/Kyiv')).toBe(
+      '18:00',
+    );
+  } finally {
+    constructorSpy.mockRestore();
+  }
+});
+
 it('formats midnight as 00:00 on the new day', () => {
   expect(formatDateTime(Date.parse('2027-06-12T22:00Z'), 'Europe/Berlin')).toBe(
     'Sun 13 June, 00:00',

@@ -11,6 +11,26 @@ export type ZonedFields = {
   minute: number;
 };
 
+/** Zones named since 2016, each with an older zone that has the same current rules. */
+const OLDER_TIME_ZONES = new Map([
+  ['America/Ciudad_Juarez', 'America/Denver'],
+  ['America/Coyhaique', 'America/Argentina/Rio_Gallegos'],
+  ['America/Nuuk', 'America/Godthab'],
+  ['America/Punta_Arenas', 'America/Argentina/Rio_Gallegos'],
+  ['Asia/Atyrau', 'Asia/Aqtau'],
+  ['Asia/Famagusta', 'Asia/Nicosia'],
+  ['Asia/Qostanay', 'Asia/Almaty'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Europe/Saratov', 'Europe/Samara'],
+  ['Pacific/Kanton', 'Pacific/Enderbury'],
+]);
+
+/** Hermes uses the phone's time zone database, and throws for a zone that is newer than it. */
+export function getCompatibleTimeZone(timeZone: string): string {
+  return OLDER_TIME_ZONES.get(timeZone) ?? timeZone;
+}
+
 // Constructing an Intl.DateTimeFormat is about 100 times slower than using one.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
@@ -18,7 +38,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
     formattersByTimeZone.get(timeZone) ??
     new Intl.DateTimeFormat('en-GB', {
-      timeZone,
+      timeZone: getCompatibleTimeZone(timeZone),
       hour12: false,
       year: 'numeric',
       month: 'numeric',
