@@ -35,6 +35,14 @@ const SIGNED_IN_ROUTES = (Object.keys(screens) as RouteName[]).filter(
 );
 const HOME_ROUTES = {host: 'HostHome', guest: 'GuestHome'} as const;
 
+/** iOS's back swipe would compete with a pan of the floor plan. */
+const FLOOR_PLAN_ROUTES: RouteName[] = ['Seating', 'GuestSeat'];
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back by default, also one on an open sheet.
+  fullScreenGestureEnabled: false,
+};
+
 function renderScreenLayout({children}: {children: ReactNode}) {
   return <OverlayHost>{children}</OverlayHost>;
 }
@@ -46,7 +54,7 @@ export function RootStack({role}: {role: Role | null}) {
     : SIGNED_OUT_ROUTES;
   return (
     <Stack.Navigator
-      screenOptions={{headerShown: false}}
+      screenOptions={SCREEN_OPTIONS}
       screenLayout={renderScreenLayout}>
       <Stack.Group navigationKey={role ?? 'signedOut'}>
         {routeNames
@@ -56,6 +64,7 @@ export function RootStack({role}: {role: Role | null}) {
               key={name}
               name={name}
               component={screens[name] as ComponentType}
+              options={{gestureEnabled: !FLOOR_PLAN_ROUTES.includes(name)}}
             />
           ))}
       </Stack.Group>
