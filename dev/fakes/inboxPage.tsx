@@ -1,4 +1,5 @@
-/** @jsxRuntime automatic @jsxImportSource preact */
+/** @jsxRuntime automatic */
+/** @jsxImportSource preact */
 import {createServer} from 'node:http';
 import express from 'express';
 import type {ComponentChildren} from 'preact';
