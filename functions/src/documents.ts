@@ -7,6 +7,8 @@ import {
 import {RefusalError} from '@foyer/domain/refusals';
 import type {DocumentReference, Firestore} from 'firebase-admin/firestore';
 
+const DELETE_BATCH_SIZE = 500;
+
 export async function readDocument<T>(
   firestore: Firestore,
   path: DocumentPath<T>,
@@ -35,13 +37,16 @@ export async function readEvent(
   return event;
 }
 
+/** Uses batches, because a BulkWriter is throttled to 500 writes a second. */
 export async function deleteDocuments(
   firestore: Firestore,
   references: DocumentReference[],
 ): Promise<void> {
-  const writer = firestore.bulkWriter();
-  await Promise.all([
-    ...references.map(reference => writer.delete(reference)),
-    writer.close(),
-  ]);
+  for (let start = 0; start < references.length; start += DELETE_BATCH_SIZE) {
+    const batch = firestore.batch();
+    references
+      .slice(start, start + DELETE_BATCH_SIZE)
+      .forEach(reference => batch.delete(reference));
+    await batch.commit();
+  }
 }
