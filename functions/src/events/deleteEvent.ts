@@ -7,7 +7,11 @@ import {
 } from '@foyer/domain/model';
 import type {ParsedInput} from '@foyer/domain/operations';
 import {isRefusal, RefusalError} from '@foyer/domain/refusals';
-import type {DocumentReference, Firestore} from 'firebase-admin/firestore';
+import {
+  FieldPath,
+  type DocumentReference,
+  type Firestore,
+} from 'firebase-admin/firestore';
 import {deleteDocuments, readDocument} from '../documents';
 import {commitEventChange} from '../eventChanges';
 import {deleteEventObjects} from '../files/storedObjects';
@@ -37,6 +41,24 @@ async function markEventDeleted(
       throw error;
     }
   }
+}
+
+async function findChildDocuments(
+  eventReference: DocumentReference,
+): Promise<DocumentReference[]> {
+  // Messages are the only second-level collection. Their paths sort within this range.
+  const messages = eventReference.firestore
+    .collectionGroup('messages')
+    .orderBy(FieldPath.documentId())
+    .startAt(eventReference.path)
+    .endAt(`${eventReference.path}/\uf8ff/\uf8ff`);
+  const queries = [messages, ...(await eventReference.listCollections())];
+  const snapshots = await Promise.all(
+    queries.map(query => query.select().get()),
+  );
+  return snapshots.flatMap(snapshot =>
+    snapshot.docs.map(document => document.ref),
+  );
 }
 
 /** Returns the event's documents in top-level collections, except the notices of its cancellation. */
@@ -82,13 +104,7 @@ export async function removeEvent(
 
   await markEventDeleted(services, event.id, shouldNotify);
   await deleteEventObjects(services, event.id);
-  // recursiveDelete on the event itself would remove it even if a child failed.
-  const subcollections = await eventReference.listCollections();
-  await Promise.all(
-    subcollections.map(subcollection =>
-      firestore.recursiveDelete(subcollection),
-    ),
-  );
+  await deleteDocuments(firestore, await findChildDocuments(eventReference));
   await deleteDocuments(
     firestore,
     await findExternalDocuments(firestore, event),

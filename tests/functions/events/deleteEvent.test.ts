@@ -1,4 +1,5 @@
 import {buildGuestPageUrl, buildRegistrationUrl} from '@foyer/domain/links';
+import {collections} from '@foyer/domain/model';
 import {
   addTicketedGuest,
   createGuestUser,
@@ -64,6 +65,24 @@ it('leaves no document or stored file', async () => {
   await deleteEvent();
 
   expect(await listRemains()).toEqual([]);
+});
+
+it('keeps the messages of other events', async () => {
+  const otherEvent = await createPublishedEvent(host);
+  const {id: guestId} = await registerGuest(backend, otherEvent);
+  await host.call('sendMessage', {
+    eventId: otherEvent.id,
+    guestId,
+    role: 'host',
+    requestId: createRequestId(),
+    body: 'Welcome',
+  });
+
+  await deleteEvent();
+
+  expect(
+    await backend.readCollection(collections.messages(otherEvent.id, guestId)),
+  ).toHaveLength(1);
 });
 
 it('leaves no working link', async () => {
