@@ -1,10 +1,11 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {
   Camera as CameraView,
   getDefaultCameraDevice,
   useCameraDevice,
   VisionCamera,
+  type CameraRef,
   type PermissionStatus,
 } from 'react-native-vision-camera';
 import {
@@ -31,6 +32,7 @@ function ScannerView({
   style,
 }: ScannerViewProps) {
   const device = useCameraDevice('back');
+  const cameraRef = useRef<CameraRef>(null);
   const [isRunning, setIsRunning] = useState(false);
   const output = useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
@@ -45,20 +47,27 @@ function ScannerView({
     onError: () => undefined,
   });
 
+  // The `torchMode` prop would pass a rejection to `onError`, as if the camera had
+  // failed. Android rejects a change that a later change or a stop supersedes.
+  const canSetTorch = !!device?.hasTorch && isActive && isRunning;
+  useEffect(() => {
+    if (canSetTorch) {
+      cameraRef.current?.controller
+        ?.setTorchMode(isTorchOn ? 'on' : 'off')
+        .catch(() => undefined);
+    }
+  }, [canSetTorch, isTorchOn]);
+
   if (!device) {
     return <View style={style} />;
   }
-  const torchMode = isTorchOn ? 'on' : 'off';
   return (
     <CameraView
+      ref={cameraRef}
       style={style}
       device={device}
       outputs={[output]}
       isActive={isActive}
-      // Setting any mode fails without a torch or a running session.
-      torchMode={
-        device.hasTorch && isActive && isRunning ? torchMode : undefined
-      }
       enableNativeTapToFocusGesture
       onStarted={() => setIsRunning(true)}
       onStopped={() => setIsRunning(false)}
