@@ -4,15 +4,36 @@ import {
   getQuestionColumnLabel,
 } from '@foyer/domain/export';
 import {buildFileName} from '@foyer/domain/files';
-import {buildSeatIndex, collections} from '@foyer/domain/model';
+import {buildSeatIndex, collections, type Guest} from '@foyer/domain/model';
 import type {exportOperations} from '@foyer/domain/operations';
 import {formatPartyAnswers} from '@foyer/domain/questions';
 import {RefusalError} from '@foyer/domain/refusals';
 import {compareNames} from '@foyer/domain/search';
+import type {Firestore, QueryDocumentSnapshot} from 'firebase-admin/firestore';
 import {readCollection, readEvent} from '../documents';
 import type {OperationHandlers} from '../operations/context';
 import {FIELD_GETTERS} from './fieldGetters';
-import {writeWorkbook} from './writeWorkbook';
+import {writeWorkbook, type CellValue} from './writeWorkbook';
+
+/** Streams the guests, because a query snapshot keeps every document's wire form in memory. */
+async function readSortedRows(
+  firestore: Firestore,
+  eventId: string,
+  buildRow: (guest: Guest) => CellValue[],
+): Promise<CellValue[][]> {
+  const rows: {name: string; values: CellValue[]}[] = [];
+  // The SDK declares a byte stream, but it emits document snapshots.
+  const documents: AsyncIterable<unknown> = firestore
+    .collection(collections.guests(eventId))
+    .stream();
+  for await (const document of documents) {
+    const guest = (document as QueryDocumentSnapshot<Guest>).data();
+    rows.push({name: guest.name, values: buildRow(guest)});
+  }
+  return rows
+    .sort((left, right) => compareNames(left.name, right.name))
+    .map(({values}) => values);
+}
 
 export const exportHandlers: OperationHandlers<typeof exportOperations> = {
   async exportGuests(
@@ -32,8 +53,7 @@ export const exportHandlers: OperationHandlers<typeof exportOperations> = {
       });
     }
 
-    const [guests, categories, tables, notes] = await Promise.all([
-      readCollection(firestore, collections.guests(eventId)),
+    const [categories, tables, notes] = await Promise.all([
       readCollection(firestore, collections.categories(eventId)),
       readCollection(firestore, collections.tables(eventId)),
       fields.includes('note')
@@ -49,12 +69,10 @@ export const exportHandlers: OperationHandlers<typeof exportOperations> = {
       ...fields.map(field => EXPORT_FIELD_LABELS[field]),
       ...questions.map(getQuestionColumnLabel),
     ];
-    const rows = guests
-      .sort((left, right) => compareNames(left.name, right.name))
-      .map(guest => [
-        ...fields.map(field => FIELD_GETTERS[field](guest, lookups)),
-        ...questions.map(question => formatPartyAnswers(question, guest)),
-      ]);
+    const rows = await readSortedRows(firestore, eventId, guest => [
+      ...fields.map(field => FIELD_GETTERS[field](guest, lookups)),
+      ...questions.map(question => formatPartyAnswers(question, guest)),
+    ]);
 
     const workbook = await writeWorkbook(headers, rows, event.timeZone);
     return {
