@@ -59,9 +59,11 @@ export function SelectField({
 
 const useStyles = createThemedStyles(({spacing}) => ({
   box: {
+    justifyContent: 'space-between',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  value: {flexGrow: 1, flexShrink: 1},
+  // With `flexGrow`, Yoga would measure a content-sized box at its parent's full width.
+  value: {flexShrink: 1},
 }));
