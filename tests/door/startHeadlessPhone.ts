@@ -42,6 +42,7 @@ export async function startHeadlessPhone(
   let reportNetwork = (_isOnline: boolean) => {};
   const device = {
     storage,
+    files: {deleteCachedFiles: async () => {}},
     getDeviceName: () => deviceName,
     lifecycle: {subscribe: () => () => {}},
     network: {
@@ -51,7 +52,7 @@ export async function startHeadlessPhone(
         return () => {};
       },
     },
-  } satisfies Partial<Device> as unknown as Device;
+  } as Device;
 
   async function launch() {
     const store = createStore();
