@@ -7,7 +7,12 @@ import {
   type WriteBatch,
 } from 'firebase-admin/firestore';
 import {createId} from '../identifiers';
-import {consumeRateLimit} from '../rateLimits';
+import {consumeRateLimit, usagePaths} from '../rateLimits';
+import {
+  getPriorityPath,
+  hasPriorityOver,
+  type CommitPriority,
+} from './commitPriority';
 import {DocumentReader} from './DocumentReader';
 import {EventDraft} from './EventDraft';
 import {mergeWrites, type StagedWrite, type StagedWrites} from './stagedWrites';
@@ -45,6 +50,8 @@ export class EventBatch {
     private readonly firestore: Firestore,
     private readonly eventId: string,
     private readonly now: number,
+    /** When the batch's oldest change was queued. */
+    private readonly queuedAt: number,
   ) {
     this.reader = new DocumentReader(firestore);
   }
@@ -53,11 +60,31 @@ export class EventBatch {
     return this.writes.size >= WRITE_COUNT_THRESHOLD;
   }
 
+  get mustYield(): boolean {
+    return hasPriorityOver(this.priority, this.queuedAt);
+  }
+
+  /** Most changes read these, but their paths are unknown until the event has been loaded once. */
+  get hostPaths(): DocumentPath[] {
+    const hostId: string | undefined = this.reader.getCached(
+      paths.event(this.eventId),
+    )?.data.hostId;
+    return hostId === undefined
+      ? []
+      : [paths.plan(hostId), usagePaths.host(hostId)];
+  }
+
+  private get priority(): CommitPriority | null {
+    const stored = this.reader.getCached(getPriorityPath(this.eventId));
+    return stored ? (stored.data as CommitPriority) : null;
+  }
+
   /** Must precede every other read: the counters' update time vouches only for later reads. */
   async load(prefetchPaths: readonly DocumentPath[]): Promise<void> {
     await this.reader.loadDocuments([
       paths.counters(this.eventId),
       paths.event(this.eventId),
+      getPriorityPath(this.eventId),
       ...prefetchPaths,
     ]);
   }
@@ -100,8 +127,15 @@ export class EventBatch {
   }
 
   async commit(): Promise<'committed' | 'conflict'> {
+    if (this.writes.size === 0 && !(await this.hasConsistentReads())) {
+      return 'conflict';
+    }
+    if (this.priority !== null && this.priority.queuedAt <= this.queuedAt) {
+      // The claim is this batch's own, or has expired.
+      this.writes.set(getPriorityPath(this.eventId), {type: 'delete'});
+    }
     if (this.writes.size === 0) {
-      return (await this.hasConsistentReads()) ? 'committed' : 'conflict';
+      return 'committed';
     }
     const writeBatch = this.firestore.batch();
     for (const [path, write] of this.writes) {

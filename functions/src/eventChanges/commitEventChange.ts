@@ -1,13 +1,12 @@
-import {setTimeout as sleep} from 'node:timers/promises';
 import type {DocumentPath} from '@foyer/domain/model';
 import {RefusalError} from '@foyer/domain/refusals';
 import type {Firestore} from 'firebase-admin/firestore';
 import type {Services} from '../services';
+import {acquirePriority} from './commitPriority';
 import {EventBatch} from './EventBatch';
 import type {EventDraft} from './EventDraft';
 
 const MAX_BATCH_SIZE = 500;
-const MAX_RETRY_JITTER_MS = 20;
 const RETRY_TIMEOUT_MS = 20_000;
 
 type BatchServices = Pick<Services, 'firestore' | 'getCurrentTime'>;
@@ -20,8 +19,7 @@ type ChangeOptions = {
 
 type PendingChange = {
   prefetch: readonly DocumentPath[];
-  /** On the monotonic clock of `performance.now()`. */
-  deadline: number;
+  queuedAt: number;
   /** Returns the function that fulfils the request after the commit. */
   apply: (batch: EventBatch) => Promise<() => void>;
   reject: (error: unknown) => void;
@@ -44,7 +42,7 @@ export function commitEventChange<Result>(
   return new Promise((resolve, reject) => {
     enqueueChange(services, eventId, {
       prefetch,
-      deadline: performance.now() + RETRY_TIMEOUT_MS,
+      queuedAt: Date.now(),
       apply: async batch => {
         const result = await batch.applyChange(change, allowEnded);
         return () => resolve(result);
@@ -75,15 +73,34 @@ function enqueueChange(
 
 /** Never rejects. `onEmpty` runs synchronously after the last check, so no change is left queued. */
 async function drainQueue(
-  services: BatchServices,
+  {firestore, getCurrentTime}: BatchServices,
   eventId: string,
   queue: PendingChange[],
   onEmpty: () => void,
 ): Promise<void> {
-  while (queue.length > 0) {
-    const changes = queue.splice(0, MAX_BATCH_SIZE);
+  let previousBatch: EventBatch | undefined;
+  while (queue[0]) {
+    const {queuedAt} = queue[0];
+    let changes = queue.splice(0, MAX_BATCH_SIZE);
+    const batch = new EventBatch(
+      firestore,
+      eventId,
+      getCurrentTime(),
+      queuedAt,
+    );
     try {
-      queue.unshift(...(await runBatch(services, eventId, changes)));
+      await batch.load([
+        ...(previousBatch?.hostPaths ?? []),
+        ...changes.flatMap(change => change.prefetch),
+      ]);
+      previousBatch = batch;
+      const settledCount = await runBatch(batch, changes);
+      if (settledCount === 0) {
+        changes = rejectExpiredChanges(changes);
+        await (changes[0] &&
+          acquirePriority(firestore, eventId, changes[0].queuedAt));
+      }
+      queue.unshift(...changes.slice(settledCount));
     } catch (error) {
       changes.forEach(change => change.reject(error));
     }
@@ -91,15 +108,14 @@ async function drainQueue(
   onEmpty();
 }
 
-/** Returns the changes that still have to run. */
+/** Returns how many of `changes` it settled, from the first on: 0 after a conflict. */
 async function runBatch(
-  {firestore, getCurrentTime}: BatchServices,
-  eventId: string,
+  batch: EventBatch,
   changes: PendingChange[],
-): Promise<PendingChange[]> {
-  const batch = new EventBatch(firestore, eventId, getCurrentTime());
-  await batch.load(changes.flatMap(change => change.prefetch));
-
+): Promise<number> {
+  if (batch.mustYield) {
+    return 0;
+  }
   // A refusal also waits for the commit, because it may depend on a write that then conflicts.
   const settlers: (() => void)[] = [];
   for (const change of changes) {
@@ -110,20 +126,18 @@ async function runBatch(
       await change.apply(batch).catch(error => () => change.reject(error)),
     );
   }
-
-  if ((await batch.commit()) === 'committed') {
-    settlers.forEach(settle => settle());
-    return changes.slice(settlers.length);
+  if ((await batch.commit()) === 'conflict') {
+    return 0;
   }
-  await sleep(Math.random() * MAX_RETRY_JITTER_MS);
-  return rejectExpiredChanges(changes);
+  settlers.forEach(settle => settle());
+  return settlers.length;
 }
 
 /** Returns the changes that have not expired. */
 function rejectExpiredChanges(changes: PendingChange[]): PendingChange[] {
-  const now = performance.now();
+  const cutoff = Date.now() - RETRY_TIMEOUT_MS;
   changes
-    .filter(({deadline}) => deadline <= now)
+    .filter(({queuedAt}) => queuedAt <= cutoff)
     .forEach(change => change.reject(new RefusalError('unavailable')));
-  return changes.filter(({deadline}) => deadline > now);
+  return changes.filter(({queuedAt}) => queuedAt > cutoff);
 }

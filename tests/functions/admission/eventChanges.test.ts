@@ -1,5 +1,6 @@
 import {collections, paths} from '@foyer/domain/model';
 import {commitEventChange} from '../../../functions/src/eventChanges';
+import {getPriorityPath} from '../../../functions/src/eventChanges/commitPriority';
 import {queueGuestNotification} from '../../../functions/src/notifications/queueNotification';
 import {
   addGuest,
@@ -82,6 +83,21 @@ describe('commitEventChange', () => {
       name: 'Renamed',
       checkedInAt: 1000,
     });
+  });
+
+  it('waits for the priority of a stopped instance to expire, then removes it', async () => {
+    const {eventId} = await setUpEvent(backend);
+    const expiresAt = Date.now() + 500;
+    await backend.firestore
+      .doc(getPriorityPath(eventId))
+      .set({queuedAt: 0, expiresAt});
+
+    const startedAt = await commitEventChange(backend.services, eventId, () =>
+      Date.now(),
+    );
+
+    expect(startedAt).toBeGreaterThanOrEqual(expiresAt);
+    expect(await backend.readDocument(getPriorityPath(eventId))).toBeNull();
   });
 
   it('rejects an update of a missing document', async () => {
