@@ -96,7 +96,7 @@ it('adds a landmark', async () => {
   await openDesigner(backend, fixture);
 
   await press('More seating actions');
-  await press('Add a landmark');
+  await press(/Add a landmark/);
   await press('Dance floor');
 
   await waitFor(async () =>
@@ -112,7 +112,7 @@ it('adds and deletes a rule', async () => {
     backend.readCollection(collections.seatingRules(eventId));
   await openDesigner(backend, fixture);
   await press('More seating actions');
-  await press('Seating rules');
+  await press(/Seating rules/);
 
   await press('Add a rule');
   fireEvent.press(await screen.findByText('Keep apart'));

@@ -19,7 +19,7 @@ const CHIP_WIDTH = 204;
 /** Keeps the chip above the finger and the highlighted seats. */
 const CHIP_OFFSET_Y = 100;
 /** The caption is React state, so it follows only a target that the finger rests on. */
-const CAPTION_DELAY_MS = 70;
+const CAPTION_DELAY_MS = 120;
 
 type Target = SeatTarget | 'drawer' | null;
 
@@ -43,9 +43,8 @@ function formatCaption(
 
 type Props = {guest: Guest; seating: SeatingData; controller: DragController};
 
-/** Follows the finger during a guest's drag and says what a drop would do. */
-export function PartyChip({guest, seating, controller}: Props) {
-  const styles = useStyles();
+/** Separate from the chip, so that a new target renders one line of text. */
+function DropCaption({seating, controller}: Omit<Props, 'guest'>) {
   const {subject, pointer, seatTarget, viewport} = controller;
   const [target, setTarget] = useState<Target>(null);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -71,6 +70,17 @@ export function PartyChip({guest, seating, controller}: Props) {
       }
     },
   );
+  return (
+    <Text variant="caption" colour="textSecondary" numberOfLines={1}>
+      {formatCaption(target, seating)}
+    </Text>
+  );
+}
+
+/** Follows the finger during a guest's drag and says what a drop would do. */
+export function PartyChip({guest, seating, controller}: Props) {
+  const styles = useStyles();
+  const {pointer, viewport} = controller;
   const positionStyle = useAnimatedStyle(() => {
     const {x, y} = pointer.get();
     const left = Math.max(
@@ -93,9 +103,7 @@ export function PartyChip({guest, seating, controller}: Props) {
         <Text variant="label" numberOfLines={1}>
           {formatPartyName(guest)}
         </Text>
-        <Text variant="caption" colour="textSecondary" numberOfLines={1}>
-          {formatCaption(target, seating)}
-        </Text>
+        <DropCaption seating={seating} controller={controller} />
       </Stack>
     </Animated.View>
   );
