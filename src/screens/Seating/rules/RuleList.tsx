@@ -24,17 +24,14 @@ export function RuleList({rules, roster, onDelete}: Props) {
   const styles = useStyles();
   const renderRule = ({item: rule}: {item: SeatingRule}) => {
     const guestNames = formatRuleGuests(rule, roster.guestsById);
+    const isBroken = isRuleBroken(rule, roster.seatsByGuestId);
     return (
       <View style={styles.row}>
         <ListRow
           icon={rule.type === 'together' ? Link2 : Unlink}
           title={guestNames}
-          subtitle={RULE_TYPE_LABELS[rule.type]}
-          trailing={
-            isRuleBroken(rule, roster.seatsByGuestId) && (
-              <Chip label="Not met" tone="danger" />
-            )
-          }
+          subtitle={`${RULE_TYPE_LABELS[rule.type]}${isBroken ? ' · Not met' : ''}`}
+          isDestructive={isBroken}
           actions={
             onDelete && (
               <IconButton
@@ -54,6 +51,11 @@ export function RuleList({rules, roster, onDelete}: Props) {
       data={rules}
       keyExtractor={rule => rule.id}
       renderItem={renderRule}
+      ListFooterComponent={
+        <Text variant="small" colour="textSecondary">
+          “Seat everyone” never breaks a rule. You get a warning if you do.
+        </Text>
+      }
     />
   );
 }

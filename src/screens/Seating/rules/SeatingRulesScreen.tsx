@@ -41,7 +41,6 @@ export function SeatingRulesScreen({route}: ScreenProps<'SeatingRules'>) {
     <Screen
       layout="fixed"
       title="Seating rules"
-      subtitle="“Seat everyone” never breaks them"
       footer={addAction && rules.length > 0 && <Button {...addAction} />}>
       {isReadOnly && <ReadOnlyNotice />}
       {!isOnline && data && <OfflineNotice />}
