@@ -6,10 +6,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import Unlink from 'lucide-react-native/icons/unlink';
 import {View} from 'react-native';
 import {
-  Chip,
   createThemedStyles,
   IconButton,
   ListRow,
+  Text,
 } from '../../../components';
 import type {Roster} from '../../../hooks/useRoster';
 import {formatRuleGuests, RULE_TYPE_LABELS} from './ruleLabels';
