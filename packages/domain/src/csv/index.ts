@@ -13,6 +13,5 @@ export type {
   CsvField,
   CsvTable,
   ImportRow,
-  PartyLead,
   SkippedRow,
 } from './types';
