@@ -31,8 +31,9 @@ module.exports = {
     },
     forbidImport('functions-import-no-app-code', '^functions/', '^src/'),
     forbidImport('app-imports-no-server-code', '^src/', '^functions/'),
-    forbidImport('only-api-imports-firebase', '^src/', FIREBASE, [
+    forbidImport('only-api-and-adapters-import-firebase', '^src/', FIREBASE, [
       '^src/api/',
+      '^src/device/native/',
       '\\.d\\.ts$',
     ]),
     forbidImport(
