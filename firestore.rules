@@ -73,6 +73,17 @@ service cloud.firestore {
         return isAnyGuest() && guestId in get(getAccountPath()).data.guestIds;
       }
 
+      function isAdmittedAt(guestIds, index) {
+        return guestIds.size() > index
+          && exists(/databases/$(database)/documents/events/$(eventId)/guests/$(guestIds[index]));
+      }
+
+      // Excludes waiting parties. Rules have no loop, so this tests an account's first three registrations.
+      function isAdmittedGuest() {
+        let guestIds = get(getAccountPath()).data.guestIds;
+        return isAnyGuest() && (isAdmittedAt(guestIds, 0) || isAdmittedAt(guestIds, 1) || isAdmittedAt(guestIds, 2));
+      }
+
       // The delay equals LOCK_DELAY_MS in the domain package.
       function getLockTime(event) {
         return event.endAt + 12 * 60 * 60 * 1000;
@@ -133,11 +144,11 @@ service cloud.firestore {
 
         // While tickets are held, the plan is the host's draft.
         allow read: if collectionName in ['tables', 'landmarks']
-          && (isHost() || (isAnyGuest() && !getEvent().ticketsHeld));
+          && (isHost() || (isAdmittedGuest() && !getEvent().ticketsHeld));
       }
 
       match /files/{fileId} {
-        allow read: if isHost() || isAnyGuest();
+        allow read: if isHost() || isAdmittedGuest();
         allow update: if canHostEdit() && changesOnly(['name']) && isText(request.resource.data.name, 1, 120);
       }
 

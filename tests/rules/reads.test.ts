@@ -13,6 +13,7 @@ it.each([
   ['notifications/one', 'anaUser', 'omarUser'],
   ['events/open', 'host', 'otherHost'],
   ['events/open', 'anaUser', null],
+  ['events/open', 'lenaUser', 'otherHost'],
   ['events/open/guests/ana', 'anaUser', 'omarUser'],
   ['events/open/waitlist/ana', 'anaUser', 'omarUser'],
   ['events/open/threads/ana', 'anaUser', 'omarUser'],
@@ -41,6 +42,8 @@ it.each([
   ['events/open/files', 'anaUser', 'otherHost'],
   ['events/open/tables', 'anaUser', 'otherHost'],
   ['events/open/landmarks', 'anaUser', null],
+  ['events/open/files', 'anaUser', 'lenaUser'],
+  ['events/open/tables', 'anaUser', 'lenaUser'],
   ['events/held/tables', 'host', 'anaUser'],
   ['events/held/landmarks', 'host', 'anaUser'],
 ])(

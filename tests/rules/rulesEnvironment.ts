@@ -28,6 +28,8 @@ function buildEventDocuments(eventId, fields) {
     '/guests/omar': guest,
     '/guestAccounts/anaUser': {userId: 'anaUser', guestIds: ['ana']},
     '/guestAccounts/omarUser': {userId: 'omarUser', guestIds: ['omar']},
+    '/waitlist/lena': {name: 'Lena'},
+    '/guestAccounts/lenaUser': {userId: 'lenaUser', guestIds: ['lena']},
     '/files/menu': {name: 'Menu', storageKey: 'files/menu.pdf'},
     '/tables/one': {seats: [null]},
   };
@@ -38,8 +40,9 @@ function buildEventDocuments(eventId, fields) {
 }
 
 /**
- * Loads the real rules. The accounts are `host`, `otherHost`, `anaUser` and `omarUser`; the
- * events, each with the guests `ana` and `omar`, are `open`, `held`, `ended` and `deleted`.
+ * Loads the real rules. The accounts are `host`, `otherHost`, `anaUser`, `omarUser` and
+ * `lenaUser`. The events, each with the guests `ana` and `omar` and the waiting party `lena`, are
+ * `open`, `held`, `ended` and `deleted`.
  */
 export function setUpRules() {
   let environment;

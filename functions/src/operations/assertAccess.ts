@@ -6,6 +6,20 @@ import {requireCaller, type OperationContext} from './context';
 
 export type AccessTarget = {eventId?: string; guestId?: string};
 
+/** `linkedIds` can also name waitlist entries. */
+async function hasAdmittedGuest(
+  {firestore}: OperationContext,
+  eventId: string,
+  linkedIds: readonly string[],
+): Promise<boolean> {
+  const guests = await Promise.all(
+    linkedIds.map(guestId =>
+      readDocument(firestore, paths.guest(eventId, guestId)),
+    ),
+  );
+  return guests.some(guest => guest !== null);
+}
+
 export async function assertAccess(
   context: OperationContext,
   access: Access,
@@ -34,10 +48,11 @@ export async function assertAccess(
       context.firestore,
       paths.guestAccount(eventId, userId),
     );
+    const linkedIds = account?.guestIds ?? [];
     if (
-      account?.guestIds.some(
-        linkedId => access === 'member' || linkedId === guestId,
-      )
+      access === 'member'
+        ? await hasAdmittedGuest(context, eventId, linkedIds)
+        : linkedIds.some(linkedId => linkedId === guestId)
     ) {
       return;
     }

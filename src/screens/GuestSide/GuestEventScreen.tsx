@@ -100,8 +100,12 @@ function GuestEvent({event, registrant}: Registration) {
           <Chip label={status.message} {...STATUS_APPEARANCES.checkedIn} />
         )}
       </TicketCard>
-      <QuickActions event={event} registrant={registrant} now={now} />
-      <FileSection eventId={event.id} />
+      {guest && (
+        <>
+          <QuickActions event={event} registrant={registrant} now={now} />
+          <FileSection eventId={event.id} />
+        </>
+      )}
       <Section title="About">
         <EventDetails event={event} />
       </Section>

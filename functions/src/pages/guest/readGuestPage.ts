@@ -79,8 +79,10 @@ export async function readGuestPage(
   const [ticketSvg, floorPlan, files, thread, messagePage, waitlistPosition] =
     await Promise.all([
       guest?.ticketCode ? renderTicketSvg(event.id, guest.ticketCode) : null,
-      // `guest.seat` is null while tickets are held, so a draft plan is never read.
-      guest?.seat ? readFloorPlan(firestore, event.id) : null,
+      // A ticket issued before a hold keeps its seat, but the plan is then the host's draft.
+      guest?.seat && !event.ticketsHeld
+        ? readFloorPlan(firestore, event.id)
+        : null,
       guest ? readCollection(firestore, collections.files(event.id)) : [],
       readDocument(firestore, paths.thread(event.id, registrant.id)),
       readMessages(firestore, access, sentBefore),
