@@ -1,9 +1,9 @@
-import {isReachable, selectAudience} from '@foyer/domain/messages';
+import {selectAudience} from '@foyer/domain/messages';
 import {collections} from '@foyer/domain/model';
 import type {EventDraft} from '../eventChanges';
 import {queueGuestNotification} from '../notifications/queueNotification';
 
-/** Tells every guest who has not declined. A draft has nobody to tell. */
+/** Tells every guest who has not declined, and every waiting party. A draft has nobody to tell. */
 export async function notifyGuests(
   draft: EventDraft,
   type: 'eventChanged' | 'eventCancelled',
@@ -11,9 +11,14 @@ export async function notifyGuests(
   if (draft.event.publishedAt === null) {
     return;
   }
-  const guests = await draft.list(collections.guests(draft.eventId));
-  const recipients = selectAudience(guests, {type: 'everyone'}).filter(
-    isReachable,
-  );
-  recipients.forEach(guest => queueGuestNotification(draft, guest, {type}));
+  const [guests, waitlist] = await Promise.all([
+    draft.list(collections.guests(draft.eventId)),
+    draft.list(collections.waitlist(draft.eventId)),
+  ]);
+  for (const recipient of [
+    ...selectAudience(guests, {type: 'everyone'}),
+    ...waitlist,
+  ]) {
+    queueGuestNotification(draft, recipient, {type});
+  }
 }

@@ -1,11 +1,35 @@
-import {isGuest} from '@foyer/domain/guestView';
-import {paths, type Notification} from '@foyer/domain/model';
+import {isGuest, type Registrant} from '@foyer/domain/guestView';
+import {
+  paths,
+  type Notification,
+  type NotificationType,
+} from '@foyer/domain/model';
 import {readDocument} from '../documents';
 import {readRegistrant} from '../guestView/readRegistrant';
 import type {Email} from '../services';
 import type {DeliveryContext} from './deliveryContext';
 import {buildGuestEmail, buildNoticeEmail} from './emails/buildEmail';
 import {recordDelivery, recordStatus} from './recordDelivery';
+
+/** During an SMTP outage, what an email says can stop being true. */
+function isObsolete(type: NotificationType, registrant: Registrant): boolean {
+  if (!isGuest(registrant)) {
+    return false;
+  }
+  switch (type) {
+    case 'waitlist':
+      return true;
+    case 'ticket':
+      return registrant.ticketCode === null;
+    case 'registration':
+    case 'reminder':
+      return registrant.replyStatus === 'notComing';
+    case 'replyReminder':
+      return registrant.replyStatus !== 'noReply';
+    default:
+      return false;
+  }
+}
 
 /** Reads the recipient and the ticket as they are now. Returns null if the email no longer applies. */
 async function composeEmail(
@@ -39,9 +63,7 @@ async function composeEmail(
   if (!registrant?.email) {
     return null;
   }
-  const isTicketRevoked =
-    type === 'ticket' && !(isGuest(registrant) && registrant.ticketCode);
-  return isTicketRevoked
+  return isObsolete(type, registrant)
     ? null
     : buildGuestEmail(
         notification,

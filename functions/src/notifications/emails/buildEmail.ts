@@ -178,7 +178,7 @@ export function buildNoticeEmail(
       action: null,
       footnote: isForHost
         ? 'Open Foyer on your phone to follow up. This came by email because no notification reached the app.'
-        : 'You received this because you were on the guest list.',
+        : 'You received this because you were on the guest list or the waitlist.',
     },
     to,
   );
