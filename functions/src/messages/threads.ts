@@ -1,3 +1,4 @@
+import {getUnreadCount} from '@foyer/domain/messages';
 import {paths} from '@foyer/domain/model';
 import type {ParsedInput} from '@foyer/domain/operations';
 import {RefusalError} from '@foyer/domain/refusals';
@@ -57,7 +58,7 @@ export function markThreadRead(
     eventId,
     async draft => {
       const thread = await draft.get(path);
-      if (thread !== null) {
+      if (thread !== null && getUnreadCount(thread, role) > 0) {
         const readAt = thread.lastMessageAt;
         draft.update(
           path,

@@ -3,7 +3,7 @@
 import {isMessageRead} from '@foyer/domain/messages';
 import {MAX_MESSAGE_LENGTH, type Message} from '@foyer/domain/model';
 import {formatRelativeDateTime} from '@foyer/domain/time';
-import {Send} from 'lucide-preact';
+import {CheckCheck, Send} from 'lucide-preact';
 import {
   Form,
   FormFailure,
@@ -54,7 +54,7 @@ export function MessagesSection({
   now,
   isReadOnly,
 }: Props) {
-  const {messages, hasEarlierMessages, hasLaterMessages} = data;
+  const {thread, messages, hasEarlierMessages, hasLaterMessages} = data;
   return (
     <section class="stack" id="messages">
       <div>
@@ -87,6 +87,14 @@ export function MessagesSection({
       )}
       <div class="stack" id="compose">
         <FormFailure form={form} />
+        {thread !== null && thread.guestUnread > 0 && !hasLaterMessages && (
+          <Form action={`${pagePath}#compose`} intent="markRead">
+            <button class="button outlined">
+              <CheckCheck size={20} />
+              Mark as read
+            </button>
+          </Form>
+        )}
         {!isReadOnly && (
           <Form action={`${pagePath}#compose`} intent="sendMessage">
             <RequestIdField form={form} />

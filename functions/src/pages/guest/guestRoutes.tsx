@@ -62,7 +62,8 @@ export function createGuestRoutes(context: OperationContext): Router {
     .post('/g/:accessToken', async ({params, body}, response) => {
       const access = await resolveAccessToken(firestore, params.accessToken);
       const values = readFormValues(body);
-      const isMessage = values.intent === 'sendMessage';
+      const isMessage =
+        values.intent === 'sendMessage' || values.intent === 'markRead';
       try {
         await submitGuestForm(context, access, values);
       } catch (error) {

@@ -45,13 +45,16 @@ export async function submitGuestForm(
     case 'leaveWaitlist':
       await admissionHandlers.leaveWaitlist(target, context);
       return;
+    // Loading the page cannot mark the thread read, since mail scanners load it too.
+    case 'markRead':
+      await markThreadRead({...target, role: 'guest'}, context);
+      return;
     case 'sendMessage': {
       const {body} = messageFormSchema.parse({body: values.body ?? ''});
       await sendMessage(
         {...target, role: 'guest', requestId: readRequestId(values), body},
         context,
       );
-      // Loading the page cannot mark the thread read, since mail scanners load it too; a reply can.
       await markThreadRead({...target, role: 'guest'}, context);
       return;
     }
