@@ -39,6 +39,13 @@ async function openList(overrides) {
   return {...setup, guests};
 }
 
+async function chooseFilter(filterName, optionLabel) {
+  await pressLabel(filterName);
+  // Until the sheet opens, a row's chip can have the option's text.
+  await screen.findByText('Everyone');
+  await pressText(optionLabel);
+}
+
 async function selectAdamAndZed() {
   fireEvent(screen.getByText('Adam Novak'), 'longPress');
   await pressText('Zed Hill');
@@ -57,10 +64,8 @@ describe('the guest list', () => {
     const {host, event, guests} = await openList();
     await seatGuest(host, guests[0], await addTable(host, event));
 
-    await pressLabel('Category');
-    await pressText('Family');
-    await pressLabel('Seat');
-    await pressText('No seat');
+    await chooseFilter('Category', 'Family');
+    await chooseFilter('Seat', 'No seat');
 
     await expectRows(['Inés Muñoz']);
   });
@@ -71,8 +76,7 @@ describe('the guest list', () => {
       .doc(paths.guest(event.id, guests[2].id))
       .update({checkedInAt: Date.now(), arrivedCount: 1});
 
-    await pressLabel('Check-in');
-    await pressText('Not arrived');
+    await chooseFilter('Check-in', 'Not arrived');
 
     await expectRows(['Adam Novak', 'Inés Muñoz']);
   });
@@ -82,9 +86,9 @@ describe('the guest list', () => {
     await pressText('Zed Hill');
     await pressText('Not coming');
     await pressLabel('Close');
+    await screen.findByRole('button', {name: 'Not coming'});
 
-    await pressLabel('Reply');
-    await pressText('Not coming');
+    await chooseFilter('Reply', 'Not coming');
 
     await expectRows(['Zed Hill']);
   });
