@@ -1,4 +1,4 @@
-import type {Event} from '@foyer/domain/model';
+import type {Event, Guest} from '@foyer/domain/model';
 import {renderCoverSvg} from '@foyer/domain/covers';
 import sharp from 'sharp';
 import {uploadFile} from '../../dev/uploadFile';
@@ -14,7 +14,7 @@ import {
   seatGuest,
 } from '../support';
 import {getGuestPageUrl, getRegistrationUrl} from '../support/webPages';
-import {createSeatedWedding} from '../support/weddingFixtures';
+import {createSeatedWedding, MEAL_QUESTION} from '../support/weddingFixtures';
 import type {SceneContext, Scenes} from './runner/scene';
 
 const PHONE = {fullPage: true};
@@ -57,6 +57,22 @@ async function capturePage(
   url: string,
 ) {
   await page.goto(url);
+  await capture(stateName, PHONE);
+}
+
+async function captureLastEmail(
+  {backend, page, capture}: SceneContext,
+  stateName: string,
+  {email}: Guest,
+) {
+  const {html, attachments} = (await readEmails(backend, email)).at(-1);
+  await page.setContent(
+    html.replace(
+      /cid:[^"]+/,
+      () =>
+        `data:image/png;base64,${attachments[0].content.toString('base64')}`,
+    ),
+  );
   await capture(stateName, PHONE);
 }
 
@@ -189,7 +205,8 @@ export const scenes: Scenes = {
     );
   },
 
-  async email({backend, page, capture}) {
+  async email(context) {
+    const {backend, capture} = context;
     const {host, event, tables} = await createSeatedWedding(backend, {
       questions: [],
     });
@@ -219,21 +236,73 @@ export const scenes: Scenes = {
     };
     for (const [stateName, runStep] of Object.entries(steps)) {
       await runStep();
-      const {html, attachments} = (await readEmails(backend, guest.email)).at(
-        -1,
-      );
-      await page.setContent(
-        html.replace(
-          /cid:[^"]+/,
-          () =>
-            `data:image/png;base64,${attachments[0].content.toString('base64')}`,
-        ),
-      );
-      await capture(stateName, PHONE);
+      await captureLastEmail(context, stateName, guest);
       if (stateName === 'ticket') {
         await capture('desktop', DESKTOP);
       }
     }
+  },
+
+  async noticeEmail(context) {
+    const {backend} = context;
+    const {host, event, guest, tables} = await createSeatedWedding(backend, {
+      questions: [],
+      capacity: 10,
+      waitlistEnabled: true,
+    });
+    const eventId = event.id;
+    const invitee = await addGuest(host, event, {name: 'Chen Wei'});
+    await host.call('sendInvitations', {eventId});
+    await backend.outbox.flush();
+    await host.call('sendReplyReminders', {eventId});
+    await captureLastEmail(context, 'reply-reminder', invitee);
+    await host.call('sendArrivalReminders', {
+      eventId,
+      requestId: createRequestId(),
+      guestIds: [guest.id],
+    });
+    await captureLastEmail(context, 'reminder', guest);
+    await seatGuest(host, guest, tables[0]);
+    await host.call('sendTickets', {eventId});
+    await captureLastEmail(context, 'moved', guest);
+    const entry = await registerGuest(backend, event, {
+      name: 'Omar Haddad',
+      partySize: 9,
+      joinWaitlist: true,
+    });
+    await captureLastEmail(context, 'waitlist', entry);
+    await host.call('admitWaitingParty', {
+      eventId,
+      guestId: entry.id,
+      raiseCapacity: true,
+    });
+    await captureLastEmail(context, 'admitted', entry);
+    await host.call('updateEvent', {
+      eventId,
+      details: {...event, capacity: null, venueName: 'Garden Pavilion'},
+      notifyGuests: true,
+    });
+    await captureLastEmail(context, 'changed', guest);
+  },
+
+  async companionStep(context) {
+    const {page, capture, press} = context;
+    const {url} = await createSeminar(context, {
+      questions: ['Starter', 'Main course', 'Dessert'].map((label, index) => ({
+        ...MEAL_QUESTION,
+        id: `course${index}`,
+        label,
+        isRequired: false,
+      })),
+    });
+    await capturePage(context, 'first', url);
+    await page.getByLabel('Name', {exact: true}).fill('Ana Ribeiro');
+    await page.getByLabel('Email', {exact: true}).fill('ana@example.test');
+    await page.getByLabel('Party size').selectOption('2');
+    await press('Register');
+    await capture('second', PHONE);
+    await press('Register');
+    await capture('confirmed', PHONE);
   },
 
   async print({backend, openApp, press, waitForText, capture, setOffline}) {

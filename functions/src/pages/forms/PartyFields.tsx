@@ -39,10 +39,17 @@ type PartyFieldsProps = {
   form: FormState;
   questions: readonly Question[];
   maxPartySize: number;
+  /** Defaults to `maxPartySize`. */
+  shownPersonCount?: number;
 };
 
-/** Renders the fields of every possible companion; the style sheet hides those beyond the chosen size. */
-export function PartyFields({form, questions, maxPartySize}: PartyFieldsProps) {
+/** Renders the fields of `shownPersonCount` people; the style sheet hides those beyond the chosen size. */
+export function PartyFields({
+  form,
+  questions,
+  maxPartySize,
+  shownPersonCount = maxPartySize,
+}: PartyFieldsProps) {
   const activeQuestions = questions.filter(({isArchived}) => !isArchived);
   const personQuestions = activeQuestions.filter(
     ({scope}) => scope === 'person',
@@ -72,7 +79,7 @@ export function PartyFields({form, questions, maxPartySize}: PartyFieldsProps) {
           options={sizeOptions}
         />
       )}
-      {companionIndexes.map(index => (
+      {companionIndexes.slice(0, shownPersonCount - 1).map(index => (
         <fieldset class="companion stack">
           <legend>Guest {index + 2}</legend>
           <TextField

@@ -15,6 +15,7 @@ import {Notice} from '../components/Notice';
 import {Form, FormFailure, RequestIdField, TextField} from '../forms/Fields';
 import type {FormState} from '../forms/formState';
 import {PartyFields} from '../forms/PartyFields';
+import {getShownPersonCount, needsCompanionStep} from './companionStep';
 
 type Props = {view: PublishedRegistrationView; form: FormState; action: string};
 
@@ -35,6 +36,14 @@ function RegistrationNotice(props: Props) {
   const {view, form} = props;
   if (form.failure?.reason === 'already_registered') {
     return <AlreadyRegistered {...props} />;
+  }
+  if (needsCompanionStep(view.event, form.values)) {
+    return (
+      <Notice tone="neutral" title="One more step">
+        Tell us about the people coming with you below, then send the form
+        again.
+      </Notice>
+    );
   }
   if (
     view.state === 'waitlist' &&
@@ -70,6 +79,7 @@ export function RegistrationForm(props: Props) {
   const isWaitlistOffered =
     isWaitlistOnly ||
     (event.waitlistEnabled && form.failure?.reason === 'event_full');
+  const shownPersonCount = getShownPersonCount(event, form.values);
   const remainingCapacityLabel = formatRemainingCapacity(view);
 
   return (
@@ -111,7 +121,12 @@ export function RegistrationForm(props: Props) {
           form={form}
           questions={event.questions}
           maxPartySize={event.maxPartySize}
+          shownPersonCount={shownPersonCount}
         />
+        <input type="hidden" name="shownPersonCount" value={shownPersonCount} />
+        {shownPersonCount === 1 && event.maxPartySize > 1 && (
+          <small>Bringing others? We’ll ask about them next.</small>
+        )}
         {!isWaitlistOnly && (
           <button class="button" type="submit">
             Register

@@ -18,6 +18,7 @@ import type {OperationContext} from '../../operations/context';
 import {MessagePage} from '../components/MessagePage';
 import {
   createFailedFormState,
+  createFormState,
   readFormValues,
   readRequestId,
   type FormValues,
@@ -25,6 +26,7 @@ import {
 import {readPartyDetails} from '../forms/partyValues';
 import {sendCalendarFile} from '../sendCalendarFile';
 import {sendPage} from '../sendPage';
+import {needsCompanionStep} from './companionStep';
 import {
   ConfirmationCard,
   LinkSentCard,
@@ -124,6 +126,17 @@ export function createRegistrationRoutes(context: OperationContext): Router {
   }
 
   const handleSubmit: ViewHandler = async (view, response, values) => {
+    if (needsCompanionStep(view.event, values)) {
+      sendCard(
+        response,
+        view.event,
+        <RegistrationCard
+          view={view}
+          registrationForm={createFormState(values)}
+        />,
+      );
+      return;
+    }
     const isResend = values.intent === 'resendLink';
     try {
       const card = await (isResend ? submitLinkResend : submitRegistration)(
