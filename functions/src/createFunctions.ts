@@ -63,6 +63,9 @@ export function createFunctions(getServices: () => Services) {
       {
         document: 'outbox/{outboxId}',
         retry: true,
+        // An entry holds up to 100 emails, and an instance's entries share 5 SMTP connections.
+        // At the default of 80, they would exceed the timeout and outlive their leases.
+        concurrency: 8,
         memory: '512MiB',
         timeoutSeconds: 540,
       },

@@ -6,7 +6,7 @@ import type {Services} from '../services';
 import {detectMimeType} from './detectMimeType';
 import {discardObject, putObject} from './storedObjects';
 
-const COPY_TIMEOUT_SECONDS = 10;
+const DOWNLOAD_TIMEOUT_SECONDS = 10;
 
 export async function setBannerKey(
   services: Services,
@@ -49,9 +49,9 @@ export async function readBanner(
   {fileStore}: Services,
   bannerKey: string,
 ): Promise<Buffer> {
-  const url = await fileStore.signedUrl(bannerKey, COPY_TIMEOUT_SECONDS);
+  const url = await fileStore.signedUrl(bannerKey, DOWNLOAD_TIMEOUT_SECONDS);
   const response = await fetch(url, {
-    signal: AbortSignal.timeout(COPY_TIMEOUT_SECONDS * 1000),
+    signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_SECONDS * 1000),
   });
   if (!response.ok) {
     throw new Error(

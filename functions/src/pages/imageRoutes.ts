@@ -6,12 +6,15 @@ import {RefusalError} from '@foyer/domain/refusals';
 import {Router, type Response} from 'express';
 import {z} from 'zod';
 import {readEvent} from '../documents';
+import {readBanner} from '../files/banners';
+import {detectMimeType} from '../files/detectMimeType';
 import {parseInput} from '../operations/parseInput';
 import type {Services} from '../services';
+import {createImageCache} from './imageCache';
 import {PREVIEW_IMAGE_SIZE} from './previewImageUrl';
 
-const BANNER_URL_TTL_SECONDS = 60;
-const BANNER_TIMEOUT_MS = 15_000;
+/** Above a 24-megapixel photo. A 5 MB PNG can otherwise decode to more than the instance's memory. */
+const MAX_BANNER_PIXEL_COUNT = 25_000_000;
 const ICON_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24"><path d="${MARK_PATH}" fill="${LIGHT_COLOURS.brand}"/></svg>`;
 
 const coverParametersSchema = z.object({occasionType: z.enum(OCCASION_TYPES)});
@@ -39,69 +42,62 @@ function sendImage(
 async function renderPreviewImage(image: Buffer): Promise<Buffer> {
   // Loaded on demand: it is a native module that most requests, and all other functions, do not need.
   const {default: sharp} = await import('sharp');
-  return sharp(image, {autoOrient: true})
+  return sharp(image, {
+    autoOrient: true,
+    limitInputPixels: MAX_BANNER_PIXEL_COUNT,
+  })
     .resize(PREVIEW_IMAGE_SIZE)
     .flatten({background: LIGHT_COLOURS.surface})
     .jpeg({quality: 85})
     .toBuffer();
 }
 
-/** Proxied rather than redirected, so that the public URL never expires and pages load one origin. */
-async function downloadBanner(
-  {firestore, fileStore}: Services,
+/** Refuses any banner but the event's current one. */
+async function resolveBannerKey(
+  {firestore}: Services,
   parameters: unknown,
-) {
+): Promise<string> {
   const {eventId, bannerId} = parseInput(bannerParametersSchema, parameters);
   const {bannerKey} = await readEvent(firestore, eventId);
   if (bannerKey !== buildBannerKey(eventId, bannerId)) {
     throw new RefusalError('file_not_found');
   }
-  const url = await fileStore.signedUrl(bannerKey, BANNER_URL_TTL_SECONDS);
-  const download = await fetch(url, {
-    signal: AbortSignal.timeout(BANNER_TIMEOUT_MS),
-  });
-  if (!download.ok) {
-    throw new Error(
-      `Banner download failed: bannerKey=${bannerKey} status=${download.status}`,
-    );
-  }
-  return {
-    contentType:
-      download.headers.get('content-type') === 'image/png' ? 'png' : 'jpeg',
-    content: Buffer.from(await download.arrayBuffer()),
-  };
+  return bannerKey;
 }
 
-function renderRequestedCover(parameters: unknown): string {
-  return renderCoverSvg(
-    parseInput(coverParametersSchema, parameters).occasionType,
-  );
-}
-
+/** Banners are proxied rather than redirected, so that the public URL never expires and pages load one origin. */
 export function createImageRoutes(services: Services): Router {
+  const getCachedImage = createImageCache();
+  const getBanner = (bannerKey: string) =>
+    getCachedImage(bannerKey, () => readBanner(services, bannerKey));
+
   return Router()
     .get('/icon.svg', (_request, response) =>
       sendImage(response, 'svg', ICON_SVG),
     )
-    .get('/covers/:occasionType.svg', (request, response) =>
-      sendImage(response, 'svg', renderRequestedCover(request.params)),
-    )
-    .get('/covers/:occasionType/preview.jpg', async (request, response) => {
-      const cover = Buffer.from(renderRequestedCover(request.params));
-      sendImage(response, 'jpeg', await renderPreviewImage(cover));
+    .get('/covers/:occasionType.svg', ({params}, response) => {
+      const {occasionType} = parseInput(coverParametersSchema, params);
+      sendImage(response, 'svg', renderCoverSvg(occasionType));
     })
-    .get('/banners/:eventId/:bannerId', async (request, response) => {
-      const {contentType, content} = await downloadBanner(
-        services,
-        request.params,
+    .get('/covers/:occasionType/preview.jpg', async ({params}, response) => {
+      const {occasionType} = parseInput(coverParametersSchema, params);
+      const preview = await getCachedImage(occasionType, () =>
+        renderPreviewImage(Buffer.from(renderCoverSvg(occasionType))),
       );
-      sendImage(response, contentType, content);
+      sendImage(response, 'jpeg', preview);
+    })
+    .get('/banners/:eventId/:bannerId', async ({params}, response) => {
+      const banner = await getBanner(await resolveBannerKey(services, params));
+      sendImage(response, (await detectMimeType(banner)) ?? 'jpeg', banner);
     })
     .get(
       '/banners/:eventId/:bannerId/preview.jpg',
-      async (request, response) => {
-        const {content} = await downloadBanner(services, request.params);
-        sendImage(response, 'jpeg', await renderPreviewImage(content));
+      async ({params}, response) => {
+        const bannerKey = await resolveBannerKey(services, params);
+        const preview = await getCachedImage(`${bannerKey}/preview`, async () =>
+          renderPreviewImage(await getBanner(bannerKey)),
+        );
+        sendImage(response, 'jpeg', preview);
       },
     );
 }

@@ -58,6 +58,17 @@ describe('images', () => {
     });
   });
 
+  it('downloads a banner once for simultaneous requests', async () => {
+    const {bannerUrl} = await createEventWithBanner();
+    const signedUrl = jest.spyOn(backend.services.fileStore, 'signedUrl');
+
+    await Promise.all(
+      Array.from({length: 10}, () => readImageMetadata(bannerUrl)),
+    );
+
+    expect(signedUrl).toHaveBeenCalledTimes(1);
+  });
+
   it('gives a generated cover a JPEG link preview', async () => {
     const event = await createPublishedEvent(await createHost(backend));
     const {html} = await requestPage(getRegistrationUrl(backend, event));
