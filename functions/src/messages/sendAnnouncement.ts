@@ -1,4 +1,5 @@
-import {isReachable, selectAudience} from '@foyer/domain/messages';
+import {canReceiveNotifications} from '@foyer/domain/admission';
+import {selectAudience} from '@foyer/domain/messages';
 import {collections, paths, type Guest} from '@foyer/domain/model';
 import type {ParsedInput} from '@foyer/domain/operations';
 import {RefusalError} from '@foyer/domain/refusals';
@@ -33,7 +34,7 @@ export async function sendAnnouncement(
     const recipients = selectAudience(
       await draft.list(collections.guests(eventId)),
       audience,
-    ).filter(isReachable);
+    ).filter(canReceiveNotifications);
     if (recipients.length === 0) {
       throw new RefusalError('no_recipients');
     }

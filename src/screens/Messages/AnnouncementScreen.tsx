@@ -1,5 +1,5 @@
+import {canReceiveNotifications} from '@foyer/domain/admission';
 import {
-  isReachable,
   messageBodySchema,
   selectAudience,
   type Audience,
@@ -48,7 +48,7 @@ export function AnnouncementScreen({
 
   const guests = resource.status === 'ready' ? resource.data.guests : [];
   const recipientCount = selectAudience(guests, audience).filter(
-    isReachable,
+    canReceiveNotifications,
   ).length;
   const recipientLabel = formatCount(recipientCount, 'guest');
 

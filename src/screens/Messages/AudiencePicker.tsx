@@ -1,8 +1,5 @@
-import {
-  isReachable,
-  selectAudience,
-  type Audience,
-} from '@foyer/domain/messages';
+import {canReceiveNotifications} from '@foyer/domain/admission';
+import {selectAudience, type Audience} from '@foyer/domain/messages';
 import {formatCount, type Guest} from '@foyer/domain/model';
 import {useState} from 'react';
 import {OptionSheet, SelectField} from '../../components';
@@ -15,7 +12,7 @@ type Props = {
 };
 
 function formatReach(guests: Guest[]): string {
-  const reachableCount = guests.filter(isReachable).length;
+  const reachableCount = guests.filter(canReceiveNotifications).length;
   const unreachableCount = guests.length - reachableCount;
   const reach = `Reaches ${formatCount(reachableCount, 'guest')}`;
   return unreachableCount === 0

@@ -1,4 +1,4 @@
-import {isReachable} from '@foyer/domain/messages';
+import {canReceiveNotifications} from '@foyer/domain/admission';
 import type {Guest} from '@foyer/domain/model';
 import {buildSearchIndex, searchGuests} from '@foyer/domain/search';
 import {FlashList} from '@shopify/flash-list';
@@ -37,7 +37,9 @@ export function RecipientSheet({guests, onSelect, onClose}: Props) {
             variant="plain"
             leading={<Avatar name={guest.name} />}
             title={guest.name}
-            subtitle={isReachable(guest) ? guest.email : 'No email address'}
+            subtitle={
+              canReceiveNotifications(guest) ? guest.email : 'No email address'
+            }
             onPress={() => onSelect(guest)}
           />
         )}

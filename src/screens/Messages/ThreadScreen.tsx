@@ -1,4 +1,4 @@
-import {isReachable} from '@foyer/domain/messages';
+import {canReceiveNotifications} from '@foyer/domain/admission';
 import {paths} from '@foyer/domain/model';
 import {getLocalTimeZone} from '@foyer/domain/time';
 import {createRequestId} from '../../api/requests';
@@ -78,7 +78,7 @@ export function ThreadScreen({route}: ScreenProps<'Thread'>) {
       {!isOnline && (
         <OfflineNotice message="You’re offline. Messages will send when you’re back." />
       )}
-      {guest && !isReachable(guest) && (
+      {guest && !canReceiveNotifications(guest) && (
         <Notice
           tone="brand"
           message="This guest has no email address. They’ll see your messages only on the page that you share from their guest details."

@@ -33,10 +33,6 @@ function isInAudience(guest: Guest, audience: Audience): boolean {
   }
 }
 
-export function isReachable(guest: Pick<Guest, 'email' | 'userId'>): boolean {
-  return guest.email !== null || guest.userId !== null;
-}
-
 /** Guests who are not coming are in no audience. */
 export function selectAudience(
   guests: readonly Guest[],
