@@ -72,6 +72,7 @@ const CASES = [
   ['events/:eventId/checkInConflicts/sample', HOST_WRITES, {resolvedAt: 1}],
   ['events/:eventId/emailClaims/sample', {}, {guestId: 'other'}],
   ['events/:eventId/rateLimits/event', {}, {announcements: null}],
+  ['events/:eventId/locks/commitPriority', {}, {expiresAt: 0}],
   ['rateLimits/:hostId', {}, {guestNotifications: null}],
   ['slugs/:slug', {}, {eventId: 'other'}],
   ['accessTokens/:accessToken', {}, {guestId: 'other'}],
