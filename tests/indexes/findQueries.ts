@@ -90,7 +90,12 @@ export function findQueries(filePath, text) {
     true,
   );
   const nodes = listNodes(file);
-  const isConstraint = node => CONSTRAINT_NAMES.includes(getCalleeName(node));
+  // Order by document ID alone needs no declared index, in any scope.
+  const isConstraint = node =>
+    CONSTRAINT_NAMES.includes(getCalleeName(node)) &&
+    !/^(FieldPath\.)?documentId\(\)$/.test(
+      node.arguments.map(argument => argument.getText()).join(),
+    );
   const constants = new Map(
     nodes
       .filter(node => ts.isVariableDeclaration(node) && node.initializer)
