@@ -1,8 +1,10 @@
 import {useEffect, useMemo, useState} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Provider} from 'react-redux';
 import {UiProvider} from './components';
 import {AppNavigation} from './navigation/AppNavigation';
+import {AppCrashScreen} from './navigation/CrashScreens';
 import {ServicesContext, type Services} from './services';
 import {createStore} from './store/createStore';
 import {startSync} from './sync/startSync';
@@ -18,7 +20,9 @@ export function App({backend, device}: Services) {
       <ServicesContext value={services}>
         <Provider store={store}>
           <UiProvider>
-            <AppNavigation />
+            <ErrorBoundary FallbackComponent={AppCrashScreen}>
+              <AppNavigation />
+            </ErrorBoundary>
           </UiProvider>
         </Provider>
       </ServicesContext>

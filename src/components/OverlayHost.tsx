@@ -14,6 +14,12 @@ type OverlayRegistry = {
   removeOverlay: (id: string) => void;
 };
 
+type Props = {
+  /** Called on mount, when the first overlay opens and when the last one closes. */
+  onHasOverlayChange?: (hasOverlay: boolean) => void;
+  children: ReactNode;
+};
+
 const OverlayContext = createContext<OverlayRegistry | null>(null);
 
 /**
@@ -21,7 +27,7 @@ const OverlayContext = createContext<OverlayRegistry | null>(null);
  * Sheets and dialogs use this instead of `Modal`, because iOS presents one
  * modal per view controller and drops a presentation during a dismissal.
  */
-export function OverlayHost({children}: {children: ReactNode}) {
+export function OverlayHost({onHasOverlayChange, children}: Props) {
   const [overlays, setOverlays] = useState(new Map<string, ReactNode>());
   const registry = useMemo<OverlayRegistry>(
     () => ({
@@ -34,12 +40,15 @@ export function OverlayHost({children}: {children: ReactNode}) {
     }),
     [],
   );
+  const hasOverlay = overlays.size > 0;
+
+  useLayoutEffect(() => {
+    onHasOverlayChange?.(hasOverlay);
+  }, [onHasOverlayChange, hasOverlay]);
+
   return (
     <OverlayContext value={registry}>
-      <View
-        aria-hidden={overlays.size > 0}
-        collapsable={false}
-        style={styles.content}>
+      <View aria-hidden={hasOverlay} collapsable={false} style={styles.content}>
         {children}
       </View>
       {[...overlays].map(([id, content], index) => (

@@ -1,7 +1,6 @@
 import type {Role} from '@foyer/domain/model';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactNode} from 'react';
-import {OverlayHost} from '../components';
 import {accountScreens} from '../screens/Account';
 import {doorScreens} from '../screens/Door';
 import {eventScreens} from '../screens/Events';
@@ -13,6 +12,7 @@ import {notificationScreens} from '../screens/Notifications';
 import {optionsScreens} from '../screens/Options';
 import {seatingScreens} from '../screens/Seating';
 import type {RouteName, RouteParams, Screens} from './routes';
+import {ScreenLayout} from './ScreenLayout';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -35,16 +35,14 @@ const SIGNED_IN_ROUTES = (Object.keys(screens) as RouteName[]).filter(
 );
 const HOME_ROUTES = {host: 'HostHome', guest: 'GuestHome'} as const;
 
-/** iOS's back swipe would compete with a pan of the floor plan. */
-const FLOOR_PLAN_ROUTES: RouteName[] = ['Seating', 'GuestSeat'];
 const SCREEN_OPTIONS = {
   headerShown: false,
-  // From iOS 26 a swipe anywhere goes back by default, also one on an open sheet.
+  // From iOS 26 a swipe anywhere goes back by default, not only one from the edge.
   fullScreenGestureEnabled: false,
 };
 
 function renderScreenLayout({children}: {children: ReactNode}) {
-  return <OverlayHost>{children}</OverlayHost>;
+  return <ScreenLayout>{children}</ScreenLayout>;
 }
 
 /** `role` is null while signed out. Each change of `role` resets the stack to its first screen. */
@@ -64,7 +62,6 @@ export function RootStack({role}: {role: Role | null}) {
               key={name}
               name={name}
               component={screens[name] as ComponentType}
-              options={{gestureEnabled: !FLOOR_PLAN_ROUTES.includes(name)}}
             />
           ))}
       </Stack.Group>
