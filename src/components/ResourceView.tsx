@@ -1,4 +1,5 @@
 import {getErrorMessage, isRefusal} from '@foyer/domain/refusals';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import type {Resource} from '../hooks/resource';
 import {EmptyState} from './EmptyState';
@@ -10,6 +11,25 @@ type Props<Data> = {
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 };
+
+function NotFoundState({error}: {error: unknown}) {
+  const navigation = useNavigation();
+  // The screens below this one belong to the same deleted event.
+  const backAction = isRefusal(error, 'event_not_found')
+    ? StackActions.popToTop()
+    : StackActions.pop();
+  return (
+    <EmptyState
+      illustration="search"
+      title="No longer available"
+      message={getErrorMessage(error)}
+      action={{
+        label: 'Go back',
+        onPress: () => navigation.dispatch(backAction),
+      }}
+    />
+  );
+}
 
 /** Renders `children` for a ready resource, and the standard view for every other status. */
 export function ResourceView<Data>({
@@ -37,13 +57,7 @@ export function ResourceView<Data>({
           'file_not_found',
         )
       ) {
-        return (
-          <EmptyState
-            illustration="search"
-            title="No longer available"
-            message={getErrorMessage(resource.error)}
-          />
-        );
+        return <NotFoundState error={resource.error} />;
       }
       return (
         <EmptyState

@@ -6,7 +6,7 @@ import {createThemedStyles, useTheme} from '../theme';
 import {KeyboardAvoidingArea} from './KeyboardAvoidingArea';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 
-const HERO_COLLAPSE_OFFSET = 56;
+const HERO_COLLAPSE_OFFSET = 32;
 
 type Props = ScreenHeaderProps & {
   /** Replaces the standard header and applies the top inset itself; `null` for none. */

@@ -1,17 +1,17 @@
 import {getEventStatus} from '@foyer/domain/events';
-import {paths, type Event} from '@foyer/domain/model';
+import type {Event} from '@foyer/domain/model';
 import type {LucideIcon} from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Users from 'lucide-react-native/icons/users';
 import {EventCard, Icon, Row, Text, useTheme} from '../../components';
 import {getResourceData} from '../../hooks/resource';
 import {useCheckInCounts} from '../../hooks/useCheckInCounts';
-import {useDocument} from '../../hooks/useSubscription';
 import {useAppNavigation} from '../../navigation/routes';
 import type {ColourName} from '../../theme';
 import {EventStatusChip} from './EventStatusChip';
 import {formatFigure} from './formatFigure';
 import {getRegisteredCount} from './guestCounts';
+import {useGuestCounts} from './useGuestCounts';
 
 type FigureProps = {
   icon: LucideIcon;
@@ -37,7 +37,7 @@ function Figure({icon, colour, count, label}: FigureProps) {
 
 export function HostEventCard({event, now}: {event: Event; now: number}) {
   const navigation = useAppNavigation();
-  const counters = getResourceData(useDocument(paths.counters(event.id)));
+  const counters = useGuestCounts(event.id);
   const checkInCounts = getResourceData(useCheckInCounts(event.id));
   return (
     <EventCard

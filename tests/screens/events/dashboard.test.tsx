@@ -43,6 +43,48 @@ it('updates its tiles as guests are added', async () => {
   ).toBeOnTheScreen();
 });
 
+it('counts the cached guest list after an offline launch', async () => {
+  const event = await createPublishedEvent(host);
+  await addTicketedGuest(host, event, {partySize: 2});
+  await addGuest(host, event);
+  const params = {eventId: event.id};
+  const app = await renderApp(backend, {user: host, route: 'Scanner', params});
+  await screen.findByText('0 of 1 checked in');
+  await app.goBack();
+  await app.navigate('EventDashboard', params);
+  await screen.findByText(/^Ready for offline check-in/);
+
+  await app.setNetwork('offline');
+  await app.restart();
+  await screen.findByText('2 registered');
+  await app.navigate('EventDashboard', params);
+
+  expect(await screen.findByLabelText('Guests, 2, 3 people')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Seating, 1, 1 to seat')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Categories, 0')).toBeOnTheScreen();
+});
+
+it('offers open seating while nobody is seated', async () => {
+  const event = await createPublishedEvent(host);
+  await addGuest(host, event);
+  const app = await openDashboard(event);
+  await screen.findByLabelText('Seating, 1, to seat');
+
+  await press('No seating plan? Use open seating');
+
+  expect(app.getRouteName()).toBe('EventOptions');
+});
+
+it('leads from a screen of a deleted event back to Host Home', async () => {
+  const app = await openDashboard({id: 'deleted'});
+  await screen.findByText('This event no longer exists.');
+  await app.navigate('Files', {eventId: 'deleted'});
+
+  await press('Go back');
+
+  expect(app.getRouteName()).toBe('HostHome');
+});
+
 it('opens the screen of each tile', async () => {
   const app = await openDashboard(await createPublishedEvent(host));
   const routeNames = [];

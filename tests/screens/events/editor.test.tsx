@@ -58,10 +58,10 @@ describe('a new event', () => {
     await press('Wedding', 'radio');
     await fillFields({
       Title: 'Amara & Jonas',
-      Venue: 'Orangery Hall',
+      'Venue (optional)': 'Orangery Hall',
       'Address (optional)': 'Gartenstraße 12',
       'Hosted by (optional)': 'The Okafors',
-      Description: 'Black tie',
+      'Description (optional)': 'Black tie',
     });
     await press('Save draft');
     await screen.findByText('This is a draft');
@@ -78,6 +78,14 @@ describe('a new event', () => {
         publishedAt: null,
       },
     ]);
+  });
+
+  it('names the host unless they change it', async () => {
+    await openEditor();
+
+    expect(
+      await screen.findByLabelText('Hosted by (optional)'),
+    ).toHaveDisplayValue('Maya Okafor');
   });
 
   it('needs a title and a capacity of at most 10,000', async () => {
@@ -204,7 +212,7 @@ describe('a published event', () => {
     const event = await createPublishedEvent(host);
     const guest = await addGuest(host, event);
     await openEditor(event);
-    await fillFields({Venue: 'Palm House'});
+    await fillFields({'Venue (optional)': 'Palm House'});
     await screen.findByText('Tell guests');
     return {event, guest};
   }

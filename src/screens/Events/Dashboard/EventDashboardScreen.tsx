@@ -110,13 +110,15 @@ function EventDashboard({
           message="Publish it to get its registration link and QR code."
         />
       )}
-      {isPublic && <RegistrationCard event={event} counters={counters} />}
+      {isPublic && (
+        <RegistrationCard event={event} headcount={counters?.headcount ?? 0} />
+      )}
       {nextStep && <NextStepCard eventId={event.id} step={nextStep} />}
       <TileGrid eventId={event.id} tiles={buildTiles(event, figures)} />
       {isPublic && <StatusLines event={event} now={now} />}
       <ManageSection
         event={event}
-        counters={counters}
+        waitlistCount={counters?.waitlistCount}
         isReadOnly={isReadOnly}
       />
       <DetailsSection event={event} headcount={counters?.headcount} />

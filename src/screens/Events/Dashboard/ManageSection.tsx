@@ -1,4 +1,4 @@
-import {formatCount, type Event, type EventCounters} from '@foyer/domain/model';
+import {formatCount, type Event} from '@foyer/domain/model';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
@@ -9,13 +9,12 @@ import {useAppNavigation} from '../../../navigation/routes';
 
 type Props = {
   event: Event;
-  counters: EventCounters | null;
+  waitlistCount: number | undefined;
   isReadOnly: boolean;
 };
 
-export function ManageSection({event, counters, isReadOnly}: Props) {
+export function ManageSection({event, waitlistCount, isReadOnly}: Props) {
   const navigation = useAppNavigation();
-  const waitlistCount = counters?.waitlistCount ?? 0;
   const rows = (
     [
       {
@@ -43,8 +42,11 @@ export function ManageSection({event, counters, isReadOnly}: Props) {
         route: 'Waitlist',
         icon: Hourglass,
         title: 'Waitlist',
-        subtitle: `${formatCount(waitlistCount, 'party', 'parties')} waiting`,
-        isVisible: event.waitlistEnabled || waitlistCount > 0,
+        subtitle:
+          waitlistCount === undefined
+            ? 'Who is waiting for a place'
+            : `${formatCount(waitlistCount, 'party', 'parties')} waiting`,
+        isVisible: event.waitlistEnabled || Boolean(waitlistCount),
       },
       {
         route: 'EventOptions',

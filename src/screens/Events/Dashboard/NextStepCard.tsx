@@ -1,5 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import {Card, Icon, Row, Stack, Text} from '../../../components';
+import {Button, Card, Icon, Row, Stack, Text} from '../../../components';
 import {useAppNavigation} from '../../../navigation/routes';
 import type {NextStep} from './getNextStep';
 
@@ -12,21 +12,31 @@ export function NextStepCard({
 }) {
   const navigation = useAppNavigation();
   return (
-    <Card
-      tone="brand"
-      onPress={() => navigation.navigate(step.route, {eventId})}>
-      <Row>
-        <Stack gap="none" isFlexible>
-          <Text variant="overline" colour="brandText">
-            Next step
-          </Text>
-          <Text variant="bodyStrong">{step.title}</Text>
-          <Text variant="small" colour="textSecondary">
-            {step.description}
-          </Text>
-        </Stack>
-        <Icon icon={ArrowRight} colour="brandText" />
-      </Row>
-    </Card>
+    <Stack gap="none">
+      <Card
+        tone="brand"
+        onPress={() => navigation.navigate(step.route, {eventId})}>
+        <Row>
+          <Stack gap="none" isFlexible>
+            <Text variant="overline" colour="brandText">
+              Next step
+            </Text>
+            <Text variant="bodyStrong">{step.title}</Text>
+            <Text variant="small" colour="textSecondary">
+              {step.description}
+            </Text>
+          </Stack>
+          <Icon icon={ArrowRight} colour="brandText" />
+        </Row>
+      </Card>
+      {step.offersOpenSeating && (
+        <Button
+          label="No seating plan? Use open seating"
+          variant="text"
+          size="small"
+          onPress={() => navigation.navigate('EventOptions', {eventId})}
+        />
+      )}
+    </Stack>
   );
 }

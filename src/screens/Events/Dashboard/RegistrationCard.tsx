@@ -1,4 +1,4 @@
-import type {Event, EventCounters} from '@foyer/domain/model';
+import type {Event} from '@foyer/domain/model';
 import {useState} from 'react';
 import {
   Button,
@@ -31,10 +31,10 @@ function getRegistrationTitle(
 
 export function RegistrationCard({
   event,
-  counters,
+  headcount,
 }: {
   event: Event;
-  counters: EventCounters | null;
+  headcount: number;
 }) {
   const styles = useStyles();
   const {url, shareLink, copyLink} = useRegistrationLink(event);
@@ -72,7 +72,7 @@ export function RegistrationCard({
         </Touchable>
         <Stack gap="none" isFlexible style={!isCompact && styles.text}>
           <Text variant="bodyStrong">
-            {getRegistrationTitle(event, counters?.headcount ?? 0)}
+            {getRegistrationTitle(event, headcount)}
           </Text>
           <Text
             variant="small"

@@ -1,5 +1,5 @@
 import {getAttendancePercentage} from '@foyer/domain/checkIn';
-import {formatCount, type Event, type EventCounters} from '@foyer/domain/model';
+import {formatCount, type Event} from '@foyer/domain/model';
 import type {LucideIcon} from 'lucide-react-native';
 import Armchair from 'lucide-react-native/icons/armchair';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
@@ -11,7 +11,11 @@ import Tags from 'lucide-react-native/icons/tags';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Users from 'lucide-react-native/icons/users';
 import {formatFigure} from '../formatFigure';
-import {getRegisteredCount, getUnseatedCount} from '../guestCounts';
+import {
+  getRegisteredCount,
+  getUnseatedCount,
+  type GuestCounts,
+} from '../guestCounts';
 import type {DashboardFigures} from './useDashboardFigures';
 
 export type Tile = {
@@ -31,17 +35,23 @@ export type Tile = {
   isHighlighted?: boolean;
 };
 
-function getGuestsCaption(counters: EventCounters | null): string {
+function getGuestsCaption(counters: GuestCounts | null): string {
   return counters && counters.headcount > getRegisteredCount(counters)
     ? formatCount(counters.headcount, 'person', 'people')
     : 'registered';
 }
 
-function getSeatingCaption(counters: EventCounters | null): string {
+function getSeatingFigure(
+  counters: GuestCounts | null,
+): Pick<Tile, 'figure' | 'caption'> {
+  const figure = formatFigure(counters?.seatedGuestCount);
   const unseatedCount = counters ? getUnseatedCount(counters) : 0;
-  return unseatedCount > 0
-    ? `${formatFigure(unseatedCount)} to seat`
-    : 'seated';
+  if (unseatedCount <= 0) {
+    return {figure, caption: 'seated'};
+  }
+  return counters?.seatedGuestCount
+    ? {figure, caption: `${formatFigure(unseatedCount)} to seat`}
+    : {figure: formatFigure(unseatedCount), caption: 'to seat'};
 }
 
 /** An open-seating event has a ticket count instead of the seating tile. */
@@ -75,8 +85,7 @@ export function buildTiles(
           label: 'Seating',
           icon: Armchair,
           route: 'Seating',
-          figure: formatFigure(counters?.seatedGuestCount),
-          caption: getSeatingCaption(counters),
+          ...getSeatingFigure(counters),
         }
       : {
           label: 'Tickets',

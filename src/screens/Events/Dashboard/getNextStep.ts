@@ -1,16 +1,18 @@
-import {formatCount, type Event, type EventCounters} from '@foyer/domain/model';
-import {getUnseatedCount} from '../guestCounts';
+import {formatCount, type Event} from '@foyer/domain/model';
+import {getUnseatedCount, type GuestCounts} from '../guestCounts';
 
 export type NextStep = {
   title: string;
   description: string;
   route: 'Guests' | 'Seating' | 'EventOptions';
+  /** Nobody is seated yet, so the host may not want a seating plan at all. */
+  offersOpenSeating?: boolean;
 };
 
 /** What stands between the guests and their tickets, or null when nothing does. */
 export function getNextStep(
   {seatingMode, ticketsHeld}: Pick<Event, 'seatingMode' | 'ticketsHeld'>,
-  counters: EventCounters,
+  counters: GuestCounts,
 ): NextStep | null {
   if (counters.guestCount === 0) {
     return {
@@ -27,6 +29,7 @@ export function getNextStep(
         ? 'Tickets are on hold while you plan.'
         : 'Each gets a ticket once they have a seat.',
       route: 'Seating',
+      offersOpenSeating: counters.seatedGuestCount === 0,
     };
   }
   return ticketsHeld

@@ -65,7 +65,7 @@ export function EventFields({form}: {form: EventForm}) {
         <FormTextField
           control={control}
           name="venueName"
-          label="Venue"
+          label="Venue (optional)"
           autoCapitalize="words"
         />
         <FormTextField
@@ -81,12 +81,13 @@ export function EventFields({form}: {form: EventForm}) {
           control={control}
           name="hostedBy"
           label="Hosted by (optional)"
+          hint="Guests see this name on the event’s page and emails."
           kind="name"
         />
         <FormTextField
           control={control}
           name="description"
-          label="Description"
+          label="Description (optional)"
           placeholder="Programme, dress code, how to get there…"
           multiline
         />

@@ -25,6 +25,7 @@ export function getDefaultStartAt(
 export function createDefaultDetails(
   now: number,
   timeZone: string,
+  hostedBy: string | null,
 ): EventDetails {
   const startAt = getDefaultStartAt(now, timeZone);
   return {
@@ -35,7 +36,7 @@ export function createDefaultDetails(
     timeZone,
     venueName: '',
     venueAddress: null,
-    hostedBy: null,
+    hostedBy,
     description: '',
     capacity: null,
     registrationOpen: true,
