@@ -14,7 +14,7 @@ import {createSelector, weakMapMemoize} from '@reduxjs/toolkit';
 import type {RosterDocuments} from '../api/roster';
 import {selectEventEntries, type EntriesByGuestId} from './checkInQueueSlice';
 import type {RootState} from './createStore';
-import {insertByName} from './rosterData';
+import {EMPTY_ROSTER_DOCUMENTS, insertByName} from './rosterData';
 
 /** `guests` is sorted by name and includes this phone's pending check-ins and walk-ins. */
 export type Roster = RosterDocuments & {
@@ -28,14 +28,14 @@ const applyPendingScans = weakMapMemoize(applyScans);
 const getPendingWalkIn = weakMapMemoize(buildWalkInGuest);
 const getSeatIndex = weakMapMemoize(buildSeatIndex);
 const getTicketIndex = weakMapMemoize(buildTicketIndex);
+const getStoredGuestsById = weakMapMemoize(
+  (guests: Guest[]) => new Map(guests.map(guest => [guest.id, guest])),
+);
 const getCheckInCounts = weakMapMemoize(countCheckIns);
 
 const getGuestLists = weakMapMemoize(
   (storedGuests: Guest[], entries: EntriesByGuestId) => {
-    const guestsById = new Map<string, Guest>();
-    for (const guest of storedGuests) {
-      guestsById.set(guest.id, guest);
-    }
+    const guestsById = new Map(getStoredGuestsById(storedGuests));
     for (const entry of Object.values(entries)) {
       const guest = guestsById.get(entry.guestId);
       if (guest) {
@@ -72,10 +72,13 @@ export const selectRoster = createSelector(
   },
 );
 
-export function getRosterTicketIndex({
-  guests,
-  revokedTickets,
-}: Roster): TicketIndex {
+/** Excludes pending check-ins, so that a scan does not rebuild it. */
+export function selectTicketIndex(
+  state: RootState,
+  eventId: string,
+): TicketIndex {
+  const {guests, revokedTickets} =
+    state.rosters.cached[eventId]?.documents ?? EMPTY_ROSTER_DOCUMENTS;
   return getTicketIndex(guests, revokedTickets);
 }
 

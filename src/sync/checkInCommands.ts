@@ -13,7 +13,7 @@ import {MAX_NAME_LENGTH, type Guest, type Scan} from '@foyer/domain/model';
 import {lookUpTicket} from '../api/checkIns';
 import {createRequestId} from '../api/requests';
 import {getCorrectedTime} from '../store/clockSlice';
-import {getRosterTicketIndex, selectRoster} from '../store/rosterSelectors';
+import {selectRoster, selectTicketIndex} from '../store/rosterSelectors';
 import {rosterPatched} from '../store/rostersSlice';
 import {enqueueEntry} from './checkInQueue';
 import type {AccountSyncContext} from './context';
@@ -37,14 +37,6 @@ export function createCheckInCommands(
   eventId: string,
 ) {
   const {store, backend, device} = context;
-
-  function getRoster() {
-    const roster = selectRoster(store.getState(), eventId);
-    if (!roster) {
-      throw new Error(`No roster is cached for eventId=${eventId}`);
-    }
-    return roster;
-  }
 
   function createScan(
     fields: Pick<Scan, 'arrivedCount'> & Partial<Scan>,
@@ -105,17 +97,27 @@ export function createCheckInCommands(
     };
   }
 
-  /** The roster's copy is newer than a rendered one, which matters for a double tap. */
+  /** The roster's copy includes pending scans, which matters for a repeat scan or a double tap. */
   function getCurrentGuest(guest: Guest): Guest {
-    return getRoster().guestsById.get(guest.id) ?? guest;
+    return (
+      selectRoster(store.getState(), eventId)?.guestsById.get(guest.id) ?? guest
+    );
   }
 
   return {
-    scanTicket: (content: string) =>
-      applyDecision(
-        decideScan(getRosterTicketIndex(getRoster()), eventId, content),
+    scanTicket(content: string) {
+      const decision = decideScan(
+        selectTicketIndex(store.getState(), eventId),
+        eventId,
+        content,
+      );
+      return applyDecision(
+        'guest' in decision
+          ? decideCheckIn(getCurrentGuest(decision.guest))
+          : decision,
         true,
-      ),
+      );
+    },
 
     checkInGuest: (guest: Guest) =>
       applyDecision(decideCheckIn(getCurrentGuest(guest)), false),

@@ -9,7 +9,8 @@ import {dequeueEntries} from './checkInQueue';
 import {combineTasks, type AccountSyncContext, type StopTask} from './context';
 import {syncQueueBatch} from './syncQueueBatch';
 
-const BATCH_SIZE = 20;
+/** Each write's rule reads the same event document, which counts once towards the rules' access limit. */
+const BATCH_SIZE = 50;
 const MAX_CONCURRENT_BATCH_COUNT = 4;
 
 /** Scans go first, because a walk-in also needs the functions to answer. */

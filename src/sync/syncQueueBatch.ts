@@ -16,6 +16,7 @@ import {
   refreshFirstCheckIn,
   saveConflict,
 } from '../api/checkIns';
+import {selectEventEntries} from '../store/checkInQueueSlice';
 import {selectIsRosterLive} from '../store/rosterSelectors';
 import {rosterPatched} from '../store/rostersSlice';
 import type {AccountSyncContext} from './context';
@@ -45,23 +46,36 @@ function applyConfirmedGuests(
   store.dispatch(rosterPatched({eventId, documents: {guests}}));
 }
 
-function canAffectFirstCheckIn(
+function getEarliestScanTime(entries: readonly QueueEntry[]): number {
+  return entries
+    .flatMap(entry => Object.values(entry.scans))
+    .reduce((time, scan) => Math.min(time, scan.scannedAt), Infinity);
+}
+
+function needsFirstCheckInRefresh(
   context: AccountSyncContext,
   eventId: string,
   entries: readonly QueueEntry[],
 ): boolean {
-  const firstCheckInAt = findEvent(context, eventId)?.firstCheckInAt ?? null;
   if (
-    firstCheckInAt === null ||
-    !selectIsRosterLive(context.store.getState(), eventId)
+    entries.some(entry =>
+      Object.values(entry.scans).some(scan => scan.isUndone),
+    )
   ) {
     return true;
   }
-  return entries.some(entry =>
-    Object.values(entry.scans).some(
-      scan => scan.isUndone || scan.scannedAt < firstCheckInAt,
-    ),
-  );
+  const state = context.store.getState();
+  const scannedAt = getEarliestScanTime(entries);
+  // Concurrent batches would contend for the event document, so the one with the earliest scan writes it.
+  if (
+    scannedAt >
+    getEarliestScanTime(Object.values(selectEventEntries(state, eventId)))
+  ) {
+    return false;
+  }
+  const firstCheckInAt =
+    findEvent(context, eventId)?.firstCheckInAt ?? Infinity;
+  return scannedAt < firstCheckInAt || !selectIsRosterLive(state, eventId);
 }
 
 async function commitEntries(
@@ -74,7 +88,7 @@ async function commitEntries(
     eventId,
     await commitCheckIns(context.backend, entries),
   );
-  if (canAffectFirstCheckIn(context, eventId, entries)) {
+  if (needsFirstCheckInRefresh(context, eventId, entries)) {
     await refreshFirstCheckIn(context.backend, eventId);
   }
 }
@@ -122,10 +136,8 @@ async function syncWalkIn(
   entry: QueueEntry,
   details: WalkIn,
 ) {
-  const {eventId, guestId, scans} = entry;
-  const arrivedAt = Math.min(
-    ...Object.values(scans).map(scan => scan.scannedAt),
-  );
+  const {eventId, guestId} = entry;
+  const arrivedAt = getEarliestScanTime([entry]);
   try {
     await callOperation(context.backend, 'addGuest', {
       eventId,
