@@ -1,5 +1,4 @@
 import type {Guest, ReplyStatus} from '@foyer/domain/model';
-import {formatDate} from '@foyer/domain/time';
 import {FlashList} from '@shopify/flash-list';
 import {useCallback, useState} from 'react';
 import {EmptyState} from '../../../components';
@@ -28,10 +27,10 @@ const EMPTY_STATES = {
   },
 } as const;
 
-function getInvitationStatus(
-  guest: Guest,
-  timeZone: string,
-): {statusLabel?: string; statusTone?: Tone} {
+function getInvitationStatus(guest: Guest): {
+  statusLabel?: string;
+  statusTone?: Tone;
+} {
   if (guest.replyStatus !== 'noReply') {
     return {};
   }
@@ -44,7 +43,7 @@ function getInvitationStatus(
   return guest.invitedAt === null
     ? {statusLabel: 'Not invited', statusTone: 'brand'}
     : {
-        statusLabel: `Invited ${formatDate(guest.invitedAt, timeZone, 'd MMM')}`,
+        statusLabel: 'Invited',
         statusTone: 'info',
       };
 }
@@ -81,7 +80,7 @@ export function ReplyList({event, roster}: GuestData) {
             colour={
               roster.categories.find(({id}) => id === guest.categoryId)?.colour
             }
-            {...getInvitationStatus(guest, event.timeZone)}
+            {...getInvitationStatus(guest)}
             onPress={openGuest}
           />
         )}
