@@ -3,7 +3,8 @@ import {selectAudience} from '@foyer/domain/messages';
 import {collections, paths, type Guest} from '@foyer/domain/model';
 import type {ParsedInput} from '@foyer/domain/operations';
 import {RefusalError} from '@foyer/domain/refusals';
-import {commitEventChange, type EventDraft} from '../eventChanges';
+import type {EventDraft} from '../eventChanges';
+import {commitInChunks} from '../eventChanges/commitInChunks';
 import {deriveId} from '../identifiers';
 import {consumeRateLimit} from '../rateLimits';
 import type {Services} from '../services';
@@ -24,13 +25,13 @@ async function findPendingRecipients(
 }
 
 /** The message has one ID in every thread, so a retry reaches only those whom the first attempt missed. */
-export async function sendAnnouncement(
+export function sendAnnouncement(
   {eventId, requestId, audience, body}: ParsedInput<'sendAnnouncement'>,
   services: Services,
 ) {
   const messageId = deriveId(requestId, audience, body);
 
-  async function sendNextChunk(draft: EventDraft) {
+  async function selectGuests(draft: EventDraft) {
     const recipients = selectAudience(
       await draft.list(collections.guests(eventId)),
       audience,
@@ -38,17 +39,16 @@ export async function sendAnnouncement(
     if (recipients.length === 0) {
       throw new RefusalError('no_recipients');
     }
-    const pendingRecipients = await findPendingRecipients(
-      draft,
-      recipients,
-      messageId,
-    );
-    if (pendingRecipients.length === recipients.length) {
+    const guests = await findPendingRecipients(draft, recipients, messageId);
+    if (guests.length === recipients.length) {
       await consumeRateLimit(draft, 'announcements');
     }
-    const chunk = pendingRecipients.slice(0, RECIPIENTS_PER_COMMIT);
-    await draft.getAll(chunk.map(guest => paths.thread(eventId, guest.id)));
-    for (const guest of chunk) {
+    return {guests, result: {recipientCount: recipients.length}};
+  }
+
+  async function applyChunk(draft: EventDraft, guests: Guest[]) {
+    await draft.getAll(guests.map(guest => paths.thread(eventId, guest.id)));
+    for (const guest of await findPendingRecipients(draft, guests, messageId)) {
       await appendMessage(draft, guest, {
         id: messageId,
         requestId,
@@ -57,15 +57,11 @@ export async function sendAnnouncement(
         isAnnouncement: true,
       });
     }
-    return {
-      recipientCount: recipients.length,
-      remainingCount: pendingRecipients.length - chunk.length,
-    };
   }
 
-  let progress = await commitEventChange(services, eventId, sendNextChunk);
-  while (progress.remainingCount > 0) {
-    progress = await commitEventChange(services, eventId, sendNextChunk);
-  }
-  return {recipientCount: progress.recipientCount};
+  return commitInChunks(services, eventId, {
+    chunkSize: RECIPIENTS_PER_COMMIT,
+    selectGuests,
+    applyChunk,
+  });
 }

@@ -1,7 +1,7 @@
 import {collections, MEGABYTE} from '@foyer/domain/model';
 import {WriteBatch} from 'firebase-admin/firestore';
 import {fieldOverrides, indexes} from '../../../firestore.indexes.json';
-import {addGuests, setUpTestBackend} from '../../support';
+import {addGuests, createRequestId, setUpTestBackend} from '../../support';
 import {setUpEvent} from '../admission/helpers';
 
 // Production limits a commit's documents and index entries together. The emulator has no limit.
@@ -98,4 +98,25 @@ it('sends every held ticket of a list that takes two commits', async () => {
     unreachableCount: 0,
   });
   expect(await listEmailTypes()).toHaveLength(1001);
+}, 120_000);
+
+it('announces once to a list that takes two commits', async () => {
+  const {host, event, callAsHost, listEmailTypes} = await setUpEvent(
+    backend,
+    {},
+    {guestLimitPerEvent: 301},
+  );
+  await addGuests(host, event, 301);
+  const announcement = {
+    requestId: createRequestId(),
+    audience: {type: 'everyone'},
+    body: 'Doors open at six.',
+  };
+
+  await callAsHost('sendAnnouncement', announcement);
+
+  expect(await callAsHost('sendAnnouncement', announcement)).toEqual({
+    recipientCount: 301,
+  });
+  expect(await listEmailTypes()).toHaveLength(301);
 }, 120_000);
