@@ -19,10 +19,21 @@ const declaredIndexes = [
   ),
 ];
 
+/** These have no automatic indexes. */
+const exemptCollectionIds = fieldOverrides
+  .filter(({fieldPath}) => fieldPath === '*')
+  .map(({collectionGroup}) => collectionGroup);
+
 /** Automatic single-field indexes have collection scope, and can be merged for equality filters only. */
-function needsDeclaredIndex({queryScope, equalityFieldPaths, sortFields}) {
+function needsDeclaredIndex({
+  collectionId,
+  queryScope,
+  equalityFieldPaths,
+  sortFields,
+}) {
   return (
     queryScope === 'COLLECTION_GROUP' ||
+    exemptCollectionIds.includes(collectionId) ||
     (sortFields.length > 0 && equalityFieldPaths.length + sortFields.length > 1)
   );
 }
