@@ -1,8 +1,5 @@
-import {
-  canReceiveReminder,
-  isNotArrived,
-  REMINDER_INTERVAL_MINUTES,
-} from '@foyer/domain/checkIn';
+import {canReceiveNotifications} from '@foyer/domain/admission';
+import {isNotArrived, REMINDER_INTERVAL_MINUTES} from '@foyer/domain/checkIn';
 import {paths, type CollectionPath} from '@foyer/domain/model';
 import type {OperationOutput, ParsedInput} from '@foyer/domain/operations';
 import {RefusalError} from '@foyer/domain/refusals';
@@ -34,7 +31,7 @@ export function sendArrivalReminders(
     );
     const reachableGuests = guests
       .filter(guest => guest !== null)
-      .filter(guest => isNotArrived(guest) && canReceiveReminder(guest));
+      .filter(guest => isNotArrived(guest) && canReceiveNotifications(guest));
     if (reachableGuests.length === 0) {
       throw new RefusalError('no_recipients');
     }

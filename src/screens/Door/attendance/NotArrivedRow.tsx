@@ -1,4 +1,5 @@
-import {buildEmailUrl, canReceiveReminder} from '@foyer/domain/checkIn';
+import {canReceiveNotifications} from '@foyer/domain/admission';
+import {buildEmailUrl} from '@foyer/domain/checkIn';
 import {formatPartyName, type Guest} from '@foyer/domain/model';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -70,7 +71,7 @@ export const NotArrivedRow = memo(function NotArrivedRowContent({
                 onPress={() => composeEmail(email)}
               />
             )}
-            {canReceiveReminder(guest) && (
+            {canReceiveNotifications(guest) && (
               <IconButton
                 icon={MessageCircle}
                 label={`Message ${name}`}

@@ -1,4 +1,4 @@
-import {canReceiveReminder} from '@foyer/domain/checkIn';
+import {canReceiveNotifications} from '@foyer/domain/admission';
 import {formatCount, type Guest} from '@foyer/domain/model';
 import {getErrorMessage} from '@foyer/domain/refusals';
 import BellOff from 'lucide-react-native/icons/bell-off';
@@ -27,8 +27,10 @@ export function ReminderSheet({eventId, guests, onClose}: Props) {
   const {run, isPending} = useOperation('sendArrivalReminders');
   const [requestId] = useState(createRequestId);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const recipients = guests.filter(canReceiveReminder);
-  const unreachableGuests = guests.filter(guest => !canReceiveReminder(guest));
+  const recipients = guests.filter(canReceiveNotifications);
+  const unreachableGuests = guests.filter(
+    guest => !canReceiveNotifications(guest),
+  );
 
   async function sendReminders() {
     setErrorMessage(null);
