@@ -2,7 +2,7 @@ import {formatCount, type Guest} from '@foyer/domain/model';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
-import {useCallback} from 'react';
+import {useCallback, useMemo} from 'react';
 import {
   EmptyState,
   IconButton,
@@ -22,7 +22,7 @@ import {GuestList} from './GuestList';
 import {ListMenu} from './ListMenu';
 import {ListShortcuts} from './ListShortcuts';
 import {SelectionActions} from './SelectionActions';
-import {useGuestSearch} from './useGuestSearch';
+import {NO_GUESTS, useGuestSearch} from './useGuestSearch';
 import {useSelection} from './useSelection';
 
 export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
@@ -38,7 +38,8 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
     [navigation],
   );
 
-  const guests = data?.roster.guests ?? [];
+  const guests = data?.roster.guests ?? NO_GUESTS;
+  const countsLabel = useMemo(() => formatGuestCounts(guests), [guests]);
   const selectedGuests =
     selectedIds && guests.filter(({id}) => selectedIds.has(id));
   const openedGuest =
@@ -132,7 +133,7 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
 
   const subtitle = isFiltered
     ? `${search.matches.length.toLocaleString('en-GB')} of ${formatCount(guests.length, 'guest')}`
-    : formatGuestCounts(guests);
+    : countsLabel;
   return (
     <Screen
       layout="fixed"

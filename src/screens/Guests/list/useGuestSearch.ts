@@ -8,7 +8,7 @@ import {
 import {useMemo, useState} from 'react';
 import type {Roster} from '../../../hooks/useRoster';
 
-const NO_GUESTS: Guest[] = [];
+export const NO_GUESTS: Guest[] = [];
 
 export function useGuestSearch(roster: Roster | undefined) {
   const [query, setQuery] = useState('');
