@@ -73,7 +73,7 @@ const CASES = [
   ['events/:eventId/emailClaims/sample', {}, {guestId: 'other'}],
   ['events/:eventId/rateLimits/event', {}, {announcements: null}],
   ['events/:eventId/locks/commitPriority', {}, {expiresAt: 0}],
-  ['rateLimits/:hostId', {}, {guestNotifications: null}],
+  ['rateLimits/:hostId', {}, {hostInitiatedEmails: null}],
   ['slugs/:slug', {}, {eventId: 'other'}],
   ['accessTokens/:accessToken', {}, {guestId: 'other'}],
   ['outbox/sample', {}, {notificationIds: []}],

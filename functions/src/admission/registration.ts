@@ -53,6 +53,10 @@ async function applyRegistration(
   };
   await claimCredentials(draft, registration);
   if (state === 'waitlist') {
+    // Keyed by email, because a party that leaves and joins again gets a new ID.
+    await consumeRateLimit(draft, 'waitlistJoins', {
+      guestId: deriveId(request.email),
+    });
     addToWaitlist(draft, registration);
     return 'waitlisted';
   }

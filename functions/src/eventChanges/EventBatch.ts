@@ -7,7 +7,8 @@ import {
   type WriteBatch,
 } from 'firebase-admin/firestore';
 import {createId} from '../identifiers';
-import {consumeRateLimit, usagePaths} from '../rateLimits';
+import {usagePaths} from '../rateLimits';
+import {consumeEmailQuotas} from '../rateLimits/consumeEmailQuotas';
 import {
   getPriorityPath,
   hasPriorityOver,
@@ -110,10 +111,7 @@ export class EventBatch {
     await assertUpdateTargetsExist(draft);
 
     // Every email to a guest passes through here, so no operation can exceed the host's quota.
-    const amount = draft.notifications.filter(
-      ({recipientRole}) => recipientRole === 'guest',
-    ).length;
-    await consumeRateLimit(draft, 'guestNotifications', {amount});
+    await consumeEmailQuotas(draft);
 
     if (draft.writes.size > 0) {
       // Firestore keeps the update time of a document whose content is unchanged.

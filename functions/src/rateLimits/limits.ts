@@ -11,17 +11,20 @@ export type RateLimit = {
   reason?: RefusalReason;
 };
 
+const DAILY_EMAIL_QUOTA: RateLimit = {
+  scope: 'host',
+  windowMs: DAY_MS,
+  maxCount: plan => 20 * plan.guestLimitPerEvent,
+  reason: 'daily_email_limit_reached',
+};
+
 /**
  * The public form has no limit per network address, since a venue's guests share one. The plan's
- * guest limit, one registration per email and `guestNotifications` bound the mail that it causes.
+ * guest limit, one registration per email and `transactionalEmails` bound the mail that it causes.
  */
 export const RATE_LIMITS = {
-  guestNotifications: {
-    scope: 'host',
-    windowMs: DAY_MS,
-    maxCount: plan => 20 * plan.guestLimitPerEvent,
-    reason: 'daily_email_limit_reached',
-  },
+  transactionalEmails: DAILY_EMAIL_QUOTA,
+  hostInitiatedEmails: DAILY_EMAIL_QUOTA,
   hostEnteredEmails: {
     scope: 'host',
     windowMs: DAY_MS,
@@ -39,7 +42,8 @@ export const RATE_LIMITS = {
   },
   guestLinkResends: {scope: 'guest', windowMs: DAY_MS, maxCount: 3},
   ticketResends: {scope: 'guest', windowMs: DAY_MS, maxCount: 5},
-  guestReplies: {scope: 'guest', windowMs: HOUR_MS, maxCount: 10},
+  guestReplies: {scope: 'guest', windowMs: DAY_MS, maxCount: 10},
+  waitlistJoins: {scope: 'guest', windowMs: DAY_MS, maxCount: 3},
   messagesFromGuest: {scope: 'guest', windowMs: HOUR_MS, maxCount: 60},
   messagesToGuest: {scope: 'guest', windowMs: HOUR_MS, maxCount: 60},
 } satisfies Record<string, RateLimit>;
