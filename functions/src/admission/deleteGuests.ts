@@ -1,6 +1,7 @@
 import {collections, paths} from '@foyer/domain/model';
 import type {ParsedInput} from '@foyer/domain/operations';
 import {commitEventChange, type EventDraft} from '../eventChanges';
+import {deleteGuestNotifications} from '../notifications/guestNotifications';
 import type {OperationContext} from '../operations/context';
 import {usagePaths} from '../rateLimits';
 import {releaseSeats} from '../seating/partySeats';
@@ -68,13 +69,14 @@ export async function removeGuests(
   }
 }
 
-export function deleteGuests(
+export async function deleteGuests(
   {eventId, guestIds}: ParsedInput<'deleteGuests'>,
   context: OperationContext,
 ): Promise<null> {
-  return commitEventChange(context, eventId, async draft => {
+  await commitEventChange(context, eventId, async draft => {
     await removeGuests(draft, guestIds);
     await admitFromWaitlist(draft);
-    return null;
   });
+  await deleteGuestNotifications(context.firestore, eventId, guestIds);
+  return null;
 }

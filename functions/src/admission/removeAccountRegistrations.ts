@@ -2,6 +2,7 @@ import {isEventEnded} from '@foyer/domain/events';
 import {collections, paths} from '@foyer/domain/model';
 import {isRefusal} from '@foyer/domain/refusals';
 import {commitEventChange, type EventDraft} from '../eventChanges';
+import {findGuestNotifications} from '../notifications/guestNotifications';
 import type {Services} from '../services';
 import {removeGuests} from './deleteGuests';
 import {admitFromWaitlist, removeWaitlistEntry} from './waitlist';
@@ -33,14 +34,12 @@ async function removePersonalData(
       phone: null,
     });
   }
-  for (const guestId of guestIds) {
-    const notifications = await services.firestore
-      .collection(collections.notifications())
-      .where('eventId', '==', eventId)
-      .where('guestId', '==', guestId)
-      .get();
-    notifications.forEach(({id}) => draft.delete(paths.notification(id)));
-  }
+  const notifications = await findGuestNotifications(
+    services.firestore,
+    eventId,
+    guestIds,
+  );
+  notifications.forEach(({id}) => draft.delete(paths.notification(id)));
 }
 
 /** Deletes the guests and waitlist entries linked to `userId`, also from an ended event. */

@@ -2,6 +2,7 @@ import {paths, type Guest} from '@foyer/domain/model';
 import type {ParsedInput} from '@foyer/domain/operations';
 import {commitEventChange, type EventDraft} from '../eventChanges';
 import {createSecret} from '../identifiers';
+import {deleteAccountNotifications} from '../notifications/guestNotifications';
 import {queueGuestNotification} from '../notifications/queueNotification';
 import type {OperationContext} from '../operations/context';
 import {consumeRateLimit} from '../rateLimits';
@@ -36,6 +37,9 @@ async function changeEmail(
 
   const updatedGuest = await requireGuest(draft, guest.id);
   await claimCredentials(draft, updatedGuest);
+  if (draft.event.publishedAt === null) {
+    return;
+  }
   if (updatedGuest.ticketCode !== null) {
     queueTicket(draft, updatedGuest);
   } else if (guest.source === 'self' || guest.invitedAt !== null) {
@@ -45,10 +49,11 @@ async function changeEmail(
   }
 }
 
+/** Returns the ID of the account that the update unlinked, if any. */
 async function applyUpdate(
   draft: EventDraft,
   {eventId, guestId, details}: ParsedInput<'updateGuest'>,
-): Promise<null> {
+): Promise<string | null> {
   const guest = await requireGuest(draft, guestId);
   const {
     name = guest.name,
@@ -84,19 +89,25 @@ async function applyUpdate(
     setGuestNote(draft, guestId, details.note);
   }
   await admitFromWaitlist(draft);
-  return null;
+  return (await requireGuest(draft, guestId)).userId === null
+    ? guest.userId
+    : null;
 }
 
-export function updateGuest(
+export async function updateGuest(
   input: ParsedInput<'updateGuest'>,
   context: OperationContext,
 ): Promise<null> {
-  return commitEventChange(
+  const unlinkedUserId = await commitEventChange(
     context,
     input.eventId,
     draft => applyUpdate(draft, input),
     {prefetch: [paths.guest(input.eventId, input.guestId)]},
   );
+  if (unlinkedUserId !== null) {
+    await deleteAccountNotifications(context.firestore, input, unlinkedUserId);
+  }
+  return null;
 }
 
 /** Skips a guest who has been deleted meanwhile. */

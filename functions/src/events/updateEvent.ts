@@ -1,10 +1,12 @@
 import {hasScheduleOrVenueChanged, isEventEnded} from '@foyer/domain/events';
+import {collections} from '@foyer/domain/model';
 import type {ParsedInput} from '@foyer/domain/operations';
 import {RefusalError} from '@foyer/domain/refusals';
 import {admitFromWaitlist} from '../admission/waitlist';
-import {commitEventChange} from '../eventChanges';
+import {commitEventChange, type EventDraft} from '../eventChanges';
 import {consumeRateLimit} from '../rateLimits';
 import type {Services} from '../services';
+import {queueTicket} from '../tickets';
 import {notifyGuests} from './notifyGuests';
 
 export function updateEvent(
@@ -34,12 +36,26 @@ export function updateEvent(
   });
 }
 
+/** Seating a draft's guests issues their tickets without emailing them. */
+async function queueDraftTickets(draft: EventDraft): Promise<void> {
+  if (draft.event.ticketsHeld) {
+    return;
+  }
+  const guests = await draft.list(collections.guests(draft.eventId));
+  guests
+    .filter(({seat, emailedSeat}) => seat !== null && emailedSeat === null)
+    .forEach(guest => queueTicket(draft, guest));
+}
+
 export function publishEvent(
   {eventId}: ParsedInput<'publishEvent'>,
   services: Services,
 ): Promise<null> {
-  return commitEventChange(services, eventId, draft => {
-    draft.updateEvent({publishedAt: draft.event.publishedAt ?? draft.now});
+  return commitEventChange(services, eventId, async draft => {
+    if (draft.event.publishedAt === null) {
+      draft.updateEvent({publishedAt: draft.now});
+      await queueDraftTickets(draft);
+    }
     return null;
   });
 }

@@ -10,7 +10,7 @@ import type {EventDraft} from '../eventChanges';
 import {createSecret} from '../identifiers';
 import {queueGuestNotification} from '../notifications/queueNotification';
 
-/** `notify` emails a newly issued ticket. A move sends nothing. */
+/** `notify` emails a newly issued ticket. A move sends nothing, and a draft's tickets are sent on publishing. */
 type SyncOptions = {notify: boolean};
 
 function updateTicket(
@@ -110,7 +110,7 @@ export async function syncTickets(
       revokeTicket(draft, guest);
     } else if (!isHeld && guest.ticketCode === null) {
       const ticketHolder = issueTicket(draft, guest, seat);
-      if (notify) {
+      if (notify && draft.event.publishedAt !== null) {
         queueTicket(draft, ticketHolder);
       }
     } else if (!isHeld && !isSameSeat(guest.seat, seat)) {
