@@ -3,9 +3,12 @@ import {collections, paths, type Guest} from '@foyer/domain/model';
 import type {ParsedInput} from '@foyer/domain/operations';
 import {RefusalError} from '@foyer/domain/refusals';
 import {commitEventChange, type EventDraft} from '../eventChanges';
+import {commitInChunks} from '../eventChanges/commitInChunks';
 import {queueGuestNotification} from '../notifications/queueNotification';
 import type {OperationContext} from '../operations/context';
 import {consumeRateLimit} from '../rateLimits';
+
+const INVITATIONS_PER_COMMIT = 2000;
 
 async function listRecipients(
   draft: EventDraft,
@@ -24,13 +27,18 @@ export function sendInvitations(
   {eventId}: ParsedInput<'sendInvitations'>,
   context: OperationContext,
 ): Promise<{sentCount: number}> {
-  return commitEventChange(context, eventId, async draft => {
-    const guests = await listRecipients(draft, needsInvitation);
-    for (const guest of guests) {
-      draft.update(paths.guest(eventId, guest.id), {invitedAt: draft.now});
-      queueGuestNotification(draft, guest, {type: 'invitation'});
-    }
-    return {sentCount: guests.length};
+  return commitInChunks(context, eventId, {
+    chunkSize: INVITATIONS_PER_COMMIT,
+    async selectGuests(draft) {
+      const guests = await listRecipients(draft, needsInvitation);
+      return {guests, result: {sentCount: guests.length}};
+    },
+    applyChunk(draft, guests) {
+      for (const guest of guests.filter(needsInvitation)) {
+        draft.update(paths.guest(eventId, guest.id), {invitedAt: draft.now});
+        queueGuestNotification(draft, guest, {type: 'invitation'});
+      }
+    },
   });
 }
 
