@@ -4,6 +4,10 @@ import {createThemedStyles, useTheme, type ColourName} from '../theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useIsLargeText} from './useIsLargeText';
+
+/** A small button shares its row with other content. */
+const MAX_SMALL_FONT_SCALE = 1.5;
 
 const LABEL_COLOURS = {
   primary: 'onBrand',
@@ -42,6 +46,7 @@ export function Button({
 }: Props) {
   const {colours, sizes} = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const colour = LABEL_COLOURS[variant];
   const isSmall = size === 'small';
   return (
@@ -52,7 +57,7 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, styles[size], styles[variant], style]}>
       {isLoading && <ActivityIndicator aria-hidden color={colours[colour]} />}
-      {!isLoading && icon && (
+      {!isLoading && !isLargeText && icon && (
         <Icon
           icon={icon}
           colour={colour}
@@ -63,6 +68,7 @@ export function Button({
         variant={isSmall ? 'label' : 'bodyStrong'}
         colour={colour}
         align="center"
+        maxFontSizeMultiplier={isSmall ? MAX_SMALL_FONT_SCALE : 2}
         style={styles.label}>
         {label}
       </Text>

@@ -12,7 +12,8 @@ const SHORT_WINDOW_HEIGHT = 700;
 type EmptyStateAction = Action & {icon?: LucideIcon; isLoading?: boolean};
 
 type Props = {
-  illustration: IllustrationName;
+  /** `null` where there is no room for one. */
+  illustration: IllustrationName | null;
   title: string;
   message?: string;
   action?: EmptyStateAction;
@@ -32,7 +33,9 @@ export function EmptyState({
   return (
     <Stack gap="gutter" justify="center" style={styles.container}>
       <Stack gap="sm" align="center">
-        <Illustration name={illustration} width={isShortWindow ? 120 : 180} />
+        {illustration && (
+          <Illustration name={illustration} width={isShortWindow ? 120 : 180} />
+        )}
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>

@@ -7,6 +7,7 @@ import {EventCover} from './EventCover';
 import {Row} from './Stack';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useIsLargeText} from './useIsLargeText';
 
 type ScheduledEvent = Pick<Event, 'startAt' | 'timeZone' | 'venueName'>;
 
@@ -32,6 +33,7 @@ type Props = {
 
 export function EventCard({event, now, chip, children, onPress}: Props) {
   const styles = useStyles();
+  const maxLineCount = useIsLargeText() ? 4 : 2;
   return (
     <Touchable onPress={() => onPress()} style={styles.card}>
       <EventCover event={event}>
@@ -39,10 +41,10 @@ export function EventCard({event, now, chip, children, onPress}: Props) {
           <DateTile time={event.startAt} timeZone={event.timeZone} />
           {chip}
         </Row>
-        <Text variant="heading" colour="onDark" numberOfLines={2}>
+        <Text variant="heading" colour="onDark" numberOfLines={maxLineCount}>
           {event.title}
         </Text>
-        <Text variant="small" colour="onDark" numberOfLines={2}>
+        <Text variant="small" colour="onDark" numberOfLines={maxLineCount}>
           {formatEventSummary(event, now)}
         </Text>
       </EventCover>

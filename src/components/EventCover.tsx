@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import {
   Image,
   StyleSheet,
+  useWindowDimensions,
   View,
   type StyleProp,
   type ViewStyle,
@@ -36,7 +37,8 @@ export function EventCover({
   children,
   style,
 }: Props) {
-  const {sizes} = useTheme();
+  const {sizes, spacing} = useTheme();
+  const {width} = useWindowDimensions();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {publicBaseUrl} = useBackend();
@@ -46,6 +48,9 @@ export function EventCover({
     {
       minHeight: insets.top + HERO_HEIGHT,
       paddingTop: insets.top + sizes.header,
+      // Aligns the title with the content column on a tablet.
+      paddingHorizontal:
+        spacing.gutter + Math.max(0, width - sizes.maxContentWidth) / 2,
     },
   ];
   return (

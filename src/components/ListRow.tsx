@@ -3,10 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles} from '../theme';
+import {getMaxLineCount} from './getMaxLineCount';
 import {Icon} from './Icon';
 import {Stack} from './Stack';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useIsLargeText} from './useIsLargeText';
 
 type Props = {
   title: string;
@@ -37,6 +39,7 @@ export function ListRow({
   accessibilityLabel,
 }: Props) {
   const styles = useStyles();
+  const lineCountFactor = useIsLargeText() ? 2 : 1;
   const hasChevron = onPress && trailing === undefined && !actions;
   const content = (
     <>
@@ -48,11 +51,14 @@ export function ListRow({
         <Text
           variant="bodyStrong"
           colour={isDestructive ? 'dangerText' : 'text'}
-          numberOfLines={2}>
+          numberOfLines={2 * lineCountFactor}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="small" colour="textSecondary" numberOfLines={3}>
+          <Text
+            variant="small"
+            colour="textSecondary"
+            numberOfLines={getMaxLineCount(subtitle, 3 * lineCountFactor)}>
             {subtitle}
           </Text>
         )}

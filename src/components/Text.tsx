@@ -1,6 +1,14 @@
 import {Text as NativeText, type TextProps} from 'react-native';
 import {useTheme, type ColourName, type TextVariant} from '../theme';
 
+const MAX_FONT_SCALE = 2;
+/** Headings grow less than body text, as the system's own do. */
+const MAX_SCALED_FONT_SIZE = 36;
+
+function getMaxFontScale(fontSize: number): number {
+  return Math.min(MAX_FONT_SCALE, Math.max(1, MAX_SCALED_FONT_SIZE / fontSize));
+}
+
 type Props = TextProps & {
   variant?: TextVariant;
   colour?: ColourName;
@@ -20,7 +28,7 @@ export function Text({
   const {typography, colours} = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(typography[variant].fontSize)}
       {...textProps}
       style={[
         typography[variant],

@@ -13,6 +13,7 @@ export {EventCover} from './EventCover';
 export {Field} from './Field';
 export {FilterChip} from './FilterChip';
 export {FormTextField} from './FormTextField';
+export {getMaxLineCount} from './getMaxLineCount';
 export {HomeHeader} from './HomeHeader';
 export {Icon} from './Icon';
 export {IconButton} from './IconButton';

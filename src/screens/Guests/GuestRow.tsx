@@ -10,6 +10,7 @@ import {
   Text,
   Touchable,
   useIsCompact,
+  getMaxLineCount,
 } from '../../components';
 import {createThemedStyles, type Tone} from '../../theme';
 
@@ -62,7 +63,10 @@ export const GuestRow = memo(function GuestRowContent({
           {formatPartyName(guest)}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" colour="textSecondary" numberOfLines={2}>
+          <Text
+            variant="caption"
+            colour="textSecondary"
+            numberOfLines={getMaxLineCount(subtitle, 2)}>
             {subtitle}
           </Text>
         )}

@@ -47,7 +47,11 @@ export function ThreadRow({
             <Text variant="bodyStrong" numberOfLines={1} style={styles.text}>
               {guestName}
             </Text>
-            <Text variant="caption" colour="textSecondary" isTabular>
+            <Text
+              variant="caption"
+              colour="textSecondary"
+              isTabular
+              maxFontSizeMultiplier={1.3}>
               {formatShortTimestamp(lastMessageAt, timeZone, now)}
             </Text>
           </Row>

@@ -35,7 +35,11 @@ export function NotificationRow({notification, now, onPress}: Props) {
       onPress={onPress}
       trailing={
         <Stack gap="xs" align="flex-end">
-          <Text variant="caption" colour="textSecondary" isTabular>
+          <Text
+            variant="caption"
+            colour="textSecondary"
+            isTabular
+            maxFontSizeMultiplier={1.3}>
             {formatShortTimestamp(createdAt, getLocalTimeZone(), now)}
           </Text>
           {readAt === null && <Chip label="New" tone="brand" />}

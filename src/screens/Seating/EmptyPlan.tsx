@@ -1,15 +1,19 @@
 import Plus from 'lucide-react-native/icons/plus';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {createThemedStyles, EmptyState} from '../../components';
 import {TOOLBAR_HEIGHT} from './Toolbar';
+
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 800;
 
 /** Covers a plan that has nothing on it. `onAddTables` is absent when the plan is read-only. */
 export function EmptyPlan({onAddTables}: {onAddTables?: () => void}) {
   const styles = useStyles();
+  const {height, fontScale} = useWindowDimensions();
+  const hasRoom = height / fontScale >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   return (
     <View style={[StyleSheet.absoluteFill, styles.container]}>
       <EmptyState
-        illustration="seating"
+        illustration={hasRoom ? 'seating' : null}
         title="No tables yet"
         message={onAddTables && 'Drag one up from below, or add many at once.'}
         action={
@@ -23,6 +27,8 @@ export function EmptyPlan({onAddTables}: {onAddTables?: () => void}) {
 const useStyles = createThemedStyles(({colours, spacing}) => ({
   container: {
     bottom: TOOLBAR_HEIGHT,
+    // Keeps the button visible when the content is taller than the plan.
+    justifyContent: 'flex-end',
     overflow: 'hidden',
     paddingHorizontal: spacing.xl,
     backgroundColor: colours.canvas,

@@ -49,7 +49,7 @@ function QuickAction({
       ) : (
         <Icon icon={icon} colour="brandText" size={sizes.icon} />
       )}
-      <Text variant="captionStrong" align="center">
+      <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
       <View style={styles.badge}>
@@ -71,6 +71,8 @@ export function QuickActions({
   const unreadCount = useGuestUnreadCount(event.id, registrant.id);
   const params = {eventId: event.id, guestId: registrant.id};
   const hasEnded = isEventEnded(event, now);
+  const hasDeclined =
+    isGuest(registrant) && registrant.replyStatus === 'notComing';
   // While tickets are held, the plan is the host's draft and cannot be read.
   const canFindSeat =
     isGuest(registrant) &&
@@ -98,7 +100,7 @@ export function QuickActions({
           onPress={() => navigation.navigate('GuestSeat', params)}
         />
       )}
-      {!hasEnded && (
+      {!hasEnded && !hasDeclined && (
         <QuickAction
           icon={CalendarPlus}
           label="Add to calendar"

@@ -5,6 +5,7 @@ import {
   formatSeatLocation,
 } from '@foyer/domain/model';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import {StyleSheet} from 'react-native';
 import {Chip, EventCard, Stack, Text} from '../../../components';
 import {useAppNavigation} from '../../../navigation/routes';
 import type {Registration} from '../../../store/ticketsSlice';
@@ -27,7 +28,7 @@ export function RegistrationCard({
       now={now}
       chip={<StatusChip status={getGuestStatus(event, registrant, now)} />}
       onPress={() => navigation.navigate('GuestEvent', params)}>
-      <Stack gap="none" isFlexible>
+      <Stack gap="none" style={styles.party}>
         <Text variant="bodyStrong" numberOfLines={1}>
           {formatPartyName(registrant)}
         </Text>
@@ -47,3 +48,6 @@ export function RegistrationCard({
     </EventCard>
   );
 }
+
+// A flex basis of the text's width wraps the chip below it when both do not fit.
+const styles = StyleSheet.create({party: {flexGrow: 1, flexShrink: 1}});

@@ -1,6 +1,6 @@
 import {formatPartyName} from '@foyer/domain/model';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 import {
   createThemedStyles,
@@ -14,6 +14,7 @@ import {
 import type {Registration} from '../../../store/ticketsSlice';
 
 const COVER_HEIGHT = 132;
+const MIN_NAME_WIDTH = 110;
 const NOTCH_SIZE = 24;
 const MAX_LARGE_VALUE_LENGTH = 7;
 
@@ -71,6 +72,8 @@ function Perforation() {
 
 export function TicketCard({event, registrant, now, fields, children}: Props) {
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
+  const guestFieldStyle = {flexGrow: 1, flexBasis: MIN_NAME_WIDTH * fontScale};
   return (
     <View style={styles.card}>
       <EventCover event={event} minHeight={COVER_HEIGHT}>
@@ -82,7 +85,7 @@ export function TicketCard({event, registrant, now, fields, children}: Props) {
         </Text>
       </EventCover>
       <Row align="flex-start" canWrap style={styles.fields}>
-        <Stack gap="xs" accessible style={styles.guestField}>
+        <Stack gap="xs" accessible style={guestFieldStyle}>
           <Text variant="overline" colour="textSecondary">
             Guest
           </Text>
@@ -113,7 +116,6 @@ const useStyles = createThemedStyles(({colours, radii, shadows, spacing}) => ({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.lg,
   },
-  guestField: {flexGrow: 1, flexBasis: 110},
   shrinking: {flexShrink: 1},
   perforation: {marginHorizontal: -NOTCH_SIZE / 2},
   notch: {

@@ -34,10 +34,9 @@ export function TicketBar({event, roster, isSaving}: Props) {
       };
       return {message: `${formatCount(unsentCount, 'guest')} moved`, action};
     }
+    // Also shown before the first table, so that the drawer does not grow over a newly fitted plan.
     const isFirstSeatNext =
-      roster.seatsByGuestId.size === 0 &&
-      roster.tables.length > 0 &&
-      roster.guests.length > 0;
+      roster.seatsByGuestId.size === 0 && roster.guests.length > 0;
     return isFirstSeatNext
       ? {
           message: 'Seating a guest sends their ticket',

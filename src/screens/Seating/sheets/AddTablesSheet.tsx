@@ -86,7 +86,8 @@ export function AddTablesSheet({seating, onAdd, onClose}: Props) {
       />
       <Text variant="small" colour="textSecondary">
         That adds {formatCount(tableCount * seatCount, 'seat')}.
-        {missingSeatCount > 0 && ` Your guests need ${missingSeatCount} more.`}
+        {missingSeatCount > 0 &&
+          ` You need ${missingSeatCount} to seat everyone.`}
       </Text>
     </Sheet>
   );
