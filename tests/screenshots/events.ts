@@ -10,6 +10,7 @@ import {
   endEvent,
   seatGuest,
 } from '../support';
+import {runWithFailingListeners} from './runner/firestoreFaults';
 import type {Scenes} from './runner/scene';
 
 const LONG_TITLE =
@@ -55,6 +56,25 @@ export const scenes: Scenes = {
     await openApp({user: await createHost(backend, {isEmailVerified: false})});
     await waitForText('No events yet');
     await capture();
+  },
+
+  async homeUnavailable({
+    backend,
+    openApp,
+    press,
+    waitForText,
+    holdServer,
+    capture,
+  }) {
+    const user = await createVerifiedHost(backend);
+    await runWithFailingListeners(backend, async () => {
+      await openApp({user});
+      await waitForText('This didn’t load');
+      await capture('error');
+      await holdServer();
+      await press('Try again');
+      await capture('loading');
+    });
   },
 
   async home({backend, openApp, press, waitForText, capture, setOffline}) {

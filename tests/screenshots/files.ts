@@ -5,9 +5,35 @@ import {
   PDF_BYTES,
 } from '../functions/files/fileFixtures';
 import {createHost, createPublishedEvent, endEvent} from '../support';
+import {runWithFailingListeners} from './runner/firestoreFaults';
 import type {Scenes} from './runner/scene';
 
 export const scenes: Scenes = {
+  async unavailable({
+    backend,
+    openApp,
+    navigate,
+    press,
+    waitForText,
+    holdServer,
+    capture,
+  }) {
+    const host = await createHost(backend);
+    const event = await createPublishedEvent(host);
+    const params = {eventId: event.id};
+    await openApp({user: host});
+    await waitForText(event.title);
+    await runWithFailingListeners(backend, async () => {
+      await navigate('Files', params);
+      await waitForText('This didn’t load');
+      await capture('error');
+      await press('Back');
+    });
+    await holdServer();
+    await navigate('Files', params);
+    await capture('loading');
+  },
+
   async list({
     backend,
     openApp,

@@ -7,6 +7,7 @@ import {
   endEvent,
   registerGuest,
 } from '../support';
+import {runWithFailingListeners} from './runner/firestoreFaults';
 import type {Scenes} from './runner/scene';
 
 async function createConversation(backend) {
@@ -52,6 +53,49 @@ async function createConversation(backend) {
 }
 
 export const scenes: Scenes = {
+  async threadsUnavailable({
+    backend,
+    openApp,
+    navigate,
+    press,
+    waitForText,
+    holdServer,
+    capture,
+  }) {
+    const host = await createHost(backend);
+    const event = await createPublishedEvent(host);
+    const params = {eventId: event.id};
+    await openApp({user: host});
+    await waitForText(event.title);
+    await runWithFailingListeners(backend, async () => {
+      await navigate('Threads', params);
+      await waitForText('This didn’t load');
+      await capture('error');
+      await holdServer();
+      await press('Try again');
+      await capture('loading');
+    });
+  },
+
+  async notificationsUnavailable({
+    backend,
+    openApp,
+    press,
+    waitForText,
+    holdServer,
+    capture,
+  }) {
+    const user = await createHost(backend);
+    await runWithFailingListeners(backend, async () => {
+      await openApp({user, route: 'Notifications'});
+      await waitForText('This didn’t load');
+      await capture('error');
+      await holdServer();
+      await press('Try again');
+      await capture('loading');
+    });
+  },
+
   async empty({backend, openApp, navigate, waitForText, capture}) {
     const host = await createHost(backend);
     const event = await createPublishedEvent(host);
