@@ -1,7 +1,7 @@
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
 import type {Event} from '../model';
-import {DAY_MS, getZonedFields} from './zonedTime';
+import {DAY_MS, getDisplayedTimeZone, getZonedFields} from './zonedTime';
 
 type Schedule = Pick<Event, 'startAt' | 'endAt' | 'timeZone'>;
 
@@ -90,5 +90,5 @@ export function formatTimeRange({startAt, endAt, timeZone}: Schedule): string {
     endAt - startAt < DAY_MS
       ? formatTime(endAt, timeZone)
       : formatDateTime(endAt, timeZone);
-  return `${formatTime(startAt, timeZone)} – ${end}, ${formatTimeZone(timeZone)}`;
+  return `${formatTime(startAt, timeZone)} – ${end}, ${formatTimeZone(getDisplayedTimeZone(timeZone))}`;
 }

@@ -3,7 +3,10 @@ import {
   formatRelativeDay,
   formatTime,
   formatTimeRange,
+  getLocalTimeZone,
   getTimeFromZonedFields,
+  HOUR_MS,
+  isValidTimeZone,
 } from '.';
 
 it('formats a time in the given zone', () => {
@@ -30,6 +33,21 @@ it("formats a time in a zone that is missing from the phone's database", () => {
   } finally {
     constructorSpy.mockRestore();
   }
+});
+
+it("formats and labels a time in the phone's zone if the given zone is unknown", () => {
+  const time = Date.parse('2027-06-12T15:00Z');
+  const schedule = {startAt: time, endAt: time + HOUR_MS};
+
+  expect(formatTimeRange({...schedule, timeZone: 'Europe/Atlantis'})).toBe(
+    formatTimeRange({...schedule, timeZone: getLocalTimeZone()}),
+  );
+});
+
+it('refuses an unknown zone as input, also after formatting with it', () => {
+  formatTime(0, 'Europe/Atlantis');
+
+  expect(isValidTimeZone('Europe/Atlantis')).toBe(false);
 });
 
 it('formats midnight as 00:00 on the new day', () => {

@@ -26,11 +26,6 @@ const OLDER_TIME_ZONES = new Map([
   ['Pacific/Kanton', 'Pacific/Enderbury'],
 ]);
 
-/** Hermes uses the phone's time zone database, and throws for a zone that is newer than it. */
-export function getCompatibleTimeZone(timeZone: string): string {
-  return OLDER_TIME_ZONES.get(timeZone) ?? timeZone;
-}
-
 // Constructing an Intl.DateTimeFormat is about 100 times slower than using one.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
@@ -38,7 +33,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
     formattersByTimeZone.get(timeZone) ??
     new Intl.DateTimeFormat('en-GB', {
-      timeZone: getCompatibleTimeZone(timeZone),
+      timeZone: OLDER_TIME_ZONES.get(timeZone) ?? timeZone,
       hour12: false,
       year: 'numeric',
       month: 'numeric',
@@ -63,8 +58,20 @@ export function getLocalTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
+/** Hermes uses the phone's time zone database, and throws for a zone that is newer than it. The phone's own zone then substitutes. */
+export function getDisplayedTimeZone(timeZone: string): string {
+  return isValidTimeZone(timeZone) ? timeZone : getLocalTimeZone();
+}
+
+/** A name for `timeZone` that the phone's native date picker knows. */
+export function getCompatibleTimeZone(timeZone: string): string {
+  return OLDER_TIME_ZONES.get(timeZone) ?? getDisplayedTimeZone(timeZone);
+}
+
 export function getZonedFields(time: number, timeZone: string): ZonedFields {
-  const parts = getFormatter(timeZone).formatToParts(time);
+  const parts = getFormatter(getDisplayedTimeZone(timeZone)).formatToParts(
+    time,
+  );
   const getField = (type: keyof ZonedFields) =>
     Number(parts.find(part => part.type === type)?.value);
   return {
