@@ -5,6 +5,8 @@ export const seatingRefusals = {
   plan_item_not_found: 'That’s no longer on the plan.',
   plan_limit_reached: ({maxTableCount, maxLandmarkCount}) =>
     `A plan can have ${formatCount(Number(maxTableCount), 'table')} and ${maxLandmarkCount} landmarks.`,
+  seating_rule_limit_reached: ({maxRuleCount}) =>
+    `An event can have ${formatCount(Number(maxRuleCount), 'seating rule')}. Delete some first.`,
   items_overlap: ({label, otherLabel}) =>
     `${label} would overlap ${otherLabel}. Make some room first.`,
   table_label_taken: ({label}) => `You already have a table named “${label}”.`,

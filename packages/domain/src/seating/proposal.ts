@@ -6,6 +6,7 @@ import {
   type UnseatedGuest,
 } from '../solver';
 import {hasCircularSeats} from './geometry';
+import {assertRuleCount} from './rules';
 import type {Placement} from './schemas';
 import {canBeSeated, type SeatingGuest} from './seatChanges';
 import {fillSeats, selectAdjacentSeats} from './seatSelection';
@@ -38,6 +39,8 @@ export function buildSeatingProblem({
   guests,
   rules,
 }: ProposalInput): SeatingProblem {
+  // The host writes rules directly, and the security rules cannot count them.
+  assertRuleCount(rules.length);
   const seatsByGuestId = buildSeatIndex(tables);
   return {
     tables: sortById(tables).map(({id, seatCount, isReserved}) => ({
@@ -57,7 +60,7 @@ export function buildSeatingProblem({
   };
 }
 
-function placePartiesInOrder(
+function buildPlacementsInOrder(
   table: SeatingTable,
   parties: SeatingGuest[],
 ): {placements: Placement[]; splitCount: number} {
@@ -79,7 +82,7 @@ function placePartiesInOrder(
 }
 
 /** Keeps each category together around the table, unless seating the largest parties first splits fewer parties. */
-function placeParties(
+function buildTablePlacements(
   table: SeatingTable,
   parties: SeatingGuest[],
 ): Placement[] {
@@ -89,8 +92,8 @@ function placeParties(
   const partiesByCategory = [...partiesBySize].sort((first, second) =>
     compareText(first.categoryId ?? '', second.categoryId ?? ''),
   );
-  const bySize = placePartiesInOrder(table, partiesBySize);
-  const byCategory = placePartiesInOrder(table, partiesByCategory);
+  const bySize = buildPlacementsInOrder(table, partiesBySize);
+  const byCategory = buildPlacementsInOrder(table, partiesByCategory);
   return (bySize.splitCount < byCategory.splitCount ? bySize : byCategory)
     .placements;
 }
@@ -110,7 +113,7 @@ export function buildProposal(
     partiesByTableId.get(assignment[guest.id])?.push(guest);
   }
   const placements = input.tables.flatMap(table =>
-    placeParties(table, partiesByTableId.get(table.id) ?? []),
+    buildTablePlacements(table, partiesByTableId.get(table.id) ?? []),
   );
   return {placements, unseatedGuests, score};
 }

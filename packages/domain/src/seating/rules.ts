@@ -1,4 +1,22 @@
 import type {SeatingRule, SeatLocation} from '../model';
+import {RefusalError} from '../refusals';
+import {MAX_RULE_COUNT} from './limits';
+
+export function assertRuleCount(ruleCount: number): void {
+  if (ruleCount > MAX_RULE_COUNT) {
+    throw new RefusalError('seating_rule_limit_reached', {
+      maxRuleCount: MAX_RULE_COUNT,
+    });
+  }
+}
+
+/** A rule that replaces one of `rules` is allowed at the limit. */
+export function assertRuleFits(
+  rules: readonly SeatingRule[],
+  rule: SeatingRule,
+): void {
+  assertRuleCount(rules.filter(({id}) => id !== rule.id).length + 1);
+}
 
 /** The ID depends on the pair alone, so a new rule for two guests replaces their old one. */
 export function createSeatingRule(

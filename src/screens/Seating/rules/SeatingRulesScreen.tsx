@@ -25,7 +25,6 @@ export function SeatingRulesScreen({route}: ScreenProps<'SeatingRules'>) {
   const {eventId} = route.params;
   const isReadOnly = useIsEventReadOnly(eventId);
   const isOnline = useIsOnline();
-  const {saveRule, deleteRule} = useRuleActions(eventId);
   const [isAdding, setIsAdding] = useState(false);
   const resource = combineResources({
     roster: useRoster(eventId),
@@ -33,6 +32,7 @@ export function SeatingRulesScreen({route}: ScreenProps<'SeatingRules'>) {
   });
   const data = getResourceData(resource);
   const rules = data ? filterActiveRules(data.rules, data.roster) : [];
+  const {saveRule, deleteRule} = useRuleActions(eventId, rules);
   const addAction = isReadOnly
     ? undefined
     : {label: 'Add a rule', icon: Plus, onPress: () => setIsAdding(true)};

@@ -1,12 +1,14 @@
 import type {SeatingRule} from '@foyer/domain/model';
 import {RefusalError} from '@foyer/domain/refusals';
+import {assertRuleFits} from '@foyer/domain/seating';
+import useLatestCallback from 'use-latest-callback';
 import {deleteSeatingRule, saveSeatingRule} from '../../../api/seatingRules';
 import {useToast} from '../../../components';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useBackend} from '../../../services';
 
 /** Each action shows its own error and resolves to whether it succeeded. */
-export function useRuleActions(eventId: string) {
+export function useRuleActions(eventId: string, rules: SeatingRule[]) {
   const backend = useBackend();
   const isOnline = useIsOnline();
   const toast = useToast();
@@ -22,8 +24,12 @@ export function useRuleActions(eventId: string) {
     }
   }
 
-  const saveRule = (rule: SeatingRule) =>
-    runWrite(() => saveSeatingRule(backend, eventId, rule));
+  const saveRule = useLatestCallback((rule: SeatingRule) =>
+    runWrite(() => {
+      assertRuleFits(rules, rule);
+      return saveSeatingRule(backend, eventId, rule);
+    }),
+  );
 
   async function deleteRule(rule: SeatingRule): Promise<void> {
     if (await runWrite(() => deleteSeatingRule(backend, eventId, rule.id))) {
