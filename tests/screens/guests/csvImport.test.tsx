@@ -1,4 +1,5 @@
 import {collections} from '@foyer/domain/model';
+import {getRefusalMessage} from '@foyer/domain/refusals';
 import {screen, waitFor} from '@testing-library/react-native';
 import {addGuest, setUpTestBackend} from '../../support';
 import {pickCsvFile, pressLabel, pressText, setUpEvent} from './support';
@@ -159,6 +160,18 @@ describe('CSV import', () => {
       null,
       null,
     ]);
+  });
+
+  it('reports skipped rows as added when the response is lost and the host retries', async () => {
+    const {readGuests} = await importHousehold();
+    backend.dropNextResponse('importGuests');
+    await pressText('Add 3 without contact details');
+    await screen.findByText(getRefusalMessage('unavailable'));
+
+    await pressText('Add 3 without contact details');
+
+    await screen.findAllByText('Added without contact details');
+    expect(await readGuests()).toHaveLength(4);
   });
 
   it('says why a skipped row cannot be added to a full event', async () => {

@@ -18,6 +18,7 @@ type ResultEntry = [rowNumber: number, result: RowResult];
 export function useRowRecovery(eventId: string, createCategories: boolean) {
   const callOperation = useOperationCaller();
   const toast = useToast();
+  const [requestIdPrefix] = useState(createRequestId);
   const [resultsByRowNumber, setResultsByRowNumber] = useState<
     ReadonlyMap<number, RowResult>
   >(new Map());
@@ -82,7 +83,8 @@ export function useRowRecovery(eventId: string, createCategories: boolean) {
   ): Promise<ResultEntry[]> {
     const {skippedRows} = await callOperation('importGuests', {
       eventId,
-      requestId: createRequestId(),
+      // A retry of the same rows repeats its ID, so the server reports them as added and not as duplicates.
+      requestId: `${requestIdPrefix}-${rows[0]?.rowNumber}`,
       rows: rows.map(row => ({...convertToInputRow(row), email: null})),
       createCategories,
       allowMissingContact: true,
