@@ -6,16 +6,31 @@ import {render} from 'preact-render-to-string';
 import type {Config} from '../services';
 import {PublicBaseUrlContext} from './pageUrls';
 
-export function sendPage(
-  response: Response,
+export function renderHtml(
   {publicBaseUrl}: Config,
-  page: ComponentChild,
-  statusCode = 200,
-): void {
-  const html = render(
+  content: ComponentChild,
+): string {
+  return render(
     <PublicBaseUrlContext.Provider value={publicBaseUrl}>
-      {page}
+      {content}
     </PublicBaseUrlContext.Provider>,
   );
-  response.status(statusCode).type('html').send(`<!doctype html>${html}`);
+}
+
+/** Uses `end`, because `send` would hash an ETag for a page that is never cached. */
+export function sendHtml(
+  response: Response,
+  html: string,
+  statusCode = 200,
+): void {
+  response.status(statusCode).type('html').end(`<!doctype html>${html}`);
+}
+
+export function sendPage(
+  response: Response,
+  config: Config,
+  page: ComponentChild,
+  statusCode?: number,
+): void {
+  sendHtml(response, renderHtml(config, page), statusCode);
 }

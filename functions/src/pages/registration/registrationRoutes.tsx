@@ -25,14 +25,14 @@ import {
 } from '../forms/formState';
 import {readPartyDetails} from '../forms/partyValues';
 import {sendCalendarFile} from '../sendCalendarFile';
-import {sendPage} from '../sendPage';
+import {sendHtml, sendPage} from '../sendPage';
 import {needsCompanionStep} from './companionStep';
 import {
   ConfirmationCard,
   LinkSentCard,
   RegistrationCard,
 } from './RegistrationCards';
-import {RegistrationPage} from './RegistrationPage';
+import {renderRegistrationPage} from './renderRegistrationPage';
 
 type ViewHandler = (
   view: PublishedRegistrationView,
@@ -99,10 +99,9 @@ export function createRegistrationRoutes(context: OperationContext): Router {
     card: ComponentChild,
     statusCode?: number,
   ) {
-    sendPage(
+    sendHtml(
       response,
-      context.config,
-      <RegistrationPage event={event}>{card}</RegistrationPage>,
+      renderRegistrationPage(context.config, event, card),
       statusCode,
     );
   }
