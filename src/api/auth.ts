@@ -11,7 +11,7 @@ import {
   type User,
 } from 'firebase/auth';
 import type {Backend} from './backend';
-import {withTimeout} from './requests';
+import {applyTimeout} from './requests';
 
 type Credentials = {email: string; password: string};
 
@@ -58,7 +58,7 @@ export async function signIn(
   {auth}: Backend,
   {email, password}: Credentials,
 ): Promise<void> {
-  await withTimeout(signInWithEmailAndPassword(auth, email, password));
+  await applyTimeout(signInWithEmailAndPassword(auth, email, password));
 }
 
 /** Creates the Auth user and signs in. A retry after the user was created succeeds without a second request. */
@@ -67,12 +67,12 @@ export async function createAuthUser(
   {email, password}: Credentials,
 ): Promise<void> {
   if (auth.currentUser?.email !== email) {
-    await withTimeout(createUserWithEmailAndPassword(auth, email, password));
+    await applyTimeout(createUserWithEmailAndPassword(auth, email, password));
   }
 }
 
 export function signOut({auth}: Backend): Promise<void> {
-  return withTimeout(signOutOfAuth(auth));
+  return applyTimeout(signOutOfAuth(auth));
 }
 
 /** Also resolves for an unknown `email`, so that the result does not reveal who has an account. */
@@ -81,7 +81,7 @@ export async function requestPasswordReset(
   email: string,
 ): Promise<void> {
   try {
-    await withTimeout(sendPasswordResetEmail(auth, email));
+    await applyTimeout(sendPasswordResetEmail(auth, email));
   } catch (error) {
     if (!isInvalidCredentialError(error)) {
       throw error;
@@ -90,7 +90,7 @@ export async function requestPasswordReset(
 }
 
 export async function sendVerificationEmail(backend: Backend): Promise<void> {
-  await withTimeout(sendEmailVerification(getCurrentUser(backend)));
+  await applyTimeout(sendEmailVerification(getCurrentUser(backend)));
 }
 
 /** Resolves to whether the email is verified. The token's `email_verified` claim is stale until it is refreshed. */
@@ -99,8 +99,8 @@ export async function refreshEmailVerification(
 ): Promise<boolean> {
   const user = getCurrentUser(backend);
   // The token goes first: reload() notifies listeners, whose requests must carry the new claim.
-  await withTimeout(user.getIdToken(true));
-  await withTimeout(user.reload());
+  await applyTimeout(user.getIdToken(true));
+  await applyTimeout(user.reload());
   return user.emailVerified;
 }
 
@@ -109,7 +109,7 @@ export async function reauthenticate(
   password: string,
 ): Promise<void> {
   const user = getCurrentUser(backend);
-  await withTimeout(
+  await applyTimeout(
     reauthenticateWithCredential(
       user,
       EmailAuthProvider.credential(user.email ?? '', password),

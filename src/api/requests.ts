@@ -10,7 +10,7 @@ export function createRequestId(): string {
 }
 
 /** The Firebase SDK can leave a promise pending for minutes when the server does not answer. */
-export function withTimeout<T>(
+export function applyTimeout<T>(
   promise: Promise<T>,
   timeoutMs = REQUEST_TIMEOUT_MS,
 ): Promise<T> {
@@ -29,7 +29,7 @@ export async function awaitRequest<T>(
   timeoutMs = REQUEST_TIMEOUT_MS,
 ): Promise<T> {
   try {
-    return await withTimeout(request, timeoutMs);
+    return await applyTimeout(request, timeoutMs);
   } catch (error) {
     throw convertToRefusalError(error);
   }

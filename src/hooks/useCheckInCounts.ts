@@ -4,6 +4,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {pollCheckInCounts} from '../api/checkIns';
 import {getCorrectedTime} from '../store/clockSlice';
+import {selectHostEvent} from '../store/eventsSlice';
 import {useAppSelector} from '../store/hooks';
 import {
   getRosterCounts,
@@ -29,7 +30,7 @@ export function useCheckInCounts(eventId: string): Resource<CheckInCounts> {
     return roster && getRosterCounts(roster);
   });
   const isEventLive = useAppSelector(state => {
-    const event = state.events.items?.find(({id}) => id === eventId);
+    const event = selectHostEvent(state, eventId);
     return (
       event !== undefined &&
       getEventStatus(event, getCorrectedTime(state)) === 'live'

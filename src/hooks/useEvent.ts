@@ -2,6 +2,7 @@ import {isEventEnded} from '@foyer/domain/events';
 import {paths, type Event} from '@foyer/domain/model';
 import {isRefusal, RefusalError} from '@foyer/domain/refusals';
 import {useMemo} from 'react';
+import {selectHostEvent} from '../store/eventsSlice';
 import {useAppSelector} from '../store/hooks';
 import {getResourceData, type Resource} from './resource';
 import {useCurrentTime} from './useCurrentTime';
@@ -15,9 +16,7 @@ const NOT_FOUND = {
 
 /** A host's own event comes from the persisted store, so it is available offline. */
 export function useEvent(eventId: string): Resource<Event> {
-  const storedEvent = useAppSelector(state =>
-    state.events.items?.find(event => event.id === eventId),
-  );
+  const storedEvent = useAppSelector(state => selectHostEvent(state, eventId));
   const document = useDocument(storedEvent ? null : paths.event(eventId));
 
   return useMemo(() => {

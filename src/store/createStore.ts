@@ -9,6 +9,8 @@ import {clockSlice} from './clockSlice';
 import {eventsSlice} from './eventsSlice';
 import {networkSlice} from './networkSlice';
 import {rostersSlice} from './rostersSlice';
+import {seatingQueueSlice} from './seatingQueueSlice';
+import {seatingSyncSlice} from './seatingSyncSlice';
 import {sessionEnded, sessionSlice} from './sessionSlice';
 import {ticketsSlice} from './ticketsSlice';
 import {unsentMessagesSlice} from './unsentMessagesSlice';
@@ -19,6 +21,8 @@ const combinedReducer = combineSlices(
   eventsSlice,
   networkSlice,
   rostersSlice,
+  seatingQueueSlice,
+  seatingSyncSlice,
   sessionSlice,
   ticketsSlice,
   unsentMessagesSlice,

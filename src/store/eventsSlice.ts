@@ -18,6 +18,11 @@ export const eventsSlice = createSlice({
         .sort((first, second) => first.startAt - second.startAt);
     },
   },
+  selectors: {
+    selectHostEvent: (state, eventId: string) =>
+      state.items?.find(({id}) => id === eventId),
+  },
 });
 
 export const {hostEventsReceived} = eventsSlice.actions;
+export const {selectHostEvent} = eventsSlice.selectors;

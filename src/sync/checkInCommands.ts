@@ -13,6 +13,7 @@ import {MAX_NAME_LENGTH, type Guest, type Scan} from '@foyer/domain/model';
 import {lookUpTicket} from '../api/checkIns';
 import {createRequestId} from '../api/requests';
 import {getCorrectedTime} from '../store/clockSlice';
+import {selectHostEvent} from '../store/eventsSlice';
 import {selectRoster, selectTicketIndex} from '../store/rosterSelectors';
 import {rosterPatched} from '../store/rostersSlice';
 import {enqueueEntry} from './checkInQueue';
@@ -73,7 +74,7 @@ export function createCheckInCommands(
     decision: ScanDecision,
     isTicketScan: boolean,
   ): Promise<ScanResult> {
-    const event = store.getState().events.items?.find(({id}) => id === eventId);
+    const event = selectHostEvent(store.getState(), eventId);
     if (event && isEventEnded(event, getCorrectedTime(store.getState()))) {
       return {type: 'eventEnded'};
     }

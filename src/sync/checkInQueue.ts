@@ -4,44 +4,34 @@ import {
   queueEntrySchema,
   type QueueEntry,
 } from '@foyer/domain/checkIn';
-import type {Storage} from '../device';
 import {
   entriesDequeued,
   entriesQueued,
   selectEventEntries,
 } from '../store/checkInQueueSlice';
 import type {AccountSyncContext} from './context';
-import {buildDurableKey, readStoredValue, writeStoredValue} from './storage';
+import {
+  buildDurableKey,
+  listStoredKeys,
+  readStoredValue,
+  removeStoredValue,
+  writeStoredValue,
+} from './storage';
 
 // One key per entry: a scan writes a few hundred bytes however long the queue is, and a corrupt value loses one entry.
 function buildKeyPrefix(userId: string): string {
   return buildDurableKey(userId, 'checkInQueue/');
 }
 
-const lastWrites = new WeakMap<Storage, Promise<unknown>>();
-
-/** AsyncStorage does not order concurrent writes, and a removal must not overtake a later entry. */
-function writeInOrder(
-  storage: Storage,
-  write: () => Promise<unknown>,
-): Promise<boolean> {
-  const result = (lastWrites.get(storage) ?? Promise.resolve())
-    .then(write)
-    .then(
-      () => true,
-      () => false,
-    );
-  lastWrites.set(storage, result);
-  return result;
+function buildEntryKey(userId: string, entry: QueueEntry): string {
+  return buildKeyPrefix(userId) + getQueueEntryKey(entry);
 }
 
 export async function readQueue({
   device: {storage},
   userId,
 }: AccountSyncContext): Promise<QueueEntry[]> {
-  const keys = (await storage.getAllKeys()).filter(key =>
-    key.startsWith(buildKeyPrefix(userId)),
-  );
+  const keys = await listStoredKeys(storage, buildKeyPrefix(userId));
   const values = await Promise.all(
     keys.map(key => readStoredValue(storage, key)),
   );
@@ -57,15 +47,12 @@ export function enqueueEntry(
     addedEntry.guestId
   ];
   const entry = mergeQueueEntries(queuedEntry, addedEntry);
-  const write = writeInOrder(storage, () =>
-    writeStoredValue(
-      storage,
-      buildKeyPrefix(userId) + getQueueEntryKey(entry),
-      entry,
-    ),
-  );
+  const write = writeStoredValue(storage, buildEntryKey(userId, entry), entry);
   store.dispatch(entriesQueued([entry]));
-  return write;
+  return write.then(
+    () => true,
+    () => false,
+  );
 }
 
 /** Keeps an entry that changed during its sync. An entry that stays in storage is replayed, which is harmless. */
@@ -78,12 +65,8 @@ export function dequeueEntries(
       selectEventEntries(store.getState(), entry.eventId)[entry.guestId] ===
       entry,
   );
-  writeInOrder(storage, () =>
-    Promise.all(
-      entries.map(entry =>
-        storage.removeItem(buildKeyPrefix(userId) + getQueueEntryKey(entry)),
-      ),
-    ),
-  );
+  for (const entry of entries) {
+    removeStoredValue(storage, buildEntryKey(userId, entry)).catch(() => {});
+  }
   store.dispatch(entriesDequeued(entries));
 }

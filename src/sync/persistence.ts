@@ -18,6 +18,7 @@ import {
 const PERSISTED_SLICES = [
   {name: 'clock', buildKey: buildCacheKey},
   {name: 'events', buildKey: buildCacheKey},
+  {name: 'seatingQueue', buildKey: buildDurableKey},
   {name: 'tickets', buildKey: buildCacheKey},
   {name: 'unsentMessages', buildKey: buildDurableKey},
 ] as const;

@@ -5,9 +5,9 @@ import type {RosterStorage} from './rosterStorage';
 
 const SAVE_DELAY_MS = 500;
 
-/** Mirrors the cached rosters to storage. `flush` resolves once the current state has been attempted. */
+/** Mirrors the cached rosters to storage. `flushRosters` resolves once the current state has been attempted. */
 export function startRosterPersistence(
-  {store}: AccountSyncContext,
+  {store, userId}: AccountSyncContext,
   rosterStorage: RosterStorage,
 ) {
   const savedRosters = new Map(Object.entries(store.getState().rosters.cached));
@@ -24,7 +24,7 @@ export function startRosterPersistence(
       await rosterStorage.writeRoster(eventId, roster);
     }
     // Sign-out clears the cache, possibly before a write in progress has finished.
-    if (!roster || store.getState().session.account === null) {
+    if (!roster || store.getState().session.account?.userId !== userId) {
       await rosterStorage.removeRoster(eventId);
       savedRosters.delete(eventId);
     } else {
@@ -42,7 +42,7 @@ export function startRosterPersistence(
     await Promise.allSettled([...eventIds].map(saveEvent));
   }
 
-  function flush(): Promise<void> {
+  function flushRosters(): Promise<void> {
     clearTimeout(saveTimer);
     saveTimer = undefined;
     lastSave = lastSave.then(saveChanges);
@@ -53,12 +53,12 @@ export function startRosterPersistence(
     store,
     state => state.rosters.cached,
     () => {
-      saveTimer ??= setTimeout(flush, SAVE_DELAY_MS);
+      saveTimer ??= setTimeout(flushRosters, SAVE_DELAY_MS);
     },
   );
 
   return {
-    flush,
+    flushRosters,
     stop() {
       isStopped = true;
       clearTimeout(saveTimer);

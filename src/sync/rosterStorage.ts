@@ -7,7 +7,13 @@ import {
 import type {Storage} from '../device';
 import {applyRosterChange, EMPTY_ROSTER_DOCUMENTS} from '../store/rosterData';
 import type {CachedRoster} from '../store/rostersSlice';
-import {buildCacheKey, readStoredValue, writeStoredValue} from './storage';
+import {
+  buildCacheKey,
+  listStoredKeys,
+  readStoredValue,
+  removeStoredValue,
+  writeStoredValue,
+} from './storage';
 
 /** Android cannot read a value above 2 MB. At 10,000 guests this leaves 13 kB for each. */
 const CHUNK_COUNT = 64;
@@ -95,7 +101,7 @@ export function createRosterStorage(storage: Storage, userId: string) {
     savedChunksByEventId.delete(eventId);
     await Promise.all(
       [MANIFEST_NAME, ...CHUNK_INDEXES].map(name =>
-        storage.removeItem(buildKey(eventId, name)),
+        removeStoredValue(storage, buildKey(eventId, name)),
       ),
     );
   }
@@ -104,9 +110,7 @@ export function createRosterStorage(storage: Storage, userId: string) {
     removeRoster,
 
     async readRosters(): Promise<Record<string, CachedRoster>> {
-      const keys = (await storage.getAllKeys()).filter(key =>
-        key.startsWith(keyPrefix),
-      );
+      const keys = await listStoredKeys(storage, keyPrefix);
       const eventIds = new Set(
         keys.map(key => key.slice(keyPrefix.length, key.lastIndexOf('/'))),
       );

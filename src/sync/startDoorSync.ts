@@ -31,7 +31,7 @@ export function startDoorSync(context: AccountSyncContext): StopTask {
     stopTasks.push(
       persistence.stop,
       startRosterSync(context),
-      startCheckInSync(context, persistence.flush),
+      startCheckInSync(context, persistence.flushRosters),
     );
   }
 

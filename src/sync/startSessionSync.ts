@@ -19,6 +19,7 @@ import {startDoorSync} from './startDoorSync';
 import {startHostEventsSync} from './startHostEventsSync';
 import {startMessageSync} from './startMessageSync';
 import {startPushSync} from './startPushSync';
+import {startSeatingSync} from './startSeatingSync';
 import {startTicketSync} from './startTicketSync';
 import {clearCache, readStoredValue, SESSION_KEY} from './storage';
 
@@ -39,6 +40,7 @@ const ACCOUNT_TASKS = [
   startDoorSync,
   startTicketSync,
   startMessageSync,
+  startSeatingSync,
   startPushSync,
 ];
 

@@ -17,16 +17,13 @@ import {
   saveConflict,
 } from '../api/checkIns';
 import {selectEventEntries} from '../store/checkInQueueSlice';
+import {selectHostEvent} from '../store/eventsSlice';
 import {selectIsRosterLive} from '../store/rosterSelectors';
 import {rosterPatched} from '../store/rostersSlice';
 import type {AccountSyncContext} from './context';
 
 /** The rules see a racing transaction's stale write before its precondition does, and the SDK does not retry that. */
 const MAX_DENIED_ATTEMPT_COUNT = 4;
-
-function findEvent({store}: AccountSyncContext, eventId: string) {
-  return store.getState().events.items?.find(event => event.id === eventId);
-}
 
 /** Without this, a guest would show as not arrived between the dequeue and the listener's snapshot. */
 function applyConfirmedGuests(
@@ -74,7 +71,8 @@ function needsFirstCheckInRefresh(
     return false;
   }
   const firstCheckInAt =
-    findEvent(context, eventId)?.firstCheckInAt ?? Infinity;
+    selectHostEvent(context.store.getState(), eventId)?.firstCheckInAt ??
+    Infinity;
   return scannedAt < firstCheckInAt || !selectIsRosterLive(state, eventId);
 }
 
@@ -105,7 +103,7 @@ async function recordRefusal(
   }
   const isEventDeleted =
     context.store.getState().events.items !== null &&
-    !findEvent(context, entry.eventId);
+    !selectHostEvent(context.store.getState(), entry.eventId);
   const conflict = buildConflict(type, entry, error.reason);
   if (conflict && !isEventDeleted) {
     await saveConflict(context.backend, entry.eventId, conflict);

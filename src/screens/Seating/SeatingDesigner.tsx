@@ -9,7 +9,6 @@ import {PartyChip} from './drag/PartyChip';
 import {GuestDrawer} from './drawer/GuestDrawer';
 import {ProposalPanel} from './drawer/ProposalPanel';
 import {TicketBar} from './drawer/TicketBar';
-import {useUnsavedEditsGuard} from './editing/useUnsavedEditsGuard';
 import {EmptyPlan} from './EmptyPlan';
 import {formatSaveStatus} from './labels';
 import {PlanCanvas} from './PlanCanvas';
@@ -35,7 +34,6 @@ export function SeatingDesigner({event, roster, initialGuestId}: Props) {
     setOpenSheet,
   } = designer;
   const {proposal} = proposalControls;
-  useUnsavedEditsGuard(editQueue.pendingCount);
 
   const draggedGuest =
     activeSubject &&

@@ -147,7 +147,9 @@ describe('saving', () => {
     await app.setNetwork('online');
 
     expect(
-      await screen.findByText('Not saved. Someone else has that seat.'),
+      await screen.findByText(
+        'Seating change not saved. Someone else has that seat.',
+      ),
     ).toBeOnTheScreen();
     expect(await screen.findByText('Ana Ribeiro')).toBeOnTheScreen();
   });
@@ -162,14 +164,55 @@ describe('saving', () => {
     await expectSeat(fixture.ana, 'Table 1, seat 2');
   });
 
-  it('asks before leaving with unsaved changes', async () => {
+  it('saves an offline drop after the host has left the designer', async () => {
     const {app, dragFromDrawer} = await openDesigner(backend, fixture);
     await app.setNetwork('offline');
     await dragFromDrawer(fixture.ana, fixture.tables[0], 2);
-
     await press('Back');
 
-    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+    await app.setNetwork('online');
+
+    await expectSeat(fixture.ana, 'Table 1, seat 2');
+  });
+
+  it('saves offline drops in order after the app was killed', async () => {
+    const {ana, kofi, tables} = fixture;
+    const {app, dragFromDrawer, getSeatPoint} = await openDesigner(
+      backend,
+      fixture,
+    );
+    await app.setNetwork('offline');
+    await dragFromDrawer(ana, tables[0], 2);
+    await fireDrag(
+      'plan-pan',
+      getSeatPoint(tables[0], 2),
+      getSeatPoint(tables[1], 5),
+    );
+    await dragFromDrawer(kofi, tables[0], 2);
+    await screen.findByText('Offline · 3 changes to save');
+
+    await app.restart();
+    await app.setNetwork('online');
+
+    await expectSeat(kofi, 'Table 1, seat 2');
+    await expectSeat(ana, 'Table 2, seat 5');
+  });
+
+  it('reports the refusal of a drop from before the app was killed', async () => {
+    const {host, ana, kofi, tables} = fixture;
+    const {app, dragFromDrawer} = await openDesigner(backend, fixture);
+    await app.setNetwork('offline');
+    await dragFromDrawer(ana, tables[0], 2);
+    await seatGuest(host, kofi, tables[0], 1);
+
+    await app.restart();
+    await app.setNetwork('online');
+
+    expect(
+      await screen.findByText(
+        'Seating change not saved. Someone else has that seat.',
+      ),
+    ).toBeOnTheScreen();
   });
 });
 

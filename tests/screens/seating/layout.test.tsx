@@ -31,6 +31,26 @@ it('snaps a dragged table to the grid, and undo returns it', async () => {
   await expectTable(table, {x: 0, y: 0});
 });
 
+it('discards unsaved changes, and leaves nothing of them to undo', async () => {
+  const {app, getPoint} = await openDesigner(backend, fixture);
+  await app.setNetwork('offline');
+  await fireDrag(
+    'plan-pan',
+    getPoint(fixture.tables[0]),
+    getPoint({x: 0, y: 160}),
+  );
+  await screen.findByText('Offline · 1 change to save');
+
+  await press('More seating actions');
+  await press('Discard unsaved changes');
+  await press('Discard');
+
+  await screen.findByText('Offline · 0 of 3 seated');
+  expect(
+    screen.getByRole('button', {name: 'Undo layout change'}),
+  ).toBeDisabled();
+});
+
 it('adds many tables at once and undoes them in one step', async () => {
   await openDesigner(backend, fixture);
 

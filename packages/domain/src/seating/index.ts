@@ -1,4 +1,5 @@
 export * from './arrangement';
+export * from './edits';
 export * from './footprint';
 export * from './geometry';
 export * from './layoutChanges';

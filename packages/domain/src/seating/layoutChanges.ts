@@ -7,7 +7,7 @@ import type {LayoutChange} from './schemas';
 import type {GuestLookup} from './seatChanges';
 import {getSeatedGuestIds} from './seatSelection';
 
-type LayoutContext = {eventId: string; guests: GuestLookup};
+export type LayoutContext = {eventId: string; guests: GuestLookup};
 
 function updateItem<Item extends {id: string}>(
   items: readonly Item[],

@@ -1,32 +1,41 @@
-import {getErrorMessage, isTransientError} from '@foyer/domain/refusals';
-import type {FloorPlan} from '@foyer/domain/seating';
+import {
+  applyEdit,
+  applyValidEdits,
+  type FloorPlan,
+  type SeatingEdit,
+} from '@foyer/domain/seating';
 import isEqual from 'fast-deep-equal';
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect, useMemo} from 'react';
+import {shallowEqual} from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
-import {getBackoffDelayMs} from '../../../api/requests';
-import {useToast} from '../../../components';
-import {useIsOnline} from '../../../hooks/useIsOnline';
-import {useOperationCaller} from '../../../hooks/useOperation';
+import {createRequestId} from '../../../api/requests';
 import type {Roster} from '../../../hooks/useRoster';
-import {applyEdit, applyValidEdits, type Edit} from './edits';
+import {useAppDispatch, useAppSelector} from '../../../store/hooks';
+import {
+  seatingEditsDiscarded,
+  seatingEditsQueued,
+  type QueuedSeatingEdit,
+} from '../../../store/seatingQueueSlice';
+import {savedSeatingEditsCleared} from '../../../store/seatingSyncSlice';
 
-const MAX_ATTEMPT_COUNT = 5;
-/** How long a saved edit stays applied locally if the listener never shows its result. */
-const LISTENER_TIMEOUT_MS = 15_000;
-
-type PendingEdit = {edit: Edit; failureCount: number; onRollback?: () => void};
 export type EditQueue = ReturnType<typeof useEditQueue>;
 
-/** Shows edits at once and saves them one at a time, in order. A refused edit is rolled back with its reason. */
+/** The stored plan with this phone's edits applied, whether the server has them yet or not. */
 export function useEditQueue(
   eventId: string,
   {tables, landmarks, guestsById}: Roster,
 ) {
-  const callOperation = useOperationCaller();
-  const isOnline = useIsOnline();
-  const toast = useToast();
-  const [pendingEdits, setPendingEdits] = useState<PendingEdit[]>([]);
-  const [savedEdits, setSavedEdits] = useState<Edit[]>([]);
+  const dispatch = useAppDispatch();
+  const isOfEvent = (queued: QueuedSeatingEdit) => queued.eventId === eventId;
+  const pendingEdits = useAppSelector(
+    state => state.seatingQueue.filter(isOfEvent),
+    shallowEqual,
+  );
+  const savedEdits = useAppSelector(
+    state => state.seatingSync.savedEdits.filter(isOfEvent),
+    shallowEqual,
+  );
+  const isRetrying = useAppSelector(state => state.seatingSync.isRetrying);
   const context = useMemo(
     () => ({eventId, guests: guestsById}),
     [eventId, guestsById],
@@ -36,7 +45,12 @@ export function useEditQueue(
     [tables, landmarks],
   );
   const savedPlan = useMemo(
-    () => applyValidEdits(storedPlan, savedEdits, context),
+    () =>
+      applyValidEdits(
+        storedPlan,
+        savedEdits.map(({edit}) => edit),
+        context,
+      ),
     [storedPlan, savedEdits, context],
   );
   const plan = useMemo(
@@ -49,74 +63,36 @@ export function useEditQueue(
     [savedPlan, pendingEdits, context],
   );
 
-  const sendEdit = useLatestCallback(async (pending: PendingEdit) => {
-    const replacePending = (replacements: PendingEdit[]) =>
-      setPendingEdits(current =>
-        current.flatMap(item => (item === pending ? replacements : item)),
-      );
-    try {
-      await callOperation(pending.edit.name, {eventId, ...pending.edit.input});
-      setSavedEdits(current => [...current, pending.edit]);
-      replacePending([]);
-    } catch (error) {
-      const failureCount = pending.failureCount + 1;
-      if (isTransientError(error) && failureCount < MAX_ATTEMPT_COUNT) {
-        replacePending([{...pending, failureCount}]);
-      } else {
-        replacePending([]);
-        pending.onRollback?.();
-        toast.showError(`Not saved. ${getErrorMessage(error)}`);
-      }
-    }
-  });
-
-  const [nextEdit] = pendingEdits;
   useEffect(() => {
-    if (nextEdit && isOnline) {
-      const delayMs =
-        nextEdit.failureCount === 0
-          ? 0
-          : getBackoffDelayMs(nextEdit.failureCount);
-      const timer = setTimeout(() => sendEdit(nextEdit), delayMs);
-      return () => clearTimeout(timer);
+    if (savedEdits.length > 0 && isEqual(savedPlan, storedPlan)) {
+      dispatch(savedSeatingEditsCleared());
     }
-  }, [nextEdit, isOnline, sendEdit]);
-
-  const hasListenerCaughtUp = useMemo(
-    () => isEqual(savedPlan, storedPlan),
-    [savedPlan, storedPlan],
-  );
-  useEffect(() => {
-    if (savedEdits.length > 0) {
-      const timer = setTimeout(
-        () => setSavedEdits([]),
-        hasListenerCaughtUp ? 0 : LISTENER_TIMEOUT_MS,
-      );
-      return () => clearTimeout(timer);
-    }
-  }, [savedEdits, hasListenerCaughtUp]);
+  }, [savedEdits, savedPlan, storedPlan, dispatch]);
 
   /** Queues all of `edits` and returns the resulting plan, or throws the refusal of the first invalid one. */
-  const submitEdits = useLatestCallback(
-    (edits: Edit[], onRollback?: () => void): FloorPlan => {
-      const nextPlan = edits.reduce(
-        (current, edit) => applyEdit(current, edit, context),
-        plan,
+  const submitEdits = useLatestCallback((edits: SeatingEdit[]): FloorPlan => {
+    const nextPlan = edits.reduce(
+      (current, edit) => applyEdit(current, edit, context),
+      plan,
+    );
+    if (!isEqual(nextPlan, plan)) {
+      dispatch(
+        seatingEditsQueued(
+          edits.map(edit => ({id: createRequestId(), eventId, edit})),
+        ),
       );
-      if (!isEqual(nextPlan, plan)) {
-        setPendingEdits(current => [
-          ...current,
-          ...edits.map(edit => ({edit, failureCount: 0, onRollback})),
-        ]);
-      }
-      return nextPlan;
-    },
-  );
+    }
+    return nextPlan;
+  });
+  const discardEdits = useLatestCallback(() => {
+    dispatch(seatingEditsDiscarded(pendingEdits));
+  });
 
   return {
     plan,
     submitEdits,
+    discardEdits,
     pendingCount: pendingEdits.length,
-    isRetrying: !!nextEdit?.failureCount,
+    isRetrying,
   };
 }

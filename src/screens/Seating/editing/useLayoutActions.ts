@@ -17,11 +17,13 @@ import {
   type LandmarkFields,
   type LayoutChange,
   type Point,
+  type SeatingEdit,
   type TableFields,
 } from '@foyer/domain/seating';
 import {useState} from 'react';
 import {createRequestId} from '../../../api/requests';
 import {useToast} from '../../../components';
+import {useAppSelector} from '../../../store/hooks';
 import type {CameraControls} from '../canvas/useCamera';
 import {buildTableFields, LANDMARK_PRESETS} from './newItems';
 import type {EditQueue} from './useEditQueue';
@@ -30,23 +32,27 @@ export const PLAN_MARGIN = 20;
 
 export type LayoutActions = ReturnType<typeof useLayoutActions>;
 
+type HistoryEntry = {edit: SeatingEdit; inverse: SeatingEdit};
+
+function buildLayoutEdit(changes: LayoutChange[]): SeatingEdit {
+  return {name: 'changeLayout', input: {changes}};
+}
+
 export function useLayoutActions(
   {plan, submitEdits}: EditQueue,
   {getVisibleBounds, showBounds}: CameraControls,
 ) {
   const toast = useToast();
-  const [undoStack, setUndoStack] = useState<LayoutChange[][]>([]);
+  const rolledBackEdits = useAppSelector(
+    state => state.seatingSync.rolledBackEdits,
+  );
+  const [history, setHistory] = useState<HistoryEntry[]>([]);
+  const undoStack = history.filter(({edit}) => !rolledBackEdits.includes(edit));
 
   /** Returns the resulting plan, or null after showing the refusal. */
-  function submitChanges(
-    changes: LayoutChange[],
-    onRollback?: () => void,
-  ): FloorPlan | null {
+  function submitEdit(edit: SeatingEdit): FloorPlan | null {
     try {
-      return submitEdits(
-        [{name: 'changeLayout', input: {changes}}],
-        onRollback,
-      );
+      return submitEdits([edit]);
     } catch (error) {
       toast.showError(error);
       return null;
@@ -54,12 +60,11 @@ export function useLayoutActions(
   }
 
   function changeLayout(changes: LayoutChange[]): FloorPlan | null {
-    const inverse = invertLayoutChanges(plan, changes);
-    const nextPlan = submitChanges(changes, () =>
-      setUndoStack(stack => stack.filter(entry => entry !== inverse)),
-    );
+    const edit = buildLayoutEdit(changes);
+    const inverse = buildLayoutEdit(invertLayoutChanges(plan, changes));
+    const nextPlan = submitEdit(edit);
     if (nextPlan) {
-      setUndoStack(stack => [...stack, inverse]);
+      setHistory(entries => [...entries, {edit, inverse}]);
     }
     return nextPlan;
   }
@@ -106,8 +111,11 @@ export function useLayoutActions(
   }
 
   function undoChange(): void {
-    submitChanges(undoStack.at(-1) ?? []);
-    setUndoStack(undoStack.slice(0, -1));
+    const entry = undoStack.at(-1);
+    if (entry) {
+      submitEdit(entry.inverse);
+      setHistory(undoStack.slice(0, -1));
+    }
   }
 
   return {

@@ -12,13 +12,13 @@ import {
   isRuleBroken,
   type FloorPlan,
   type SeatAssignment,
+  type SeatingEdit,
 } from '@foyer/domain/seating';
 import {AccessibilityInfo} from 'react-native';
 import {useConfirm, useToast} from '../../../components';
 import {useDevice} from '../../../services';
 import {formatBrokenRule} from '../rules/ruleLabels';
 import type {SeatingData} from '../useSeatingData';
-import type {Edit} from './edits';
 import type {EditQueue} from './useEditQueue';
 
 export function useSeatActions(
@@ -56,7 +56,7 @@ export function useSeatActions(
   async function offerExtraSeats(
     error: RefusalError,
     assignment: SeatAssignment,
-  ): Promise<Edit[]> {
+  ): Promise<SeatingEdit[]> {
     const missingSeatCount = Number(error.details.missingSeatCount);
     const table = plan.tables.find(({id}) => id === error.details.tableId);
     if (!table || missingSeatCount > Number(error.details.addableSeatCount)) {

@@ -6,7 +6,8 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import List from 'lucide-react-native/icons/list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Printer from 'lucide-react-native/icons/printer';
-import {OptionSheet, type Option} from '../../../components';
+import Trash from 'lucide-react-native/icons/trash';
+import {OptionSheet, useConfirm, type Option} from '../../../components';
 import {useAppNavigation} from '../../../navigation/routes';
 import {useTicketActions} from '../editing/useTicketActions';
 import type {Designer} from '../useDesigner';
@@ -20,7 +21,22 @@ export function DesignerMenu({
 }) {
   const navigation = useAppNavigation();
   const {holdTickets, endHold} = useTicketActions(event.id);
-  const {seating, isEditable, openSheet, setOpenSheet} = designer;
+  const confirm = useConfirm();
+  const {seating, editQueue, isEditable, openSheet, setOpenSheet} = designer;
+
+  async function discardUnsavedEdits() {
+    const isConfirmed = await confirm({
+      title: `Discard ${formatCount(editQueue.pendingCount, 'change')}?`,
+      message:
+        'Otherwise they stay on this phone and are saved when Foyer can be reached.',
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      editQueue.discardEdits();
+    }
+  }
+
   const options: (Option<() => void> & {isShown: boolean})[] = [
     {
       label: 'Add many tables',
@@ -72,6 +88,12 @@ export function DesignerMenu({
       isShown:
         isEditable && event.ticketsHeld && seating.seatsByGuestId.size === 0,
       value: endHold,
+    },
+    {
+      label: 'Discard unsaved changes',
+      icon: Trash,
+      isShown: editQueue.pendingCount > 0,
+      value: discardUnsavedEdits,
     },
   ];
   return (

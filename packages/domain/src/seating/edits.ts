@@ -1,26 +1,19 @@
-import {
-  applyLayoutChanges,
-  applySeatAssignment,
-  unseatParties,
-  type FloorPlan,
-  type GuestLookup,
-  type LayoutChange,
-  type SeatAssignment,
-} from '@foyer/domain/seating';
+import type {FloorPlan} from './geometry';
+import {applyLayoutChanges, type LayoutContext} from './layoutChanges';
+import type {LayoutChange, SeatAssignment} from './schemas';
+import {applySeatAssignment, unseatParties} from './seatChanges';
 
 /** An operation that the app applies to its own copy of the plan before the server answers. */
-export type Edit =
+export type SeatingEdit =
   | {name: 'changeLayout'; input: {changes: LayoutChange[]}}
   | {name: 'assignSeat'; input: SeatAssignment}
   | {name: 'unseatGuests'; input: {guestIds: string[]}};
 
-export type EditContext = {eventId: string; guests: GuestLookup};
-
 /** Throws the `RefusalError` that the server would. */
 export function applyEdit(
   plan: FloorPlan,
-  edit: Edit,
-  context: EditContext,
+  edit: SeatingEdit,
+  context: LayoutContext,
 ): FloorPlan {
   switch (edit.name) {
     case 'changeLayout':
@@ -38,8 +31,8 @@ export function applyEdit(
 /** Skips an edit that another phone's change has made invalid; the server's refusal reports it. */
 export function applyValidEdits(
   plan: FloorPlan,
-  edits: readonly Edit[],
-  context: EditContext,
+  edits: readonly SeatingEdit[],
+  context: LayoutContext,
 ): FloorPlan {
   return edits.reduce((current, edit) => {
     try {
