@@ -3,7 +3,7 @@ import {getPlanItems, type FloorPlan, type Point} from '@foyer/domain/seating';
 import {PlanViewport} from './canvas/PlanViewport';
 import type {GetSeatAppearances} from './canvas/seatAppearance';
 import type {CameraControls} from './canvas/useCamera';
-import {ItemGhost} from './drag/ItemGhost';
+import {ItemDragPreview} from './drag/ItemDragPreview';
 import {SeatHighlights} from './drag/SeatHighlights';
 import {useCanvasGesture} from './drag/useCanvasGesture';
 import type {
@@ -24,7 +24,7 @@ type Props = {
   onTap: (planPoint: Point, scale: number) => void;
 };
 
-function getGhostItem(plan: FloorPlan, {itemId, newShape}: DraggedItem) {
+function getPreviewedItem(plan: FloorPlan, {itemId, newShape}: DraggedItem) {
   if (!newShape) {
     return getPlanItems(plan).find(item => item.id === itemId);
   }
@@ -51,10 +51,10 @@ export function PlanCanvas({
     isEditable,
     onTap,
   });
-  const ghostItem =
+  const previewedItem =
     activeSubject &&
     'itemId' in activeSubject &&
-    getGhostItem(plan, activeSubject);
+    getPreviewedItem(plan, activeSubject);
   return (
     <PlanViewport
       plan={plan}
@@ -70,9 +70,9 @@ export function PlanCanvas({
           camera={cameraControls.camera}
         />
       )}
-      {ghostItem && (
-        <ItemGhost
-          item={ghostItem}
+      {previewedItem && (
+        <ItemDragPreview
+          item={previewedItem}
           getSeatAppearances={getSeatAppearances}
           itemPosition={controller.itemPosition}
           isColliding={controller.isColliding}

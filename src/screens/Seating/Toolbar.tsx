@@ -58,7 +58,7 @@ export function Toolbar({
                 itemId: '',
                 newShape: shape,
                 footprint: getFootprint(buildTableFields(plan, shape)),
-                grabOffset: {x: 0, y: 0},
+                pointerOffset: {x: 0, y: 0},
               }}>
               {runUnlessDragged => (
                 <Touchable

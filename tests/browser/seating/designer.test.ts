@@ -165,7 +165,7 @@ it('moves a seated guest with two taps', async () => {
 it('shows a colliding table in red and returns it', async () => {
   const {tables, readTable} = fixture;
   await openDesigner();
-  const ghost = page.getByTestId('item-ghost');
+  const dragPreview = page.getByTestId('item-drag-preview');
 
   await startPointerDrag(
     page,
@@ -173,10 +173,10 @@ it('shows a colliding table in red and returns it', async () => {
     await convertToPagePoint(page, {x: 120, y: 0}),
   );
   await waitUntil(async () =>
-    (await ghost.getAttribute('style')).includes('rgb(198, 40, 40)'),
+    (await dragPreview.getAttribute('style')).includes('rgb(198, 40, 40)'),
   );
   await page.mouse.up();
-  await ghost.waitFor({state: 'detached'});
+  await dragPreview.waitFor({state: 'detached'});
 
   expect(
     await page.getByLabel('Undo layout change').getAttribute('aria-disabled'),

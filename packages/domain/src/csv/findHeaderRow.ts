@@ -13,7 +13,7 @@ export interface HeaderCandidate {
   hasContactDetails: boolean;
 }
 
-function describeRow(row: CsvRow): HeaderCandidate {
+function buildHeaderCandidate(row: CsvRow): HeaderCandidate {
   const filledCells = row.cells.slice(0, MAX_CSV_COLUMN_COUNT).filter(Boolean);
   const hasContactDetails = filledCells.some(
     cell => isEmailLike(cell) || isPhoneLike(cell),
@@ -64,7 +64,7 @@ export function compareHeaderCandidates(
 export function findHeaderRow(
   rows: readonly CsvRow[],
 ): HeaderCandidate | undefined {
-  const candidates = rows.map(describeRow);
+  const candidates = rows.map(buildHeaderCandidate);
 
   const [recognized] = listRowsAboveGuests(candidates)
     .filter(isRecognized)

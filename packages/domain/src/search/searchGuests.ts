@@ -64,7 +64,7 @@ function splitQuery(query: string): string[] {
   return normalizeWords(query).split(/\s+/).filter(Boolean);
 }
 
-function includesAll(text: string, terms: readonly string[]): boolean {
+function includesAllTerms(text: string, terms: readonly string[]): boolean {
   for (let index = 0; index < terms.length; index++) {
     if (!text.includes(terms[index]!)) {
       return false;
@@ -83,8 +83,8 @@ export function searchGuests<T>(index: SearchIndex<T>, query: string): T[] {
   const prefixMatches: T[] = [];
   const otherMatches: T[] = [];
   for (const entry of index) {
-    if (includesAll(entry.fullText, terms)) {
-      (includesAll(entry.nameText, prefixes)
+    if (includesAllTerms(entry.fullText, terms)) {
+      (includesAllTerms(entry.nameText, prefixes)
         ? prefixMatches
         : otherMatches
       ).push(entry.guest);

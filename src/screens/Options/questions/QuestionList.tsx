@@ -48,7 +48,7 @@ export function QuestionList({
     run({eventId: event.id, questions: nextQuestions}).catch(toast.showError);
   }
 
-  function moveUp(question: Question, index: number) {
+  function moveQuestionUp(question: Question, index: number) {
     const others = questions.filter(({id}) => id !== question.id);
     saveQuestions([
       ...others.slice(0, index - 1),
@@ -100,7 +100,7 @@ export function QuestionList({
                     variant="plain"
                     label={`Move ${question.label} up`}
                     isDisabled={isPending}
-                    onPress={() => moveUp(question, index)}
+                    onPress={() => moveQuestionUp(question, index)}
                   />
                 )}
                 <IconButton

@@ -42,7 +42,7 @@ function findDragSubject(
     itemId: item.id,
     newShape: null,
     footprint,
-    grabOffset: {x: point.x - footprint.x, y: point.y - footprint.y},
+    pointerOffset: {x: point.x - footprint.x, y: point.y - footprint.y},
   };
 }
 

@@ -42,7 +42,7 @@ export type DraggedItem = {
   itemId: string;
   newShape: TableShape | null;
   footprint: Footprint;
-  grabOffset: Point;
+  pointerOffset: Point;
 };
 /** Only a party that was picked up from the plan is unseated by a drop on the drawer. */
 export type DragSubject = (DraggedParty & {isFromPlan: boolean}) | DraggedItem;
@@ -103,8 +103,8 @@ export function useDragController(
       pointer.set(point);
       if (current && 'itemId' in current) {
         const position = {
-          x: snapToGrid(planPoint.x - current.grabOffset.x),
-          y: snapToGrid(planPoint.y - current.grabOffset.y),
+          x: snapToGrid(planPoint.x - current.pointerOffset.x),
+          y: snapToGrid(planPoint.y - current.pointerOffset.y),
         };
         itemPosition.set(position);
         isColliding.set(

@@ -15,7 +15,7 @@ type Props = Pick<DragController, 'itemPosition' | 'isColliding'> & {
 };
 
 /** A dragged table or landmark at its snapped position, outlined in red while it collides. */
-export function ItemGhost({
+export function ItemDragPreview({
   item,
   getSeatAppearances,
   itemPosition,
@@ -46,9 +46,9 @@ export function ItemGhost({
   };
   return (
     <Animated.View
-      style={[styles.ghost, {width: size, height: size}, positionStyle]}>
+      style={[styles.container, {width: size, height: size}, positionStyle]}>
       <Animated.View
-        testID="item-ghost"
+        testID="item-drag-preview"
         style={[styles.outline, outline, colourStyle]}
       />
       <View>
@@ -59,6 +59,10 @@ export function ItemGhost({
 }
 
 const useStyles = createThemedStyles(() => ({
-  ghost: {position: 'absolute', alignItems: 'center', justifyContent: 'center'},
+  container: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   outline: {position: 'absolute', opacity: 0.85},
 }));
