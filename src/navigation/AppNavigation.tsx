@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import {useEffect, useMemo, useState} from 'react';
 import {useCheckInSyncToast} from '../hooks/useCheckInSyncToast';
+import {useSeatingRefusalToast} from '../hooks/useSeatingRefusalToast';
 import {useAppSelector} from '../store/hooks';
 import {useDevice} from '../services';
 import {useTheme} from '../theme';
@@ -39,6 +40,7 @@ export function AppNavigation() {
   const role = useAppSelector(state => state.session.profile?.role ?? null);
   const [isReady, setIsReady] = useState(false);
   useCheckInSyncToast();
+  useSeatingRefusalToast();
 
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;

@@ -22,12 +22,16 @@ import {
 import {getResourceData} from '../../hooks/resource';
 import {useHostEvents} from '../../hooks/useHostEvents';
 import {useOperationCaller} from '../../hooks/useOperation';
-import {useBackend} from '../../services';
+import {useSession} from '../../hooks/useSession';
+import {useBackend, useDevice} from '../../services';
+import {clearDurableValues} from '../../sync/storage';
 
 const passwordSchema = signInSchema.pick({password: true});
 
 export function DeleteAccountScreen() {
   const backend = useBackend();
+  const {storage} = useDevice();
+  const userId = useSession().account?.userId ?? '';
   const toast = useToast();
   const callOperation = useOperationCaller();
   const eventCount = getResourceData(useHostEvents())?.length ?? 0;
@@ -41,6 +45,8 @@ export function DeleteAccountScreen() {
       await reauthenticate(backend, password);
       await callOperation('deleteAccount', {});
       await signOut(backend);
+      // The account is deleted by now, so a storage failure must not report otherwise.
+      await clearDurableValues(storage, userId).catch(() => {});
       toast.showSuccess('Your account has been deleted');
     } catch (error) {
       if (isInvalidCredentialError(error)) {

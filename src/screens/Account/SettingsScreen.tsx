@@ -18,6 +18,7 @@ import {usePendingCheckInCount} from '../../hooks/usePendingCheckInCount';
 import {useProfile} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/routes';
 import {useBackend} from '../../services';
+import {useAppSelector} from '../../store/hooks';
 import {BecomeHostSection} from './BecomeHostSection';
 import {EmailVerificationNotice} from './EmailVerificationNotice';
 import {NotificationSection} from './NotificationSection';
@@ -32,20 +33,28 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const profile = useProfile();
   const isOnline = useIsOnline();
   const pendingCheckInCount = usePendingCheckInCount();
+  const pendingSeatingEditCount = useAppSelector(
+    state => state.seatingQueue.length,
+  );
   const [isEditingProfile, setIsEditingProfile] = useState(false);
 
   async function confirmSignOut() {
-    const hasPendingCheckIns = pendingCheckInCount > 0;
+    const pendingChanges = [
+      pendingCheckInCount > 0 && formatCount(pendingCheckInCount, 'check-in'),
+      pendingSeatingEditCount > 0 &&
+        formatCount(pendingSeatingEditCount, 'seating change'),
+    ].filter(Boolean);
+    const hasPendingChanges = pendingChanges.length > 0;
     const isConfirmed = await confirm({
-      title: hasPendingCheckIns
-        ? `${formatCount(pendingCheckInCount, 'check-in')} not synced yet`
+      title: hasPendingChanges
+        ? `${pendingChanges.join(' and ')} not synced yet`
         : 'Sign out?',
-      message: hasPendingCheckIns
+      message: hasPendingChanges
         ? 'They won’t reach your other phones until you sign in on this one again. Stay signed in and go online to sync them first.'
         : 'Tickets and guest lists saved for offline use will be removed from this phone.',
-      confirmLabel: hasPendingCheckIns ? 'Sign out anyway' : 'Sign out',
+      confirmLabel: hasPendingChanges ? 'Sign out anyway' : 'Sign out',
       cancelLabel: 'Stay signed in',
-      isDestructive: hasPendingCheckIns,
+      isDestructive: hasPendingChanges,
     });
     if (isConfirmed) {
       await signOut(backend).catch(toast.showError);

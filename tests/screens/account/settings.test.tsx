@@ -102,6 +102,26 @@ it('warns about unsynced check-ins before sign-out', async () => {
   ).toBeOnTheScreen();
 });
 
+it('warns about unsynced seating changes before sign-out', async () => {
+  const host = await createHost(backend);
+  const event = await createPublishedEvent(host);
+  const app = await renderApp(backend, {
+    user: host,
+    route: 'Seating',
+    params: {eventId: event.id},
+  });
+  await screen.findByText('No tables yet');
+  await app.setNetwork('offline');
+  await press('Add a round table');
+  await app.navigate('Settings');
+
+  await press('Sign out');
+
+  expect(
+    await screen.findByText('1 seating change not synced yet'),
+  ).toBeOnTheScreen();
+});
+
 describe('account deletion', () => {
   async function submitDeletion(user, password) {
     const app = await openSettings(user);
@@ -120,6 +140,20 @@ describe('account deletion', () => {
       await screen.findByText('That isn’t your password'),
     ).toBeOnTheScreen();
     expect(await readProfile(host)).not.toBeNull();
+  });
+
+  it('removes the account’s unsynced values from the phone', async () => {
+    const user = await createGuestUser(backend);
+    const key = `foyer/durable/${user.userId}/unsent`;
+    const storedItems = new Map([[key, '{}']]);
+    await openSettings(user, {storedItems});
+    await press('Delete account');
+    await fillFields({Password: user.password});
+
+    await press('Delete my account');
+    await screen.findByText('Your account has been deleted');
+
+    expect(storedItems.has(key)).toBe(false);
   });
 
   it('removes the profile and events, and signs out', async () => {
