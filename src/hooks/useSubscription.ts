@@ -18,6 +18,8 @@ export type Subscribe<T> = (
 
 const LOADING = {status: 'loading'} as const;
 const OFFLINE = {status: 'offline'} as const;
+/** A query is stale at once if another listener has cached some of its documents, even with a working connection. */
+const STALE_TIMEOUT_MS = 3000;
 
 /** `subscribe` must be memoized; null stays loading. Loaded data remains while offline. */
 export function useSubscription<T>(
@@ -36,13 +38,16 @@ export function useSubscription<T>(
       return;
     }
     let hasData = false;
-    const setResource = (resource: Resource<T>) =>
+    let staleTimer: ReturnType<typeof setTimeout> | undefined;
+    const setResource = (resource: Resource<T>) => {
+      clearTimeout(staleTimer);
       setResult({source: subscribe, resource});
+    };
     const retry = () => {
       setResult(null);
       setAttemptCount(attemptCount + 1);
     };
-    return subscribe(backend, {
+    const unsubscribe = subscribe(backend, {
       onData(data) {
         hasData = true;
         setResource({status: 'ready', data});
@@ -50,10 +55,15 @@ export function useSubscription<T>(
       onError: error => setResource({status: 'error', error, retry}),
       onStale() {
         if (!hasData) {
-          setResource(OFFLINE);
+          clearTimeout(staleTimer);
+          staleTimer = setTimeout(() => setResource(OFFLINE), STALE_TIMEOUT_MS);
         }
       },
     });
+    return () => {
+      clearTimeout(staleTimer);
+      unsubscribe();
+    };
   }, [backend, subscribe, attemptCount]);
 
   if (result?.source === subscribe) {
