@@ -1,5 +1,6 @@
 import {collections, paths} from '@foyer/domain/model';
 import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {waitForPendingWrites} from 'firebase/firestore';
 import {FlatList} from 'react-native';
 import {
   createGuestUser,
@@ -186,6 +187,8 @@ it('opens the thread from the list behind the bell', async () => {
 
   await press('Notifications, 2 unread');
   await userEvent.press(await screen.findByText('Is parking available?'));
+  // An unacknowledged write of readAt would time out during the next test file.
+  await waitForPendingWrites(app.client.firestore);
 
   expect(app.getRouteName()).toBe('Thread');
 });
