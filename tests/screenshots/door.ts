@@ -47,14 +47,12 @@ function storeScans(
       isUndone: false,
     },
   ]);
-  return backend.firestore
-    .doc(paths.guest(guest.eventId, guest.id))
-    .update({
-      scans: Object.fromEntries(scans),
-      checkedInAt,
-      checkedInBy: 'Pixel 8',
-      arrivedCount: arrivedCounts[0],
-    });
+  return backend.firestore.doc(paths.guest(guest.eventId, guest.id)).update({
+    scans: Object.fromEntries(scans),
+    checkedInAt,
+    checkedInBy: 'Pixel 8',
+    arrivedCount: arrivedCounts[0],
+  });
 }
 
 function storeConflict(
