@@ -1,12 +1,11 @@
-import {useSyncExternalStore} from 'react';
 import {
-  Keyboard,
   KeyboardAvoidingView,
   Platform,
   View,
   type ViewProps,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useKeyboardHeight} from './keyboardState';
 
 /** The negative offset lets the keyboard cover the bottom inset that the content already has. */
 function KeyboardPaddedView(props: ViewProps) {
@@ -20,23 +19,12 @@ function KeyboardPaddedView(props: ViewProps) {
   );
 }
 
-function subscribeToKeyboard(listener: () => void) {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', listener),
-    Keyboard.addListener('keyboardDidHide', listener),
-  ];
-  return () => subscriptions.forEach(subscription => subscription.remove());
-}
-
 /**
  * Edge-to-edge Android does not resize the window, and sends no event to a view that mounts
  * while the keyboard is open. This reads the current height, which excludes the bottom inset.
  */
 function AndroidKeyboardPaddedView({style, ...viewProps}: ViewProps) {
-  const paddingBottom = useSyncExternalStore(
-    subscribeToKeyboard,
-    () => Keyboard.metrics()?.height ?? 0,
-  );
+  const paddingBottom = useKeyboardHeight();
   return <View {...viewProps} style={[style, {paddingBottom}]} />;
 }
 

@@ -17,6 +17,7 @@ export {getMaxLineCount} from './getMaxLineCount';
 export {HomeHeader} from './HomeHeader';
 export {Icon} from './Icon';
 export {IconButton} from './IconButton';
+export {useIsKeyboardVisible} from './keyboardState';
 export {ListRow} from './ListRow';
 export {Notice, OfflineNotice, ReadOnlyNotice, UpgradeNotice} from './Notice';
 export {OptionSheet, type Option} from './OptionSheet';

@@ -1,23 +1,21 @@
 import {formatCount, type Guest} from '@foyer/domain/model';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import FileUp from 'lucide-react-native/icons/file-up';
-import Plus from 'lucide-react-native/icons/plus';
 import {useCallback, useMemo} from 'react';
 import {
   EmptyState,
   IconButton,
   ResourceView,
   Screen,
-  useIsCompact,
+  useIsKeyboardVisible,
 } from '../../../components';
 import {getResourceData} from '../../../hooks/resource';
 import {useIsEventReadOnly} from '../../../hooks/useEvent';
 import type {ScreenProps} from '../../../navigation/routes';
-import {ButtonRow} from '../ButtonRow';
 import {ChangeNotice} from '../ChangeNotice';
 import {formatGuestCounts} from '../guestLabels';
 import {GuestSheet} from '../sheet/GuestSheet';
 import {useGuestData, type GuestData} from '../useGuestData';
+import {AddGuestButtons, FirstGuestPrompt} from './AddGuestActions';
 import {GuestList} from './GuestList';
 import {ListMenu} from './ListMenu';
 import {ListShortcuts} from './ListShortcuts';
@@ -30,7 +28,8 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
   const resource = useGuestData(eventId);
   const data = getResourceData(resource);
   const isReadOnly = useIsEventReadOnly(eventId);
-  const isCompact = useIsCompact();
+  // The keyboard leaves little room for search results, so the shortcuts and buttons give way.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const search = useGuestSearch(data?.roster);
   const {selectedIds, toggleGuest, selectGuests, endSelection} = useSelection();
   const openGuest = useCallback(
@@ -45,16 +44,11 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
   const openedGuest =
     guestId === undefined ? undefined : data?.roster.guestsById.get(guestId);
   const isFiltered = search.matches.length < guests.length;
-  const addAction = {
-    label: 'Add guest',
-    icon: Plus,
-    onPress: () => navigation.navigate('GuestEditor', {eventId}),
-  };
-  const importAction = {
-    label: 'Import CSV',
-    icon: FileUp,
-    onPress: () => navigation.navigate('CsvImport', {eventId}),
-  };
+  const startSelection = useCallback(() => selectGuests([]), [selectGuests]);
+  const shortcuts = useMemo(
+    () => <ListShortcuts eventId={eventId} guests={guests} />,
+    [eventId, guests],
+  );
 
   function renderActions({event}: GuestData) {
     if (!selectedIds) {
@@ -62,7 +56,7 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
         <ListMenu
           event={event}
           canSelect={!isReadOnly && guests.length > 0}
-          onSelectGuests={() => selectGuests([])}
+          onSelectGuests={startSelection}
         />
       );
     }
@@ -78,11 +72,6 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
   }
 
   function renderFooter(guestData: GuestData) {
-    // While the host searches, the keyboard leaves little room for the results.
-    if (!selectedGuests && search.query !== '') {
-      return null;
-    }
-    const iconOverride = isCompact && {icon: undefined};
     return selectedGuests ? (
       <SelectionActions
         {...guestData}
@@ -90,29 +79,16 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
         onDone={endSelection}
       />
     ) : (
-      <ButtonRow
-        buttons={[
-          {...importAction, ...iconOverride, variant: 'secondary'},
-          {...addAction, ...iconOverride},
-        ]}
-      />
+      !isKeyboardVisible && <AddGuestButtons eventId={eventId} />
     );
   }
 
   function renderContent(guestData: GuestData) {
     if (guests.length === 0) {
-      return (
-        <EmptyState
-          illustration="guests"
-          title={isReadOnly ? 'No guests' : 'No guests yet'}
-          message={
-            isReadOnly
-              ? undefined
-              : 'Add them by hand, import a list, or share your registration link.'
-          }
-          action={isReadOnly ? undefined : addAction}
-          secondaryAction={isReadOnly ? undefined : importAction}
-        />
+      return isReadOnly ? (
+        <EmptyState illustration="guests" title="No guests" />
+      ) : (
+        <FirstGuestPrompt eventId={eventId} />
       );
     }
     return (
@@ -120,11 +96,7 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
         {...guestData}
         search={search}
         selectedIds={selectedIds}
-        header={
-          isReadOnly || isFiltered ? null : (
-            <ListShortcuts eventId={eventId} guests={guests} />
-          )
-        }
+        header={isReadOnly || isKeyboardVisible ? null : shortcuts}
         onPress={selectedIds ? toggleGuest : openGuest}
         onLongPress={isReadOnly ? undefined : toggleGuest}
       />

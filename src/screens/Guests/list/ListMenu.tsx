@@ -6,13 +6,17 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mail from 'lucide-react-native/icons/mail';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Tags from 'lucide-react-native/icons/tags';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {IconButton, OptionSheet} from '../../../components';
 import {useAppNavigation} from '../../../navigation/routes';
 
 type Props = {event: Event; canSelect: boolean; onSelectGuests: () => void};
 
-export function ListMenu({event, canSelect, onSelectGuests}: Props) {
+export const ListMenu = memo(function ListMenuContent({
+  event,
+  canSelect,
+  onSelectGuests,
+}: Props) {
   const navigation = useAppNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const options = [
@@ -68,4 +72,4 @@ export function ListMenu({event, canSelect, onSelectGuests}: Props) {
       />
     </>
   );
-}
+});

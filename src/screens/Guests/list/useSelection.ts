@@ -14,8 +14,11 @@ export function useSelection() {
       return nextIds.delete(id) ? nextIds : nextIds.add(id);
     });
   }, []);
-  const selectGuests = (guests: readonly Guest[]) =>
-    setSelectedIds(new Set(guests.map(({id}) => id)));
+  const selectGuests = useCallback(
+    (guests: readonly Guest[]) =>
+      setSelectedIds(new Set(guests.map(({id}) => id))),
+    [],
+  );
   const endSelection = () => setSelectedIds(null);
 
   usePreventRemove(selectedIds !== null, endSelection);
