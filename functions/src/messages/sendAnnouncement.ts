@@ -39,16 +39,25 @@ export function sendAnnouncement(
     if (recipients.length === 0) {
       throw new RefusalError('no_recipients');
     }
-    const guests = await findPendingRecipients(draft, recipients, messageId);
-    if (guests.length === recipients.length) {
+    // A retry finds its message in the first chunk, and is not counted again.
+    const firstChunk = recipients.slice(0, RECIPIENTS_PER_COMMIT);
+    const pendingGuests = await findPendingRecipients(
+      draft,
+      firstChunk,
+      messageId,
+    );
+    if (pendingGuests.length === firstChunk.length) {
       await consumeRateLimit(draft, 'announcements');
     }
-    return {guests, result: {recipientCount: recipients.length}};
+    return {guests: recipients, result: {recipientCount: recipients.length}};
   }
 
   async function applyChunk(draft: EventDraft, guests: Guest[]) {
-    await draft.getAll(guests.map(guest => paths.thread(eventId, guest.id)));
-    for (const guest of await findPendingRecipients(draft, guests, messageId)) {
+    const [pendingGuests] = await Promise.all([
+      findPendingRecipients(draft, guests, messageId),
+      draft.getAll(guests.map(guest => paths.thread(eventId, guest.id))),
+    ]);
+    for (const guest of pendingGuests) {
       await appendMessage(draft, guest, {
         id: messageId,
         requestId,
