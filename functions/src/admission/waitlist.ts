@@ -43,32 +43,13 @@ export async function admitRegistration(
   registration: Registration,
   confirmationBody?: string,
 ): Promise<void> {
-  const {
-    id,
-    userId,
-    accessToken,
-    name,
-    email,
-    phone,
-    partySize,
-    companionNames,
-    answers,
-  } = registration;
   insertGuest(draft, {
-    id,
-    userId,
-    accessToken,
-    name,
-    email,
-    phone,
-    partySize,
-    companionNames,
-    answers,
+    ...registration,
     categoryId: null,
     source: 'self',
     replyStatus: 'coming',
   });
-  await confirmAttendance(draft, id, confirmationBody);
+  await confirmAttendance(draft, registration.id, confirmationBody);
 }
 
 function deleteEntry(draft: EventDraft, entry: WaitlistEntry): void {
@@ -81,7 +62,8 @@ async function admitEntry(
   entry: WaitlistEntry,
 ): Promise<void> {
   deleteEntry(draft, entry);
-  await admitRegistration(draft, entry, ADMITTED_MESSAGE);
+  const {sequenceNumber: _sequenceNumber, ...registration} = entry;
+  await admitRegistration(draft, registration, ADMITTED_MESSAGE);
 }
 
 /** Admits waiting parties in order of arrival. A party that does not fit keeps its position and blocks nobody. */
