@@ -8,6 +8,8 @@ const ROOT_PATTERN = __dirname.replace(/\W/g, '\\$&');
 
 const esbuildTransformer = '<rootDir>/tests/jest/esbuildTransformer.js';
 
+const retryOnEmulatorFault = '<rootDir>/tests/jest/retryOnEmulatorFault.js';
+
 const nodeProject = {
   modulePathIgnorePatterns: ['<rootDir>/(build|android|ios)/'],
   resolver: '<rootDir>/tests/jest/resolver.js',
@@ -60,6 +62,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'server',
+      setupFilesAfterEnv: [retryOnEmulatorFault],
       testMatch: ['<rootDir>/tests/**/*.test.ts?(x)'],
       setupFiles: ['<rootDir>/tests/support/silenceDebugLogs.ts'],
       testPathIgnorePatterns: ['<rootDir>/tests/(acceptance|browser|screens)/'],
@@ -67,11 +70,16 @@ module.exports = {
     {
       ...reactNativeProject,
       displayName: 'screens',
+      setupFilesAfterEnv: [
+        ...reactNativeProject.setupFilesAfterEnv,
+        retryOnEmulatorFault,
+      ],
       testMatch: ['<rootDir>/tests/{acceptance,screens}/**/*.test.ts?(x)'],
     },
     {
       ...nodeProject,
       displayName: 'browser',
+      setupFilesAfterEnv: [retryOnEmulatorFault],
       testMatch: ['<rootDir>/tests/browser/**/*.test.ts?(x)'],
     },
   ],

@@ -5,6 +5,7 @@ import {startInboxPage} from '../../dev/fakes/inboxPage';
 import {selectFreePorts} from '../../dev/selectPorts';
 import {startEmulatedBackend} from '../../dev/startEmulatedBackend';
 import {createPngBytes} from '../functions/files/fileFixtures';
+import {createUniqueEmail} from '../support/accountFixtures';
 import {createPage, launchBrowser} from '../support/browser';
 import {openApp} from '../support/browserApp';
 import {waitForEmail} from '../support/emails';
@@ -15,7 +16,6 @@ import {writeCameraVideo} from './writeCameraVideo';
 // Each function's first request starts a process in the emulator.
 const STEP_TIMEOUT_MS = 60_000;
 const TEST_TIMEOUT_MS = 360_000;
-const GUEST_EMAIL = 'ana@example.test';
 
 const cleanups = [];
 const pageErrors = [];
@@ -24,6 +24,7 @@ let inboxPage;
 let preview;
 let browser;
 let cameraVideoPath;
+let guestEmail;
 
 beforeAll(async () => {
   preview = await startPreviewProcess();
@@ -43,6 +44,10 @@ beforeAll(async () => {
   browser = await launchBrowser({cameraVideoPath});
   cleanups.push(() => browser.close());
 }, TEST_TIMEOUT_MS);
+
+beforeEach(() => {
+  guestEmail = createUniqueEmail('ana');
+});
 
 afterAll(async () => {
   for (const cleanup of cleanups.reverse()) {
@@ -97,7 +102,7 @@ async function publishEvent(page) {
 async function registerOnWeb(page, registrationUrl) {
   await page.goto(registrationUrl);
   await fill(page, 'Name', 'Ana Ribeiro');
-  await fill(page, 'Email', GUEST_EMAIL);
+  await fill(page, 'Email', guestEmail);
   await press(page, 'Register');
 }
 
@@ -132,7 +137,7 @@ async function scanTicket(page) {
 }
 
 async function verifyEmail(page) {
-  await page.goto(`${inboxPage.url}/?query=${GUEST_EMAIL}`);
+  await page.goto(`${inboxPage.url}/?query=${guestEmail}`);
   await press(page, 'Verify your email', 'link');
   await waitForText(page, 'verified');
 }
@@ -143,7 +148,7 @@ it(
     const hostPage = await signUp(
       /I’m hosting/,
       'Maya Okafor',
-      'maya@example.test',
+      createUniqueEmail('maya'),
     );
     const registrationUrl = await publishEvent(hostPage);
 
@@ -156,15 +161,15 @@ it(
     ).toBeGreaterThan(0);
     await registerOnWeb(webPage, registrationUrl);
     await waitForText(webPage, 'You’re registered');
-    await waitForEmail(backend, GUEST_EMAIL, /registered/i);
+    await waitForEmail(backend, guestEmail, /registered/i);
     await registerOnWeb(webPage, registrationUrl);
     await waitForText(webPage, 'Already registered');
 
     await dragGuestOntoSeatThree(hostPage);
-    const ticketEmail = await waitForEmail(backend, GUEST_EMAIL, /ticket/i);
+    const ticketEmail = await waitForEmail(backend, guestEmail, /ticket/i);
     expect(ticketEmail.text).toMatch(/Table: 1\s+Seat: 3/);
 
-    const guestPage = await signUp(/I’m a guest/, 'Ana Ribeiro', GUEST_EMAIL);
+    const guestPage = await signUp(/I’m a guest/, 'Ana Ribeiro', guestEmail);
     await verifyEmail(webPage);
     await guestPage.reload();
     await press(guestPage, /Spring Seminar/);

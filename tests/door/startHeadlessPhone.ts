@@ -1,4 +1,3 @@
-import {setLogLevel} from 'firebase/firestore';
 import {signInWithEmailAndPassword, signOut} from 'firebase/auth';
 import {connectAsAccount} from '../../dev/connectAsAccount';
 import type {Device, Storage} from '../../src/device';
@@ -13,9 +12,7 @@ import {createCheckInCommands} from '../../src/sync/checkInCommands';
 import {startSync} from '../../src/sync/startSync';
 import {waitUntil, type TestUser} from '../support';
 import {startNetworkSwitch, type NetworkState} from '../support/networkSwitch';
-
-// The SDK logs each failed connection attempt of an offline phone.
-setLogLevel('silent');
+import '../support/recoverCorruptStreams';
 
 export type HeadlessPhone = Awaited<ReturnType<typeof startHeadlessPhone>>;
 

@@ -11,12 +11,12 @@ import {
   getReactNativePersistence,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
-import {setLogLevel} from 'firebase/firestore';
 import {connectToEmulators} from '../../dev/connectToEmulators';
 import {App} from '../../src/App';
 import {navigationRef} from '../../src/navigation/navigationRef';
 import type {RouteName} from '../../src/navigation/routes';
 import {createFakeDevice} from './fakeDevice';
+import './recoverCorruptStreams';
 import {startNetworkSwitch, type NetworkState} from './networkSwitch';
 import type {TestBackend} from './startTestBackend';
 
@@ -31,9 +31,6 @@ type LaunchOptions = {
 type RenderOptions = LaunchOptions & {user?: {email: string; password: string}};
 
 const cleanups: (() => Promise<void>)[] = [];
-
-// The SDK logs each failed connection attempt of an offline phone.
-setLogLevel('silent');
 
 afterEach(async () => {
   for (const cleanup of cleanups.splice(0)) {
