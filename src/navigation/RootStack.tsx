@@ -16,7 +16,7 @@ import {ScreenLayout} from './ScreenLayout';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
-const screens: Screens = {
+const screens: Required<Screens> = {
   ...accountScreens,
   ...doorScreens,
   ...eventScreens,
@@ -55,15 +55,13 @@ export function RootStack({role}: {role: Role | null}) {
       screenOptions={SCREEN_OPTIONS}
       screenLayout={renderScreenLayout}>
       <Stack.Group navigationKey={role ?? 'signedOut'}>
-        {routeNames
-          .filter(name => name in screens)
-          .map(name => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={screens[name] as ComponentType}
-            />
-          ))}
+        {routeNames.map(name => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={screens[name] as ComponentType}
+          />
+        ))}
       </Stack.Group>
     </Stack.Navigator>
   );
