@@ -52,7 +52,7 @@ it('counts the cached guest list after an offline launch', async () => {
   await screen.findByText('0 of 1 checked in');
   await app.goBack();
   await app.navigate('EventDashboard', params);
-  await screen.findByText(/^Ready for offline check-in/);
+  await screen.findByText(/^Ready offline, updated/);
 
   await app.setNetwork('offline');
   await app.restart();

@@ -43,7 +43,7 @@ export function StatusLines({event, now}: {event: Event; now: number}) {
         <StatusLine
           icon={CloudCheck}
           isPositive
-          text={`Ready for offline check-in · updated ${formatShortTimestamp(readiness.updatedAt, event.timeZone, now)}`}
+          text={`Ready offline, updated ${formatShortTimestamp(readiness.updatedAt, event.timeZone, now)}`}
         />
       ) : (
         <StatusLine
