@@ -1,6 +1,13 @@
 import type {Guest} from '@foyer/domain/model';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useCallback, useEffect, useRef, type ReactElement} from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+} from 'react';
 import {EmptyState, SearchBar} from '../../../components';
 import {formatGuestSubtitle, getGuestStatus} from '../guestLabels';
 import {GuestRow} from '../GuestRow';
@@ -36,7 +43,9 @@ export function GuestList({
   onPress,
   onLongPress,
 }: Props) {
-  const {query, filters, matches} = search;
+  const {query, filters, clearSearch} = search;
+  // The typed character appears first, and the next keystroke can interrupt the rows' render.
+  const matches = useDeferredValue(search.matches);
   const listRef = useRef<FlashListRef<Guest>>(null);
   const {seatingMode} = event;
   const {categories, seatsByGuestId} = roster;
@@ -74,6 +83,18 @@ export function GuestList({
     ],
   );
 
+  const emptyState = useMemo(
+    () => (
+      <EmptyState
+        illustration="search"
+        title="No guests match"
+        message="Check the spelling, or remove a filter."
+        action={{label: 'Show everyone', onPress: clearSearch}}
+      />
+    ),
+    [clearSearch],
+  );
+
   return (
     <>
       <SearchBar
@@ -98,14 +119,7 @@ export function GuestList({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListHeaderComponent={header}
-        ListEmptyComponent={
-          <EmptyState
-            illustration="search"
-            title="No guests match"
-            message="Check the spelling, or remove a filter."
-            action={{label: 'Show everyone', onPress: search.clearSearch}}
-          />
-        }
+        ListEmptyComponent={emptyState}
       />
     </>
   );

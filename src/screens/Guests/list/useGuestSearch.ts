@@ -5,7 +5,7 @@ import {
   searchGuests,
   type GuestFilters,
 } from '@foyer/domain/search';
-import {useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import type {Roster} from '../../../hooks/useRoster';
 
 export const NO_GUESTS: Guest[] = [];
@@ -25,10 +25,10 @@ export function useGuestSearch(roster: Roster | undefined) {
   );
   const matches = useMemo(() => searchGuests(index, query), [index, query]);
 
-  function clearSearch() {
+  const clearSearch = useCallback(() => {
     setQuery('');
     setFilters({});
-  }
+  }, []);
 
   return {query, setQuery, filters, setFilters, matches, clearSearch};
 }
