@@ -85,13 +85,11 @@ export async function seedEndedBirthday(context: SeedContext) {
   await checkInGuests(
     context.hostClient,
     eventId,
-    guests
-      .slice(2)
-      .map((guest, index) => ({
-        guest,
-        scannedAt: startAt + index * MINUTE_MS,
-        deviceName: 'Main door',
-      })),
+    guests.slice(2).map((guest, index) => ({
+      guest,
+      scannedAt: startAt + index * MINUTE_MS,
+      deviceName: 'Main door',
+    })),
   );
   // No operation moves an event into the past, so this one write is an administrator's.
   const {firestoreEmulatorHost, projectId} = context.settings;
