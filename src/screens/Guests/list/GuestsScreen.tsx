@@ -96,7 +96,9 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
         {...guestData}
         search={search}
         selectedIds={selectedIds}
-        header={isReadOnly || isKeyboardVisible ? null : shortcuts}
+        header={
+          isReadOnly || isFiltered || isKeyboardVisible ? null : shortcuts
+        }
         onPress={selectedIds ? toggleGuest : openGuest}
         onLongPress={isReadOnly ? undefined : toggleGuest}
       />
