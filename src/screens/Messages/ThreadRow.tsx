@@ -1,5 +1,6 @@
 import type {MessageThread} from '@foyer/domain/model';
 import {formatShortTimestamp} from '@foyer/domain/time';
+import {View} from 'react-native';
 import {
   Avatar,
   Badge,
@@ -36,10 +37,7 @@ export function ThreadRow({
       : lastMessagePreview;
   const isUnread = hostUnread > 0;
   return (
-    <Card
-      accessibilityLabel={`${guestName}, ${isUnread ? `${hostUnread} unread, ` : ''}${preview}`}
-      onPress={onPress}
-      style={styles.card}>
+    <Card onPress={onPress} style={styles.card}>
       <Row>
         <Avatar name={guestName} colour={colour} />
         <Stack gap="none" isFlexible>
@@ -63,7 +61,11 @@ export function ThreadRow({
               style={styles.text}>
               {preview}
             </Text>
-            <Badge count={hostUnread} />
+            {isUnread && (
+              <View role="img" aria-label={`${hostUnread} unread`}>
+                <Badge count={hostUnread} />
+              </View>
+            )}
           </Row>
         </Stack>
       </Row>
