@@ -31,8 +31,9 @@ export const sessionSlice = createSlice({
       state.account = payload;
     },
     profileReceived(state, {payload}: PayloadAction<User | null>) {
-      state.profile = payload;
-      state.isProfileMissing = payload === null;
+      // A snapshot from before the profile was created can arrive after the response that returned it.
+      state.profile = payload ?? state.profile;
+      state.isProfileMissing = state.profile === null;
     },
   },
 });
