@@ -1,4 +1,5 @@
 import {readdir} from 'node:fs/promises';
+import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {startEmulators} from '../../dev/emulators';
 import {startPreview} from '../../dev/preview/startPreview';
@@ -8,7 +9,8 @@ import {ALL_VARIANTS, DEFAULT_VARIANT} from './runner/capture';
 import {runArea} from './runner/runArea';
 
 const USAGE =
-  'Usage: npm run screenshots -- [area] [scene pattern] [--quick | --all] [--axe]';
+  'Usage: npm run screenshots -- [area] [scene pattern] [--quick | --all | --large-text] [--axe]';
+const LARGE_FONT_SCALE = 2;
 
 async function listAreas(): Promise<string[]> {
   const fileNames = await readdir(__dirname);
@@ -23,6 +25,7 @@ runScript(async addCleanup => {
     options: {
       quick: {type: 'boolean', default: false},
       all: {type: 'boolean', default: false},
+      'large-text': {type: 'boolean', default: false},
       axe: {type: 'boolean', default: false},
     },
   });
@@ -31,7 +34,9 @@ runScript(async addCleanup => {
   if (selectedArea && !areas.includes(selectedArea)) {
     throw new Error(`"${selectedArea}" is not one of ${areas}.\n${USAGE}`);
   }
-  const isQuick = !values.all && (values.quick || nameFilter !== '');
+  const isLargeText = values['large-text'];
+  const hasOneVariant =
+    isLargeText || (!values.all && (values.quick || nameFilter !== ''));
 
   if (!process.env.FIRESTORE_EMULATOR_HOST) {
     const emulators = await startEmulators();
@@ -54,7 +59,13 @@ runScript(async addCleanup => {
     const hasPassed = await runArea(area, {
       browser,
       nameFilter,
-      variants: isQuick ? [DEFAULT_VARIANT] : ALL_VARIANTS,
+      outputDirectory: path.join(
+        'build/screenshots',
+        isLargeText ? 'large-text' : '',
+        area,
+      ),
+      fontScale: isLargeText ? LARGE_FONT_SCALE : 1,
+      variants: hasOneVariant ? [DEFAULT_VARIANT] : ALL_VARIANTS,
       runsAxe: values.axe,
       getPreviewUrl: () => (previewUrl ??= servePreview()),
     });

@@ -25,7 +25,7 @@ export const ALL_VARIANTS: Variant[] = [
 ];
 
 export interface CaptureOptions {
-  /** Overrides the viewport's height, to show a scrolling screen whole. */
+  /** Overrides the viewport's height, to show a scrolling screen whole. Grows with `fontScale`. */
   height?: number;
   /** Overrides the viewport's width, for a tablet or a desktop page. */
   width?: number;
@@ -36,6 +36,7 @@ export interface CaptureOptions {
 export interface CaptureSettings {
   outputDirectory: string;
   variants: Variant[];
+  fontScale: number;
   runsAxe: boolean;
 }
 
@@ -71,15 +72,21 @@ async function findAxeViolations(page: Page): Promise<string[]> {
 export async function capturePage(
   page: Page,
   name: string,
-  {outputDirectory, variants, runsAxe}: CaptureSettings,
-  {fullPage, ...size}: CaptureOptions,
+  {outputDirectory, variants, fontScale, runsAxe}: CaptureSettings,
+  {fullPage, width, height}: CaptureOptions,
 ) {
   const screenshots: Screenshot[] = [];
   const violations = new Set<string>();
   for (const {colorScheme, viewport} of variants) {
     const variantName = `${viewport.width}-${colorScheme}`;
     const filePath = path.join(outputDirectory, `${name}.${variantName}.png`);
-    await applyVariant(page, {colorScheme, viewport: {...viewport, ...size}});
+    await applyVariant(page, {
+      colorScheme,
+      viewport: {
+        width: width ?? viewport.width,
+        height: height ? height * fontScale : viewport.height,
+      },
+    });
     await page.waitForTimeout(SETTLE_MS);
     await page.screenshot({path: filePath, fullPage});
     screenshots.push({name, variantName, filePath});

@@ -12,11 +12,12 @@ import {createSceneControls, type Scenes} from './scene';
 import {installSceneCamera} from './sceneCamera';
 
 const ACTION_TIMEOUT_MS = 20_000;
+const DEFAULT_FONT_SIZE = 16;
 const MAX_PROBLEM_LENGTH = 1200;
 /** Scenes cause these on purpose, by going offline or being refused. */
 const EXPECTED_CONSOLE_ERRORS = /Failed to load resource|@firebase\/firestore/;
 
-interface RunSettings extends Omit<CaptureSettings, 'outputDirectory'> {
+interface RunSettings extends CaptureSettings {
   browser: Browser;
   getPreviewUrl: () => Promise<string>;
   nameFilter: string;
@@ -32,10 +33,18 @@ function collectPageErrors(page: Page, problems: Set<string>) {
   });
 }
 
+/** Changes the browser's font size setting, which the preview and web pages follow. */
+async function setFontScale(page: Page, fontScale: number) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.setFontSizes', {
+    fontSizes: {standard: DEFAULT_FONT_SIZE * fontScale},
+  });
+}
+
 async function runScene(
   [sceneName, scene]: [string, Scenes[string]],
   backend: TestBackend,
-  settings: RunSettings & CaptureSettings,
+  settings: RunSettings,
 ) {
   const screenshots: Screenshot[] = [];
   const problems = new Set<string>();
@@ -43,6 +52,7 @@ async function runScene(
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   collectPageErrors(page, problems);
   await installSceneCamera(page);
+  await setFontScale(page, settings.fontScale);
   try {
     await scene({
       ...createSceneControls(page, backend, settings.getPreviewUrl),
@@ -74,7 +84,7 @@ async function runScene(
 /** Runs the scenes of tests/screenshots/<area>.ts; returns whether all passed. */
 export async function runArea(area: string, settings: RunSettings) {
   const {scenes}: {scenes: Scenes} = await import(`../${area}.ts`);
-  const outputDirectory = path.join('build/screenshots', area);
+  const {outputDirectory} = settings;
   if (!settings.nameFilter) {
     await rm(outputDirectory, {recursive: true, force: true});
   }
@@ -85,9 +95,7 @@ export async function runArea(area: string, settings: RunSettings) {
   const results = [];
   for (const entry of Object.entries(scenes)) {
     if (new RegExp(settings.nameFilter).test(entry[0])) {
-      results.push(
-        await runScene(entry, backend, {...settings, outputDirectory}),
-      );
+      results.push(await runScene(entry, backend, settings));
     }
   }
   await backend.stop();
