@@ -8,14 +8,8 @@ import {
   type CameraRef,
   type PermissionStatus,
 } from 'react-native-vision-camera';
-import {
-  useBarcodeScannerOutput,
-  type TargetBarcodeFormat,
-} from 'react-native-vision-camera-barcode-scanner';
 import type {Camera, CameraPermission, ScannerViewProps} from '../camera';
-
-// A new array on each render would rebuild the camera session.
-const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+import {useQrCodeOutput} from './useQrCodeOutput';
 
 const PERMISSIONS: Record<PermissionStatus, CameraPermission> = {
   'not-determined': 'notAsked',
@@ -34,17 +28,12 @@ function ScannerView({
   const device = useCameraDevice('back');
   const cameraRef = useRef<CameraRef>(null);
   const [isRunning, setIsRunning] = useState(false);
-  const output = useBarcodeScannerOutput({
-    barcodeFormats: BARCODE_FORMATS,
-    onBarcodeScanned(barcodes) {
-      // With two tickets in view, alternating codes would check in both.
-      const code = barcodes.length === 1 ? barcodes[0]?.rawValue : undefined;
-      if (code && isActive) {
-        onCode(code);
-      }
-    },
-    // This error concerns one frame, and the next frame is decoded anyway.
-    onError: () => undefined,
+  const output = useQrCodeOutput(codes => {
+    // With two tickets in view, alternating codes would check in both.
+    const code = codes.length === 1 ? codes[0] : undefined;
+    if (code && isActive) {
+      onCode(code);
+    }
   });
 
   // The `torchMode` prop would pass a rejection to `onError`, as if the camera had
