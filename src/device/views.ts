@@ -27,6 +27,7 @@ export interface Views {
   /** A modal that is open while mounted; unmount it in both callbacks. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   PdfView: ComponentType<DocumentViewProps>;
+  /** A link to another page opens in the browser. */
   WebView: ComponentType<DocumentViewProps>;
   /** Android's web view displays images but no Office documents. */
   canWebViewDisplay(mimeType: string): boolean;

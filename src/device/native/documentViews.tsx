@@ -1,9 +1,13 @@
 import {Platform} from 'react-native';
 import Pdf from 'react-native-pdf';
 import {WebView as NativeWebView} from 'react-native-webview';
+import {isOtherWebPage} from '../isOtherWebPage';
 import type {DocumentViewProps} from '../views';
+import {links} from './system';
 
 const ANDROID_WEB_VIEW_TYPES = /^image\/(jpeg|png|gif|webp)$/;
+// WKWebView loads each sheet of a workbook in a frame with a Quick Look URL.
+const ALLOWED_ORIGINS = ['http://*', 'https://*', 'x-apple-ql-*'];
 
 export function PdfView({url, onLoad, onError, style}: DocumentViewProps) {
   return (
@@ -25,10 +29,21 @@ export function WebView({
   displaysErrorPages,
   style,
 }: DocumentViewProps) {
+  // The view has no back button, and on iOS it cannot download.
+  function handleNavigation(request: {url: string}): boolean {
+    if (!isOtherWebPage(url, request.url)) {
+      return true;
+    }
+    links.openUrl(request.url).catch(onError);
+    return false;
+  }
+
   return (
     <NativeWebView
       source={{uri: url}}
       incognito
+      originWhitelist={ALLOWED_ORIGINS}
+      onShouldStartLoadWithRequest={handleNavigation}
       onLoad={() => onLoad?.()}
       onError={({nativeEvent}) => onError(new Error(nativeEvent.description))}
       onHttpError={({nativeEvent}) => {

@@ -51,8 +51,9 @@
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="https" />
                 <data android:host="${linkHost}" />
-                <data android:pathPrefix="/r/" />
-                <data android:pathPrefix="/g/" />
+                <!-- One dot per character of a slug or token. Longer paths are downloads, and stay in the browser. -->
+                <data android:pathPattern="/r/.........." />
+                <data android:pathPattern="/g/................................" />
             </intent-filter>
         </activity>
     </application>
