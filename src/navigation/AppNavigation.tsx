@@ -4,6 +4,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import {useEffect, useMemo, useState} from 'react';
+import {useAccountDeletionToast} from '../hooks/useAccountDeletionToast';
 import {useCheckInSyncToast} from '../hooks/useCheckInSyncToast';
 import {useSeatingRefusalToast} from '../hooks/useSeatingRefusalToast';
 import {useAppSelector} from '../store/hooks';
@@ -39,6 +40,7 @@ export function AppNavigation() {
   const isSessionRestored = useAppSelector(state => state.session.isRestored);
   const role = useAppSelector(state => state.session.profile?.role ?? null);
   const [isReady, setIsReady] = useState(false);
+  useAccountDeletionToast();
   useCheckInSyncToast();
   useSeatingRefusalToast();
 

@@ -9,6 +9,8 @@ export type SessionState = {
   profile: User | null;
   /** The server has confirmed that `account` has no profile: its sign-up is unfinished. */
   isProfileMissing: boolean;
+  /** True from the account's deletion until its session ends. */
+  isAccountDeleted: boolean;
 };
 
 const initialState: SessionState = {
@@ -16,6 +18,7 @@ const initialState: SessionState = {
   account: null,
   profile: null,
   isProfileMissing: false,
+  isAccountDeleted: false,
 };
 
 export const sessionSlice = createSlice({
@@ -30,6 +33,9 @@ export const sessionSlice = createSlice({
     accountUpdated(state, {payload}: PayloadAction<Account>) {
       state.account = payload;
     },
+    accountDeleted(state) {
+      state.isAccountDeleted = true;
+    },
     profileReceived(state, {payload}: PayloadAction<User | null>) {
       // A snapshot from before the profile was created can arrive after the response that returned it.
       state.profile = payload ?? state.profile;
@@ -38,5 +44,10 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const {sessionStarted, sessionEnded, accountUpdated, profileReceived} =
-  sessionSlice.actions;
+export const {
+  sessionStarted,
+  sessionEnded,
+  accountUpdated,
+  accountDeleted,
+  profileReceived,
+} = sessionSlice.actions;

@@ -1,37 +1,26 @@
-import {paths, type User} from '@foyer/domain/model';
+import type {User} from '@foyer/domain/model';
 import {subscribeToAccount, type Account} from '../api/session';
-import {subscribeToDocument} from '../api/subscriptions';
 import {
   accountUpdated,
-  profileReceived,
   sessionEnded,
   sessionStarted,
   type SessionState,
 } from '../store/sessionSlice';
-import {
-  combineTasks,
-  type AccountSyncContext,
-  type StopTask,
-  type SyncContext,
-} from './context';
+import {combineTasks, type StopTask, type SyncContext} from './context';
 import {restoreSlices, startPersistence} from './persistence';
 import {startDoorSync} from './startDoorSync';
 import {startHostEventsSync} from './startHostEventsSync';
 import {startMessageSync} from './startMessageSync';
+import {startProfileSync} from './startProfileSync';
 import {startPushSync} from './startPushSync';
 import {startSeatingSync} from './startSeatingSync';
 import {startTicketSync} from './startTicketSync';
-import {clearCache, readStoredValue, SESSION_KEY} from './storage';
-
-function startProfileSync({
-  store,
-  backend,
-  userId,
-}: AccountSyncContext): StopTask {
-  return subscribeToDocument(backend, paths.user(userId), {
-    onData: profile => store.dispatch(profileReceived(profile)),
-  });
-}
+import {
+  clearCache,
+  clearDurableValues,
+  readStoredValue,
+  SESSION_KEY,
+} from './storage';
 
 const ACCOUNT_TASKS = [
   startPersistence,
@@ -62,6 +51,7 @@ export function startSessionSync(context: SyncContext): StopTask {
   }
 
   async function endSession() {
+    const {account, isAccountDeleted} = store.getState().session;
     stopAccountTasks?.();
     stopAccountTasks = null;
     store.dispatch(sessionEnded());
@@ -69,6 +59,9 @@ export function startSessionSync(context: SyncContext): StopTask {
     await Promise.allSettled([
       clearCache(device.storage),
       device.files.deleteCachedFiles(),
+      account &&
+        isAccountDeleted &&
+        clearDurableValues(device.storage, account.userId),
     ]);
   }
 

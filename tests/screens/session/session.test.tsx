@@ -2,6 +2,7 @@ import {paths} from '@foyer/domain/model';
 import {screen, waitFor} from '@testing-library/react-native';
 import {signOut} from 'firebase/auth';
 import {
+  createGuestUser,
   createHost,
   createPublishedEvent,
   setUpTestBackend,
@@ -29,6 +30,52 @@ it('removes the cached events from the phone at sign-out', async () => {
 
   await waitUntil(() => !isEventStored());
   await waitFor(() => expect(app.getRouteName()).toBe('Welcome'));
+});
+
+describe('an account that is deleted from another phone', () => {
+  let user;
+  let app;
+  const listAppKeys = () =>
+    [...app.device.storedItems.keys()].filter(key => key.startsWith('foyer/'));
+
+  beforeEach(async () => {
+    user = await createGuestUser(backend);
+    app = await renderApp(backend, {user});
+    await screen.findByText('No events yet');
+    await waitUntil(() => listAppKeys().some(key => key.includes('/durable/')));
+  });
+
+  it('returns to Welcome with an explanation', async () => {
+    await user.call('deleteAccount', {});
+
+    expect(
+      await screen.findByText('Your account has been deleted'),
+    ).toBeOnTheScreen();
+    await waitFor(() => expect(app.getRouteName()).toBe('Welcome'));
+    expect(app.client.auth.currentUser).toBeNull();
+  });
+
+  it('loses its cached and durable values once the phone is online', async () => {
+    await app.setNetwork('offline');
+    await user.call('deleteAccount', {});
+    await app.restart();
+
+    await app.setNetwork('online');
+
+    await waitFor(() => expect(listAppKeys()).toEqual([]));
+  });
+
+  it('returns to Welcome without cached values at the next launch', async () => {
+    await app.quit();
+    await user.call('deleteAccount', {});
+
+    await app.restart();
+
+    await waitFor(() => expect(app.getRouteName()).toBe('Welcome'));
+    await waitFor(() =>
+      expect(listAppKeys().filter(key => key.includes('/cache/'))).toEqual([]),
+    );
+  });
 });
 
 describe('the cached copy of a picked file', () => {
