@@ -8,11 +8,13 @@ import {App} from '../../src/App';
 import {navigationRef} from '../../src/navigation/navigationRef';
 import {connectToEmulators} from '../connectToEmulators';
 import {browserDevice} from './device';
+import {emulateFontScale} from './emulateFontScale';
 
 async function startApp() {
   const settings = await (await fetch('/settings.json')).json();
   const backend = connectToEmulators(settings, browserLocalPersistence);
 
+  emulateFontScale();
   createRoot(document.getElementById('root') as HTMLElement).render(
     <App backend={backend} device={browserDevice} />,
   );
