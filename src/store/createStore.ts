@@ -12,6 +12,7 @@ import {rostersSlice} from './rostersSlice';
 import {seatingQueueSlice} from './seatingQueueSlice';
 import {seatingSyncSlice} from './seatingSyncSlice';
 import {sessionEnded, sessionSlice} from './sessionSlice';
+import {storageSlice} from './storageSlice';
 import {ticketsSlice} from './ticketsSlice';
 import {unsentMessagesSlice} from './unsentMessagesSlice';
 
@@ -24,6 +25,7 @@ const combinedReducer = combineSlices(
   seatingQueueSlice,
   seatingSyncSlice,
   sessionSlice,
+  storageSlice,
   ticketsSlice,
   unsentMessagesSlice,
 );

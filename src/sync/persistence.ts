@@ -1,5 +1,6 @@
 import {slicesRestored, type RootState} from '../store/createStore';
 import {observeState} from '../store/observeState';
+import {sliceWriteSettled} from '../store/storageSlice';
 import {
   combineTasks,
   type AccountSyncContext,
@@ -46,12 +47,17 @@ function persistSlice(
   name: keyof RootState,
   key: string,
 ): StopTask {
+  const reportWrite = (hasFailed: boolean) =>
+    store.dispatch(sliceWriteSettled({name, hasFailed}));
   return observeState(
     store,
     state => state[name],
     value => {
       // With full storage the app keeps working from memory, and the next change writes again.
-      writeStoredValue(device.storage, key, value).catch(() => {});
+      writeStoredValue(device.storage, key, value).then(
+        () => reportWrite(false),
+        () => reportWrite(true),
+      );
     },
   );
 }
