@@ -7,7 +7,7 @@ import {
   findRedCard,
   openRoute,
   openScanner,
-  scan,
+  scanCode,
 } from '../screens/door/doorScreen';
 import {
   addTicketedGuest,
@@ -32,7 +32,7 @@ it('7. Check-in scan: shows a green card, and attendance increases by 1 on anoth
   await observer.view.findByText('2 not arrived');
   const app = await openScanner(host, event);
 
-  await scan(app, chen);
+  await scanCode(app, chen);
 
   const card = await findGreenCard();
   expect(card.getByText('Chen Wei')).toBeOnTheScreen();
@@ -58,7 +58,7 @@ it('8. Repeat scan: shows a red card with the time in the event’s time zone', 
   });
   const app = await openScanner(host, event);
 
-  await scan(app, ana);
+  await scanCode(app, ana);
 
   const card = await findRedCard();
   expect(card.getByText('Already checked in at 21:05')).toBeOnTheScreen();
@@ -71,7 +71,7 @@ it('9. Offline check-in: both scans are green, and both reach the server after r
   await app.setNetwork('offline');
 
   for (const guest of [ana, chen]) {
-    await scan(app, guest);
+    await scanCode(app, guest);
     expect(
       await (await findGreenCard()).findByText(guest.name),
     ).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import {paths} from '@foyer/domain/model';
 import {fireEvent, screen} from '@testing-library/react-native';
-import {findGreenCard, findRedCard, scan} from '../screens/door/doorScreen';
+import {findGreenCard, findRedCard, scanCode} from '../screens/door/doorScreen';
 import {setUpEvent} from '../screens/guests/support';
 import {readLastEmail} from '../screens/options/readLastEmail';
 import {createGuestUser, setUpTestBackend, waitUntil} from '../support';
@@ -60,9 +60,9 @@ it('Seminar: open seating, fill up, waitlist, a cancellation, check in', async (
 
   await hostApp.navigate('Scanner', {eventId: event.id});
   await screen.findByText('Up to date');
-  await scan(hostApp, anaEmail.ticketPayload);
+  await scanCode(hostApp, anaEmail.ticketPayload);
   expect((await findRedCard()).getByText('Ticket revoked')).toBeOnTheScreen();
-  await scan(
+  await scanCode(
     hostApp,
     (await readLastEmail(backend, 'kofi@example.test')).ticketPayload,
   );

@@ -1,6 +1,6 @@
 import {paths} from '@foyer/domain/model';
 import {fireEvent, screen} from '@testing-library/react-native';
-import {findGreenCard, scan} from '../screens/door/doorScreen';
+import {findGreenCard, scanCode} from '../screens/door/doorScreen';
 import {pickCsvFile, setUpEvent} from '../screens/guests/support';
 import {readLastEmail} from '../screens/options/readLastEmail';
 import {addTable, setUpTestBackend} from '../support';
@@ -103,7 +103,7 @@ it('Wedding: import households, invite, collect meals, seat everyone with ticket
 
   await app.navigate('Scanner', params);
   await screen.findByText('Up to date');
-  await scan(
+  await scanCode(
     app,
     (await readLastEmail(backend, 'chen@example.test')).ticketPayload,
   );

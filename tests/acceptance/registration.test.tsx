@@ -24,7 +24,7 @@ async function registerFromColdStart(event, email) {
   fireEvent.press(screen.getByRole('button', {name: 'Register'}));
 }
 
-it('Self registration: a guest registers in the app with source "self" and gets a confirmation email', async () => {
+it('3. Self registration: a guest registers in the app with source "self" and gets a confirmation email', async () => {
   const event = await createPublishedEvent(await createHost(backend));
 
   await registerFromColdStart(event, 'ana@example.test');
@@ -38,7 +38,7 @@ it('Self registration: a guest registers in the app with source "self" and gets 
   ]);
 });
 
-it('Duplicate registration: the app shows "Already registered." and creates no record', async () => {
+it('4. Duplicate registration: the app shows "Already registered." and creates no record', async () => {
   const event = await createPublishedEvent(await createHost(backend));
   await registerGuest(backend, event, {email: 'ana@example.test'});
 

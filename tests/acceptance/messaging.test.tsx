@@ -19,7 +19,7 @@ const backend = setUpTestBackend({
   }),
 });
 
-it('acceptance check 11: a guest’s message gives the host an unread badge and a push', async () => {
+it('11. Messaging: a guest’s message gives the host an unread badge and a push', async () => {
   const host = await createHost(backend);
   const event = await createPublishedEvent(host);
   const user = await createGuestUser(backend, {name: 'Ana Ribeiro'});
