@@ -76,7 +76,6 @@ export function buildOperationCases(
     linkGuestPage: [SIGNED_IN, {accessToken: guestRecord.accessToken}],
     linkRegistrations: [SIGNED_IN, {}],
 
-    getCalendarFile: [MEMBERS, {eventId}],
     getFileUrl: [MEMBERS, {eventId, fileId}],
 
     getWaitlistPosition: [GUEST, {eventId, guestId}],

@@ -1,8 +1,7 @@
 import {paths} from '@foyer/domain/model';
 import type {guestViewOperations} from '@foyer/domain/operations';
-import {readDocument, readEvent} from '../documents';
+import {readDocument} from '../documents';
 import type {OperationHandlers} from '../operations/context';
-import {buildCalendarFile} from './calendarFile';
 import {readRegistrationView} from './readRegistrationView';
 import {readWaitlistPosition} from './readWaitlistPosition';
 
@@ -19,12 +18,5 @@ export const guestViewHandlers: OperationHandlers<typeof guestViewOperations> =
       return {
         position: entry && (await readWaitlistPosition(firestore, entry)),
       };
-    },
-
-    async getCalendarFile({eventId}, {firestore, config}) {
-      return buildCalendarFile(
-        await readEvent(firestore, eventId),
-        config.publicBaseUrl,
-      );
     },
   };

@@ -1,6 +1,6 @@
+import {buildCalendarFile} from '@foyer/domain/calendar';
 import type {PublicEvent} from '@foyer/domain/guestView';
 import type {Response} from 'express';
-import {buildCalendarFile} from '../guestView/calendarFile';
 import type {Config} from '../services';
 
 export function sendCalendarFile(

@@ -2,6 +2,7 @@ import {buildFileName} from '@foyer/domain/files';
 import {
   getGuestStatus,
   getTicketFields,
+  GUEST_STATUS_TONES,
   isGuest,
   isReplyPending,
 } from '@foyer/domain/guestView';
@@ -9,8 +10,8 @@ import Share from 'lucide-react-native/icons/share';
 import {useRef} from 'react';
 import {
   Button,
-  Chip,
   IconButton,
+  Notice,
   Screen,
   Section,
   useToast,
@@ -22,14 +23,14 @@ import {useDevice} from '../../services';
 import type {Registration} from '../../store/ticketsSlice';
 import {EventDetails} from './components/EventDetails';
 import {FileSection} from './components/FileSection';
+import {Outcome} from './components/Outcome';
 import {PartySection} from './components/PartySection';
 import {QuickActions} from './components/QuickActions';
 import {RegistrationGate} from './components/RegistrationGate';
 import {ReplyButtons} from './components/ReplyButtons';
-import {STATUS_APPEARANCES} from './components/StatusChip';
+import {STATUS_ICONS} from './components/StatusChip';
 import {TicketCard} from './components/TicketCard';
 import {TicketCode} from './components/TicketCode';
-import {TicketStatus} from './components/TicketStatus';
 import {WaitlistPosition} from './components/WaitlistPosition';
 import {useCancelRegistration} from './useCancelRegistration';
 
@@ -80,6 +81,9 @@ function GuestEvent({event, registrant}: Registration) {
         ? ticketHeader
         : {title: needsReply ? 'Your invitation' : 'Your registration'})}
       footer={footer}>
+      {ticketCode && state === 'checkedIn' && (
+        <Notice tone="success" message={status.message} />
+      )}
       <TicketCard
         event={event}
         registrant={registrant}
@@ -92,17 +96,18 @@ function GuestEvent({event, registrant}: Registration) {
             ticketCode={ticketCode}
           />
         ) : (
-          <TicketStatus status={status}>
+          <Outcome
+            icon={STATUS_ICONS[state]}
+            tone={GUEST_STATUS_TONES[state]}
+            title={status.title}
+            message={status.message}>
             {state === 'waitlisted' && <WaitlistPosition {...params} />}
-          </TicketStatus>
-        )}
-        {ticketCode && state === 'checkedIn' && (
-          <Chip label={status.message} {...STATUS_APPEARANCES.checkedIn} />
+          </Outcome>
         )}
       </TicketCard>
       {guest && (
         <>
-          <QuickActions event={event} registrant={registrant} now={now} />
+          <QuickActions event={event} guest={guest} now={now} />
           <FileSection eventId={event.id} />
         </>
       )}

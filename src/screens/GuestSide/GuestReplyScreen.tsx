@@ -18,7 +18,7 @@ function ReplyForm({event, registrant}: Registration) {
   const toast = useToast();
   const setReply = useOperation('setReply');
   const [error, setError] = useState<unknown>(null);
-  // Read once, so that the labels hold still while the reply is saved.
+  // Read once, so that the labels do not change while the reply is saved.
   const [isConfirmed] = useState(
     isGuest(registrant) && registrant.replyStatus === 'coming',
   );

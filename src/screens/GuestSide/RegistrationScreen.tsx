@@ -2,26 +2,31 @@ import {
   REGISTRATION_NOTICES,
   type PublishedRegistrationView,
 } from '@foyer/domain/guestView';
-import {useMemo, useState} from 'react';
-import {
-  Button,
-  EmptyState,
-  Notice,
-  ResourceView,
-  Screen,
-} from '../../components';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Check from 'lucide-react-native/icons/check';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
+import Users from 'lucide-react-native/icons/users';
+import {useState} from 'react';
+import {Button, Card, EmptyState, ResourceView, Screen} from '../../components';
 import {getResourceData} from '../../hooks/resource';
 import {useAppNavigation, type ScreenProps} from '../../navigation/routes';
 import {useAppSelector} from '../../store/hooks';
 import {EventDetails} from './components/EventDetails';
 import {EventSkeleton} from './components/EventSkeleton';
+import {Outcome} from './components/Outcome';
 import {RegistrationConfirmation} from './registration/RegistrationConfirmation';
 import {
   RegistrationForm,
   type CompletedRegistration,
 } from './registration/RegistrationForm';
 import {RegistrationLayout} from './registration/RegistrationLayout';
-import {useOperationResult} from './useOperationResult';
+import {useRegistrationView} from './registration/useRegistrationView';
+
+const UNAVAILABLE_ICONS = {
+  full: Users,
+  closed: DoorClosed,
+  ended: CalendarCheck,
+};
 
 function PublishedRegistration({view}: {view: PublishedRegistrationView}) {
   const {event, state} = view;
@@ -48,11 +53,14 @@ function PublishedRegistration({view}: {view: PublishedRegistrationView}) {
         footer={
           <Button label="View your registration" onPress={openRegistration} />
         }>
-        <Notice
-          tone="success"
-          title="Already registered."
-          message="This event is in your list."
-        />
+        <Card>
+          <Outcome
+            icon={Check}
+            tone="success"
+            title="Already registered."
+            message="This event is in your list."
+          />
+        </Card>
         <EventDetails event={event} />
       </RegistrationLayout>
     );
@@ -68,7 +76,13 @@ function PublishedRegistration({view}: {view: PublishedRegistrationView}) {
   }
   return (
     <RegistrationLayout event={event}>
-      <Notice tone="brand" {...REGISTRATION_NOTICES[state]} />
+      <Card>
+        <Outcome
+          icon={UNAVAILABLE_ICONS[state]}
+          tone="brand"
+          {...REGISTRATION_NOTICES[state]}
+        />
+      </Card>
       <EventDetails event={event} />
     </RegistrationLayout>
   );
@@ -79,10 +93,7 @@ export function RegistrationScreen({
   navigation,
 }: ScreenProps<'Registration'>) {
   const {slug} = route.params;
-  const resource = useOperationResult(
-    'getRegistrationView',
-    useMemo(() => ({slug}), [slug]),
-  );
+  const resource = useRegistrationView(slug);
   const view = getResourceData(resource);
 
   if (view?.event) {

@@ -69,6 +69,23 @@ describe('the ticket', () => {
   });
 });
 
+it('lists each person’s answer on its own line', async () => {
+  const {guest} = await createSeatedWedding(backend);
+
+  expect((await requestGuestPage(guest)).html).toContain(
+    '<dd>Ana Ribeiro: Fish</dd><dd>Rui Ribeiro: Risotto</dd>',
+  );
+});
+
+it('counts unread messages beside the ticket', async () => {
+  const {host, guest} = await createRegistration();
+  await sendHostMessage(host, guest, 'Hello');
+
+  expect((await requestGuestPage(guest)).html).toContain(
+    'aria-label="1 unread"',
+  );
+});
+
 describe('the link', () => {
   it.each(['', '/calendar.ics', '/files/unknown'])(
     'is neither cached nor sent as a referrer at "%s"',

@@ -94,10 +94,11 @@ it('marks the guest’s seat on the floor plan', async () => {
   ).toBeOnTheScreen();
 });
 
-it('shares a calendar file with the start in UTC', async () => {
+it('shares a calendar file with the start in UTC while offline', async () => {
   const {app} = await openGuestEvent(backend, {
     startAt: Date.UTC(2040, 5, 12, 16),
   });
+  await app.setNetwork('offline');
 
   await press('Add to calendar');
 

@@ -3,6 +3,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {addGuest, registerGuest, setUpTestBackend} from '../../support';
 import {press} from '../../support/interactions';
 import {renderApp} from '../../support/renderApp';
+import {getGuestPageUrl, requestPage} from '../../support/webPages';
 import {createEventAndUser, MEAL_QUESTION} from './support';
 
 const backend = setUpTestBackend();
@@ -81,6 +82,27 @@ it('shows the registration once a waiting party is admitted', async () => {
 
   expect(await screen.findByText('Cancel registration')).toBeOnTheScreen();
   expect(screen.getByText('Awaiting seat')).toBeOnTheScreen();
+});
+
+it('refreshes the waitlist position after a reconnection', async () => {
+  const {host, event, user} = await createEventAndUser(backend, {
+    capacity: 1,
+    waitlistEnabled: true,
+  });
+  await addGuest(host, event);
+  const firstEntry = await registerGuest(backend, event, {joinWaitlist: true});
+  await registerGuest(user, event, {joinWaitlist: true});
+  const app = await renderApp(backend, {user});
+  await press(/Spring Seminar/);
+  await screen.findByText('Number 2 in line');
+  await app.setNetwork('offline');
+  await requestPage(getGuestPageUrl(backend, firstEntry), {
+    intent: 'leaveWaitlist',
+  });
+
+  await app.setNetwork('online');
+
+  expect(await screen.findByText('You’re next in line')).toBeOnTheScreen();
 });
 
 it('returns to an empty home after leaving the waitlist', async () => {

@@ -13,19 +13,13 @@ import {
   type NotificationType,
 } from '@foyer/domain/model';
 import {formatDate, formatTimeRange} from '@foyer/domain/time';
-import {buildCalendarFile} from '../../guestView/calendarFile';
-import {renderTicketPng} from '../../guestView/ticketImage';
 import {buildPreviewImageUrl} from '../../pages/previewImageUrl';
 import type {Email} from '../../services';
 import {NOTIFICATION_TEXT} from '../notificationText';
-import {
-  renderEmailText,
-  TICKET_CONTENT_ID,
-  type EmailContent,
-} from './emailContent';
+import {buildAttachments} from './buildAttachments';
+import {renderEmailText, type EmailContent} from './emailContent';
 import {renderEmailHtml} from './renderEmailHtml';
 
-type Attachment = NonNullable<Email['attachments']>[number];
 type GuestEmailSource = {
   event: Event;
   registrant: Registrant;
@@ -47,20 +41,26 @@ const ACTION_LABELS: Partial<Record<NotificationType, string>> = {
   replyReminder: 'Reply to the invitation',
 };
 
-function describeEvent(event: Event): EmailContent['details'] {
-  const venueLines = [event.venueName, event.venueAddress ?? ''].filter(
-    Boolean,
-  );
+function listEventDetails(event: Event): EmailContent['details'] {
+  const {startAt, timeZone, venueName, venueAddress} = event;
+  const venueLines = [venueName, venueAddress ?? ''].filter(Boolean);
   return [
-    {caption: 'Event', lines: [event.title]},
     {
       caption: 'When',
-      lines: [
-        formatDate(event.startAt, event.timeZone),
-        formatTimeRange(event),
-      ],
+      lines: [formatDate(startAt, timeZone), formatTimeRange(event)],
     },
     ...(venueLines.length > 0 ? [{caption: 'Where', lines: venueLines}] : []),
+  ];
+}
+
+function listHostAndParty(
+  {hostedBy}: Event,
+  {partySize}: Registrant,
+): EmailContent['details'] {
+  const headcount = formatCount(partySize, 'person', 'people');
+  return [
+    ...(hostedBy ? [{caption: 'Host', lines: [hostedBy]}] : []),
+    ...(partySize > 1 ? [{caption: 'Party', lines: [headcount]}] : []),
   ];
 }
 
@@ -70,20 +70,6 @@ function renderEmail(content: EmailContent, to: Email['to']): Email {
     subject: content.subject,
     text: renderEmailText(content),
     html: renderEmailHtml(content),
-  };
-}
-
-/** A `cid:` part, because Gmail hides `data:` images. */
-async function buildTicketAttachment(
-  eventId: string,
-  ticketCode: string,
-): Promise<Attachment> {
-  const content = await renderTicketPng(eventId, ticketCode);
-  return {
-    filename: 'ticket.png',
-    content,
-    contentType: 'image/png',
-    cid: TICKET_CONTENT_ID,
   };
 }
 
@@ -102,49 +88,31 @@ export async function buildGuestEmail(
     ? {partyName: formatPartyName(attendee), fields: getTicketFields(attendee)}
     : null;
   const isMessage = type === 'message';
-
-  const attachments: Attachment[] = [];
-  if (attendee?.ticketCode) {
-    attachments.push(
-      await buildTicketAttachment(event.id, attendee.ticketCode),
-    );
-  }
-  if (attendee) {
-    const {fileName, content, mimeType} = buildCalendarFile(
-      event,
-      publicBaseUrl,
-    );
-    attachments.push({
-      filename: fileName,
-      content,
-      contentType: `${mimeType}; charset=utf-8`,
-    });
-  }
+  const bodyWithNextStep =
+    type === 'registration' && !ticket
+      ? `${body} ${getNextStepMessage(event)}`
+      : body;
 
   const content: EmailContent = {
     subject: title,
+    preheader: bodyWithNextStep,
     imageUrl: isMessage ? null : buildPreviewImageUrl(publicBaseUrl, event),
-    heading: NOTIFICATION_TEXT[type].heading,
+    overline: NOTIFICATION_TEXT[type].heading,
+    heading: event.title,
     paragraphs: [
       `Hi ${registrant.name},`,
-      isMessage ? `${event.hostedBy ?? 'The host'} wrote to you:` : body,
-      ...(type === 'registration' && !ticket
-        ? [getNextStepMessage(event)]
-        : []),
+      isMessage
+        ? `${event.hostedBy ?? 'The host'} wrote to you:`
+        : bodyWithNextStep,
     ],
     quote: isMessage ? body : null,
+    details: isMessage
+      ? []
+      : [
+          ...listEventDetails(event),
+          ...(ticket ? [] : listHostAndParty(event, registrant)),
+        ],
     ticket,
-    details: [
-      ...describeEvent(event),
-      ...(registrant.partySize > 1 && !ticket && !isMessage
-        ? [
-            {
-              caption: 'Party',
-              lines: [formatCount(registrant.partySize, 'person', 'people')],
-            },
-          ]
-        : []),
-    ],
     action: {
       label: ACTION_LABELS[type] ?? 'Open your guest page',
       url:
@@ -154,8 +122,13 @@ export async function buildGuestEmail(
     footnote:
       'The link in this email is yours alone, so please don’t forward it. To reach the host or change your plans, use your guest page; replies to this email aren’t read.',
   };
-  const senderName = event.hostedBy ? `${event.hostedBy} via Foyer` : 'Foyer';
-  return {...renderEmail(content, to), senderName, attachments};
+  return {
+    ...renderEmail(content, to),
+    senderName: event.hostedBy ? `${event.hostedBy} via Foyer` : 'Foyer',
+    attachments: attendee
+      ? await buildAttachments(event, attendee, publicBaseUrl)
+      : [],
+  };
 }
 
 /** An email without a guest page: one to the host, or the notice of a cancelled event. */
@@ -165,20 +138,22 @@ export function buildNoticeEmail(
   event: Event | null,
 ): Email {
   const isMessage = type === 'message';
-  const isForHost = recipientRole === 'host';
   return renderEmail(
     {
       subject: title,
+      preheader: body,
       imageUrl: null,
+      overline: isMessage ? NOTIFICATION_TEXT.message.heading : null,
       heading: title,
       paragraphs: isMessage ? [] : [body],
       quote: isMessage ? body : null,
+      details: event ? listEventDetails(event) : [],
       ticket: null,
-      details: event ? describeEvent(event) : [],
       action: null,
-      footnote: isForHost
-        ? 'Open Foyer on your phone to follow up. This came by email because no notification reached the app.'
-        : 'You received this because you were on the guest list or the waitlist.',
+      footnote:
+        recipientRole === 'host'
+          ? 'Open Foyer on your phone to follow up. This came by email because no notification reached the app.'
+          : 'You received this because you were on the guest list or the waitlist.',
     },
     to,
   );

@@ -1,16 +1,19 @@
+import type {TicketField} from '@foyer/domain/guestView';
+
 /** What an email says. The HTML part and the text part are both rendered from it. */
 export type EmailContent = {
   subject: string;
+  /** Mail clients show it after the subject in the inbox. */
+  preheader: string;
   imageUrl: string | null;
+  /** The line above `heading`. */
+  overline: string | null;
   heading: string;
   paragraphs: string[];
   /** Text that a host or a guest wrote. */
   quote: string | null;
-  ticket: {
-    partyName: string;
-    fields: {caption: string; value: string}[];
-  } | null;
   details: {caption: string; lines: string[]}[];
+  ticket: {partyName: string; fields: TicketField[]} | null;
   action: {label: string; url: string} | null;
   footnote: string;
 };
@@ -18,11 +21,12 @@ export type EmailContent = {
 export const TICKET_CONTENT_ID = 'ticket@foyer';
 
 export function renderEmailText({
+  overline,
   heading,
   paragraphs,
   quote,
-  ticket,
   details,
+  ticket,
   action,
   footnote,
 }: EmailContent): string {
@@ -32,13 +36,14 @@ export function renderEmailText({
     'The QR code is attached.',
   ];
   return [
+    overline,
     heading,
     ...paragraphs,
     quote?.replace(/^/gm, '> '),
-    ticketLines?.join('\n'),
     details
       .map(({caption, lines}) => `${caption}: ${lines.join(', ')}`)
       .join('\n'),
+    ticketLines?.join('\n'),
     action && `${action.label}:\n${action.url}`,
     footnote,
   ]

@@ -2,8 +2,19 @@
 /** @jsxImportSource preact */
 import type {PublicEvent} from '@foyer/domain/guestView';
 import {buildMapsUrl} from '@foyer/domain/links';
-import {formatDate, formatTimeRange} from '@foyer/domain/time';
-import {MapPin} from 'lucide-preact';
+import {formatDate, formatDateTime, formatTimeRange} from '@foyer/domain/time';
+import {ArrowUpRight, MapPin} from 'lucide-preact';
+
+/** "Sat 12 June, 17:00 · Orangery Hall". */
+export function formatTimeAndVenue({
+  startAt,
+  timeZone,
+  venueName,
+}: PublicEvent): string {
+  return [formatDateTime(startAt, timeZone), venueName]
+    .filter(Boolean)
+    .join(' · ');
+}
 
 export function EventDetails({event}: {event: PublicEvent}) {
   const {startAt, timeZone, venueName, venueAddress} = event;
@@ -24,15 +35,17 @@ export function EventDetails({event}: {event: PublicEvent}) {
           class="row"
           href={buildMapsUrl(event)}
           target="_blank"
-          rel="noreferrer">
+          rel="noreferrer"
+          title="Open in maps">
           <div class="tile">
             <MapPin size={22} />
           </div>
           <div>
-            <b>{venueName || venueAddress}</b>
-            <small>
-              {venueName && venueAddress && `${venueAddress} · `}Open in maps
-            </small>
+            <b class="venue">
+              {venueName || venueAddress}
+              <ArrowUpRight size={16} />
+            </b>
+            <small>{(venueName && venueAddress) || 'Open in maps'}</small>
           </div>
         </a>
       )}

@@ -60,9 +60,9 @@ export function FloorPlanSection({
 
   return (
     <section class="stack" id="seat">
-      <div class="row">
-        <h2 class="grow">Find your seat</h2>
-        <span class="chip">{formatSeatLocation(seat)}</span>
+      <div class="row heading-row">
+        <h2>Find your seat</h2>
+        <span class="chip brand-tone">{formatSeatLocation(seat)}</span>
       </div>
       <svg
         class="plan"

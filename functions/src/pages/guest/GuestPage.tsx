@@ -2,12 +2,6 @@
 /** @jsxImportSource preact */
 import {getGuestStatus, isReplyPending} from '@foyer/domain/guestView';
 import {buildGuestPageUrl} from '@foyer/domain/links';
-import {
-  CalendarPlus,
-  Download,
-  Map as MapIcon,
-  MessageCircle,
-} from 'lucide-preact';
 import {Document} from '../components/Document';
 import {EventDescription, EventDetails} from '../components/EventDetails';
 import {Notice} from '../components/Notice';
@@ -24,6 +18,7 @@ import {
   RegistrationSummary,
   ReplyPrompt,
 } from './ReplySection';
+import {Shortcuts} from './Shortcuts';
 import {TicketCard} from './TicketCard';
 
 export type GuestPageFeedback = {
@@ -31,39 +26,6 @@ export type GuestPageFeedback = {
   replyForm?: FormState;
   messageForm?: FormState;
 };
-
-function Shortcuts({
-  data: {guest, floorPlan},
-  pagePath,
-}: {
-  data: GuestPageData;
-  pagePath: string;
-}) {
-  return (
-    <nav class="actions" aria-label="Shortcuts">
-      {floorPlan && (
-        <a href="#seat">
-          <MapIcon size={22} />
-          Find my seat
-        </a>
-      )}
-      {guest?.ticketCode && (
-        <a href={`${pagePath}/ticket.png`}>
-          <Download size={22} />
-          Save ticket
-        </a>
-      )}
-      <a href={`${pagePath}/calendar.ics`}>
-        <CalendarPlus size={22} />
-        Add to calendar
-      </a>
-      <a href="#compose">
-        <MessageCircle size={22} />
-        Message host
-      </a>
-    </nav>
-  );
-}
 
 export function GuestPage({
   data,

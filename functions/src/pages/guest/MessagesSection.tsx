@@ -89,8 +89,8 @@ export function MessagesSection({
         <FormFailure form={form} />
         {thread !== null && thread.guestUnread > 0 && !hasLaterMessages && (
           <Form action={`${pagePath}#compose`} intent="markRead">
-            <button class="button outlined">
-              <CheckCheck size={20} />
+            <button class="link">
+              <CheckCheck size={16} />
               Mark as read
             </button>
           </Form>

@@ -1,12 +1,7 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
-import {isReplyPending} from '@foyer/domain/guestView';
+import {isReplyPending, summarizeParty} from '@foyer/domain/guestView';
 import type {Event, Guest} from '@foyer/domain/model';
-import {
-  formatPartyAnswers,
-  getActiveQuestions,
-  getPersonNames,
-} from '@foyer/domain/questions';
 import type {ComponentChildren} from 'preact';
 import {Form} from '../forms/Fields';
 import type {FormState} from '../forms/formState';
@@ -32,7 +27,7 @@ function ConfirmedAction({
 }: ConfirmedActionProps) {
   return (
     <details>
-      <summary class="link">{summary}</summary>
+      <summary class="link danger-link">{summary}</summary>
       <Form action={pagePath} intent={intent}>
         <p class="secondary">{children}</p>
         <button class="button destructive">{label}</button>
@@ -66,10 +61,8 @@ function DeclineAction({guest, pagePath}: Props) {
     <ConfirmedAction
       pagePath={pagePath}
       intent="decline"
-      summary="I can’t come"
-      label={
-        isInvitation ? 'Decline the invitation' : 'Cancel my registration'
-      }>
+      summary={isInvitation ? 'I can’t make it' : 'Cancel registration'}
+      label={isInvitation ? 'Decline the invitation' : 'Yes, cancel'}>
       We’ll tell the host and give up your{' '}
       {guest.partySize > 1 ? 'party’s places' : 'place'}.
       {guest.ticketCode && ' Your ticket will stop working.'} You can come back
@@ -86,7 +79,7 @@ export function ReplyPrompt(props: Props) {
       <h2>{isInvitation ? 'Can you come?' : 'Changed your plans?'}</h2>
       <ReplyForm
         {...props}
-        label={isInvitation ? 'Yes, count me in' : 'I can come after all'}
+        label={isInvitation ? 'I’m coming' : 'I can come after all'}
       />
       {isInvitation && <DeclineAction {...props} />}
     </section>
@@ -95,44 +88,36 @@ export function ReplyPrompt(props: Props) {
 
 export function RegistrationSummary(props: Props) {
   const {event, guest, form} = props;
-  const questions = getActiveQuestions(event.questions);
-  const entries = [
-    {
-      caption: guest.partySize > 1 ? 'Your party' : 'Name',
-      value: getPersonNames(guest).join(', '),
-    },
-    ...questions.map(question => ({
-      caption: question.label,
-      value: formatPartyAnswers(question, guest) || 'Not answered',
-    })),
-  ];
+  const rows = summarizeParty(event.questions, guest);
+  const isEditable = guest.checkedInAt === null;
+  const hasDetails = rows.length > 0 || Object.keys(form.errors).length > 0;
   return (
-    <section class="card stack">
-      <h2>Your registration</h2>
-      <dl class="answers">
-        {entries.map(({caption, value}) => (
-          <div>
-            <dt>
-              <small>{caption}</small>
-            </dt>
-            <dd>{value}</dd>
-          </div>
-        ))}
-      </dl>
-      {guest.checkedInAt === null && (
-        <div>
-          {(questions.length > 0 ||
-            guest.partySize > 1 ||
-            Object.keys(form.errors).length > 0) && (
-            <details open={form.statusCode !== 200}>
+    <>
+      {hasDetails && (
+        <section class="card stack">
+          <h2>Your details</h2>
+          <dl class="answers">
+            {rows.map(({caption, lines}) => (
+              <div>
+                <dt>
+                  <small>{caption}</small>
+                </dt>
+                {lines.map(line => (
+                  <dd>{line}</dd>
+                ))}
+              </div>
+            ))}
+          </dl>
+          {isEditable && (
+            <details class="divided" open={form.statusCode !== 200}>
               <summary class="link">Change my details</summary>
               <ReplyForm {...props} label="Save changes" />
             </details>
           )}
-          <DeclineAction {...props} />
-        </div>
+        </section>
       )}
-    </section>
+      {isEditable && <DeclineAction {...props} />}
+    </>
   );
 }
 

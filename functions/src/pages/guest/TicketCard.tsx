@@ -1,93 +1,68 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
-import {getTicketFields, type GuestStatus} from '@foyer/domain/guestView';
-import {formatPartyName} from '@foyer/domain/model';
-import {formatDateTime} from '@foyer/domain/time';
 import {
-  Armchair,
+  formatEventByline,
+  getTicketFields,
+  GUEST_STATUS_TONES,
+  isLongTicketValue,
+  type GuestStatus,
+} from '@foyer/domain/guestView';
+import {formatPartyName} from '@foyer/domain/model';
+import {
   CalendarCheck,
   CalendarX,
-  Check,
+  CircleCheck,
+  Clock,
   Hourglass,
   MailOpen,
   Ticket,
 } from 'lucide-preact';
+import {formatTimeAndVenue} from '../components/EventDetails';
 import {Hero} from '../components/Hero';
-import {Outcome} from '../components/Notice';
+import {Outcome} from '../components/Outcome';
 import type {GuestPageData} from './readGuestPage';
-
-/** A longer value, such as "Head table", is set in the smaller type of a name. */
-const MAX_LARGE_VALUE_LENGTH = 5;
 
 const STATUS_ICONS = {
   waitlisted: Hourglass,
   invited: MailOpen,
   notComing: CalendarX,
-  awaitingTicket: Armchair,
+  awaitingTicket: Clock,
   ticketed: Ticket,
-  checkedIn: Check,
+  checkedIn: CircleCheck,
   ended: CalendarCheck,
 };
 
-function TicketField({
-  caption,
-  value,
-  isText,
-}: {
-  caption: string;
-  value: string;
-  isText: boolean;
-}) {
-  return (
-    <div>
-      <dt class="caption secondary">{caption}</dt>
-      <dd class={isText ? 'text' : undefined}>{value}</dd>
-    </div>
-  );
-}
+type Props = {data: GuestPageData; status: GuestStatus};
 
-export function TicketCard({
-  data,
-  status,
-}: {
-  data: GuestPageData;
-  status: GuestStatus;
-}) {
-  const {event, registrant, guest, ticketSvg, waitlistPosition} = data;
-  const fields = guest?.ticketCode ? getTicketFields(guest) : [];
-  const isTicketIcon =
-    status.state === 'awaitingTicket' && event.seatingMode === 'open';
+export function TicketCard({data, status}: Props) {
+  const {event, registrant, guest, waitlistPosition} = data;
+  const ticketSvg = status.state === 'ended' ? null : data.ticketSvg;
+  const fields = guest && ticketSvg ? getTicketFields(guest) : [];
+  if (waitlistPosition !== null) {
+    fields.push({caption: 'In line', value: `#${waitlistPosition}`});
+  }
   return (
     <article class="card ticket">
       <Hero event={event}>
+        {!ticketSvg && <p class="caption">{formatEventByline(event)}</p>}
         <h1 dir="auto">{event.title}</h1>
-        <p>
-          {[formatDateTime(event.startAt, event.timeZone), event.venueName]
-            .filter(Boolean)
-            .join(' · ')}
-        </p>
+        <p class="summary">{formatTimeAndVenue(event)}</p>
       </Hero>
       <dl>
-        <TicketField
-          caption="Guest"
-          value={formatPartyName(registrant)}
-          isText
-        />
-        {fields.map(field => (
-          <TicketField
-            {...field}
-            isText={field.value.length > MAX_LARGE_VALUE_LENGTH}
-          />
+        <div>
+          <dt class="caption secondary">Guest</dt>
+          <dd class="text">{formatPartyName(registrant)}</dd>
+        </div>
+        {fields.map(({caption, value}) => (
+          <div>
+            <dt class="caption secondary">{caption}</dt>
+            <dd class={isLongTicketValue(value) ? 'text' : undefined}>
+              {value}
+            </dd>
+          </div>
         ))}
-        {waitlistPosition && (
-          <TicketField
-            caption="In line"
-            value={`#${waitlistPosition}`}
-            isText={false}
-          />
-        )}
       </dl>
-      {ticketSvg && status.state !== 'ended' ? (
+      {ticketSvg ? (
         <div class="outcome">
           <div
             class="qr-code"
@@ -96,13 +71,16 @@ export function TicketCard({
             dangerouslySetInnerHTML={{__html: ticketSvg}}
           />
           <p
-            class={status.state === 'checkedIn' ? 'chip success' : 'secondary'}>
+            class={
+              status.state === 'checkedIn' ? 'chip success-tone' : 'secondary'
+            }>
             {status.message}
           </p>
         </div>
       ) : (
         <Outcome
-          icon={isTicketIcon ? Ticket : STATUS_ICONS[status.state]}
+          icon={STATUS_ICONS[status.state]}
+          tone={GUEST_STATUS_TONES[status.state]}
           title={status.title}>
           {status.message}
         </Outcome>

@@ -18,7 +18,7 @@ import {
   MailCheck,
   Users,
 } from 'lucide-preact';
-import {Outcome} from '../components/Notice';
+import {Outcome} from '../components/Outcome';
 import {Form, FormFailure, TextField} from '../forms/Fields';
 import {createFormState, type FormState} from '../forms/formState';
 import {useBasePath} from '../pageUrls';
@@ -100,7 +100,7 @@ export function ConfirmationCard({event, status, email}: ConfirmationProps) {
   );
   if (status === 'waitlisted') {
     return (
-      <Outcome icon={Hourglass} title="You’re on the waitlist">
+      <Outcome icon={Hourglass} tone="info" title="You’re on the waitlist">
         {emailNote} We’ll write again as soon as there’s room.
       </Outcome>
     );

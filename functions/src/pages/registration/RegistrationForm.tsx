@@ -39,7 +39,7 @@ function RegistrationNotice(props: Props) {
   }
   if (needsCompanionStep(view.event, form.values)) {
     return (
-      <Notice tone="neutral" title="One more step">
+      <Notice tone="info" title="One more step">
         Tell us about the people coming with you below, then send the form
         again.
       </Notice>
@@ -51,7 +51,7 @@ function RegistrationNotice(props: Props) {
   ) {
     const {title, message} = REGISTRATION_NOTICES.waitlist;
     return (
-      <Notice tone="neutral" title={title}>
+      <Notice tone="info" title={title}>
         {message}
       </Notice>
     );
@@ -84,10 +84,10 @@ export function RegistrationForm(props: Props) {
 
   return (
     <>
-      <div class="row">
-        <h2 class="grow">{isWaitlistOnly ? 'Waitlist' : 'Registration'}</h2>
+      <div class="row heading-row">
+        <h2>{isWaitlistOnly ? 'Waitlist' : 'Registration'}</h2>
         {remainingCapacityLabel && (
-          <span class="chip">{remainingCapacityLabel}</span>
+          <span class="chip brand-tone">{remainingCapacityLabel}</span>
         )}
       </div>
       <RegistrationNotice {...props} />

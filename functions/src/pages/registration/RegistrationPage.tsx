@@ -2,23 +2,21 @@
 /** @jsxImportSource preact */
 import {formatEventByline, type PublicEvent} from '@foyer/domain/guestView';
 import {buildRegistrationUrl} from '@foyer/domain/links';
-import {formatDateTime} from '@foyer/domain/time';
 import type {ComponentChildren} from 'preact';
 import {useContext} from 'preact/hooks';
 import {Document} from '../components/Document';
-import {EventDescription, EventDetails} from '../components/EventDetails';
+import {
+  EventDescription,
+  EventDetails,
+  formatTimeAndVenue,
+} from '../components/EventDetails';
 import {Hero} from '../components/Hero';
 import {PublicBaseUrlContext} from '../pageUrls';
 import {buildPreviewImageUrl, PREVIEW_IMAGE_SIZE} from '../previewImageUrl';
 
 function LinkPreviewTags({event}: {event: PublicEvent}) {
   const publicBaseUrl = useContext(PublicBaseUrlContext);
-  const summary = [
-    formatDateTime(event.startAt, event.timeZone),
-    event.venueName,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const summary = formatTimeAndVenue(event);
   return (
     <>
       <meta name="description" content={summary} />

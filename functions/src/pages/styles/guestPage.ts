@@ -1,23 +1,26 @@
 export const guestPageStyles = `
-.ticket{padding:0;overflow:hidden}
+.ticket{--notch:var(--border);padding:0;overflow:hidden}
 .ticket .hero{min-height:168px;padding-top:56px}
-.ticket h1{font-size:1.5rem}
-.ticket .hero.long-title h1{font-size:1.25rem}
-.ticket dl{position:relative;display:flex;gap:24px;padding:16px 20px;border-bottom:2px dashed var(--border)}
-.ticket dl:before,.ticket dl:after{content:"";position:absolute;bottom:-13px;left:-12px;width:24px;height:24px;background:var(--border);border-radius:50%}
+.ticket h1{font-size:min(1.5rem,36px)}
+.ticket .hero.long-title h1{font-size:min(1.125rem,28px)}
+.ticket .summary{font-size:.875rem}
+.ticket dl{position:relative;display:flex;flex-wrap:wrap;gap:8px min(24px,5vw);padding:16px min(20px,5vw);border-bottom:2px dashed var(--border)}
+.ticket dl:before,.ticket dl:after{content:"";position:absolute;bottom:-13px;left:-12px;width:24px;height:24px;background:var(--notch);border-radius:50%}
 .ticket dl:after{left:auto;right:-12px}
-.ticket dl>div{max-width:45%}
-.ticket dl>:first-child{flex:1 1 40%;max-width:none}
-.ticket dt{white-space:nowrap}
+.ticket dl>:first-child{flex-grow:1}
 .ticket dd{font-size:1.75rem;font-weight:700;line-height:2.125rem;letter-spacing:-.02em}
 .ticket dd.text{padding-top:6px;font-size:1.125rem;line-height:1.3}
-.ticket .outcome{padding:24px 20px}
+.ticket .outcome{padding:20px}
 .qr-code{width:264px;max-width:100%;border-radius:16px;overflow:hidden}
 .qr-code svg{display:block}
-.actions{display:flex;gap:8px}
-.actions a{display:grid;flex:1;align-content:start;justify-items:center;gap:4px;padding:12px 4px 10px;background:var(--surface);border:1px solid var(--border);border-radius:16px;font-size:.75rem;font-weight:600;line-height:1.3;text-align:center;overflow-wrap:normal}
+.actions{display:flex;flex-wrap:wrap;gap:8px}
+.actions a{position:relative;display:grid;flex:1 1 4rem;align-content:start;justify-items:center;gap:4px;padding:12px 4px 10px;background:var(--surface);border:1px solid var(--border);border-radius:16px;font-size:.75rem;font-weight:600;line-height:1.3;text-align:center;overflow-wrap:normal}
 .actions svg,.file>svg:first-child{color:var(--brandText)}
 .actions a:hover,.actions a:active,.file:hover,.file:active{background:var(--brandTint)}
+.unread-count{position:absolute;top:4px;right:4px;min-width:20px;padding:0 5px;background:var(--refused);border-radius:10px;color:var(--onDark);font-size:12px;line-height:20px}
+button.link{align-self:start;margin-block:-8px;padding:0 4px;background:none;border:0;font-family:inherit}
+.danger-link{color:var(--dangerText)}
+.card>details.divided:last-child{margin-top:0;padding-top:8px;border-top:1px solid var(--border)}
 section{scroll-margin-top:20px}
 section.stack{gap:12px}
 .list{display:grid;gap:8px;padding:0;list-style:none}
@@ -34,7 +37,8 @@ section.stack{gap:12px}
 .bubble.own{justify-self:end;background:var(--brandTint);border-radius:18px 18px 4px}
 .bubble small{font-size:.75rem}
 #compose{scroll-margin-top:50vh}
-.answers{display:grid;gap:8px}
+.answers{display:grid;gap:12px}
+@media (prefers-color-scheme:dark){.ticket{--notch:var(--background)}}
 @media (min-width:900px){
 .guest-columns{grid-template:auto/420px 1fr;padding-top:8px}
 }

@@ -1,11 +1,5 @@
 import {isEventEnded} from '../events/status';
-import {
-  formatSeatNumbers,
-  splitTableLabel,
-  type Event,
-  type Guest,
-  type WaitlistEntry,
-} from '../model';
+import type {Event, Guest, WaitlistEntry} from '../model';
 import {formatTime} from '../time';
 
 /** Whoever an access token or a linked account stands for. */
@@ -24,6 +18,16 @@ export type GuestStatus = {
   title: string;
   message: string;
 };
+
+export const GUEST_STATUS_TONES = {
+  waitlisted: 'info',
+  invited: 'brand',
+  notComing: 'neutral',
+  awaitingTicket: 'brand',
+  ticketed: 'success',
+  checkedIn: 'success',
+  ended: 'neutral',
+} as const satisfies Record<GuestStatus['state'], string>;
 
 export function isGuest(registrant: Registrant): registrant is Guest {
   return 'replyStatus' in registrant;
@@ -100,21 +104,4 @@ export function getGuestStatus(
         message:
           'You’re on the list. Your ticket appears here once the host has given you a seat.',
       };
-}
-
-/** The captioned values printed beside the guest's name: table and seats, or the party size without assigned seats. */
-export function getTicketFields({
-  seat,
-  partySize,
-}: Pick<Guest, 'seat' | 'partySize'>): {caption: string; value: string}[] {
-  if (seat === null) {
-    return [{caption: 'Admits', value: `${partySize}`}];
-  }
-  return [
-    splitTableLabel(seat.tableLabel),
-    {
-      caption: seat.seatIndexes.length === 1 ? 'Seat' : 'Seats',
-      value: formatSeatNumbers(seat.seatIndexes),
-    },
-  ];
 }

@@ -1,2 +1,4 @@
 export * from './guestStatus';
+export * from './partySummary';
 export * from './registrationView';
+export * from './ticketLayout';

@@ -15,9 +15,4 @@ export const guestViewOperations = {
     input: z.object({eventId: idSchema, guestId: idSchema}),
     output: z.custom<{position: number | null}>(),
   },
-  getCalendarFile: {
-    access: 'member',
-    input: z.object({eventId: idSchema}),
-    output: z.custom<{fileName: string; mimeType: string; content: string}>(),
-  },
 } satisfies OperationContracts;

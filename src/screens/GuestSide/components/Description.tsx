@@ -10,7 +10,7 @@ export function Description({text}: {text: string}) {
     text.length > MAX_UNCOLLAPSED_LENGTH,
   );
   return isCollapsed ? (
-    <Stack gap="none">
+    <Stack gap="none" align="flex-start">
       <Text numberOfLines={COLLAPSED_LINE_COUNT}>{text}</Text>
       <Button
         label="Read more"

@@ -1,8 +1,9 @@
 import type {PublicEvent} from '@foyer/domain/guestView';
 import {formatDate, formatTimeRange} from '@foyer/domain/time';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {
   DateTile,
   Icon,
@@ -11,30 +12,72 @@ import {
   Text,
   Tile,
   Touchable,
+  useTheme,
   useToast,
 } from '../../../components';
 import {useDevice} from '../../../services';
 import {Description} from './Description';
 
-function DetailRow({
-  tile,
-  title,
-  subtitle,
-}: {
+const MIN_VENUE_WIDTH = 180;
+const MIN_VENUE_WITH_ADDRESS_WIDTH = 280;
+
+type DetailRowProps = {
   tile: ReactNode;
   title: string;
   subtitle: string;
-}) {
+  titleIcon?: ReactNode;
+};
+
+function DetailRow({tile, title, subtitle, titleIcon}: DetailRowProps) {
   return (
     <Row>
       {tile}
       <Stack gap="none" isFlexible>
-        <Text variant="bodyStrong">{title}</Text>
+        <Row gap="xs">
+          <Text variant="bodyStrong" style={styles.title}>
+            {title}
+          </Text>
+          {titleIcon}
+        </Row>
         <Text variant="small" colour="textSecondary">
           {subtitle}
         </Text>
       </Stack>
     </Row>
+  );
+}
+
+function VenueRow({venueName, venueAddress}: PublicEvent) {
+  const {links} = useDevice();
+  const {sizes} = useTheme();
+  const {fontScale} = useWindowDimensions();
+  const toast = useToast();
+  const mapQuery = venueAddress ?? venueName;
+  const addressLine = venueName && venueAddress;
+  const minWidth = addressLine ? MIN_VENUE_WITH_ADDRESS_WIDTH : MIN_VENUE_WIDTH;
+  const openMaps = () =>
+    links
+      .openMaps(mapQuery)
+      .catch(() => toast.showError('No maps app is installed.'));
+  return (
+    <Touchable
+      role="link"
+      accessibilityHint="Opens in maps"
+      onPress={openMaps}
+      style={[styles.venue, {flexBasis: minWidth * fontScale}]}>
+      <DetailRow
+        tile={
+          <Tile>
+            <Icon icon={MapPin} colour="brandText" />
+          </Tile>
+        }
+        title={venueName || mapQuery}
+        titleIcon={
+          <Icon icon={ArrowUpRight} colour="brandText" size={sizes.iconSmall} />
+        }
+        subtitle={addressLine || 'Open in maps'}
+      />
+    </Touchable>
   );
 }
 
@@ -46,15 +89,8 @@ type Props = {
 
 /** The date, the venue and the description. */
 export function EventDetails({event, chip}: Props) {
-  const {links} = useDevice();
-  const toast = useToast();
   const {startAt, timeZone, venueName, venueAddress, description} = event;
-  const mapQuery = venueAddress ?? venueName;
-  const openMaps = () =>
-    links
-      .openMaps(mapQuery)
-      .catch(() => toast.showError('No maps app is installed.'));
-
+  const hasVenue = !!(venueName || venueAddress);
   return (
     <Stack>
       <DetailRow
@@ -62,25 +98,9 @@ export function EventDetails({event, chip}: Props) {
         title={formatDate(startAt, timeZone)}
         subtitle={formatTimeRange(event)}
       />
-      {(mapQuery !== '' || !!chip) && (
+      {(hasVenue || !!chip) && (
         <Row gap="sm" canWrap>
-          {mapQuery !== '' && (
-            <Touchable role="link" onPress={openMaps} style={styles.venue}>
-              <DetailRow
-                tile={
-                  <Tile>
-                    <Icon icon={MapPin} colour="brandText" />
-                  </Tile>
-                }
-                title={venueName || mapQuery}
-                subtitle={
-                  venueName && venueAddress
-                    ? `${venueAddress}\nOpen in maps`
-                    : 'Open in maps'
-                }
-              />
-            </Touchable>
-          )}
+          {hasVenue && <VenueRow {...event} />}
           {chip}
         </Row>
       )}
@@ -89,4 +109,7 @@ export function EventDetails({event, chip}: Props) {
   );
 }
 
-const styles = StyleSheet.create({venue: {flexGrow: 1, flexBasis: 200}});
+const styles = StyleSheet.create({
+  venue: {flexGrow: 1, flexShrink: 1},
+  title: {flexShrink: 1},
+});

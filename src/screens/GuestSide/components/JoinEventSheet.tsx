@@ -38,7 +38,7 @@ export function JoinEventSheet({onClose}: {onClose: () => void}) {
     <Sheet
       isVisible
       title="Join an event"
-      subtitle="Use the link or QR code from the host."
+      subtitle="Use the host’s link or QR code."
       onClose={onClose}>
       <Stack gap="lg">
         <TextField

@@ -1,8 +1,4 @@
-import {
-  formatPartyAnswers,
-  getActiveQuestions,
-  getPersonNames,
-} from '@foyer/domain/questions';
+import {summarizeParty} from '@foyer/domain/guestView';
 import {Button, Card, Section, Stack, Text} from '../../../components';
 import type {Registration} from '../../../store/ticketsSlice';
 
@@ -12,18 +8,7 @@ export function PartySection({
   registrant,
   onEdit,
 }: Registration & {onEdit: (() => void) | null}) {
-  const rows = getActiveQuestions(event.questions).map(question => ({
-    key: question.id,
-    caption: question.label,
-    text: formatPartyAnswers(question, registrant) || 'No answer',
-  }));
-  if (registrant.partySize > 1) {
-    rows.unshift({
-      key: 'party',
-      caption: `Party of ${registrant.partySize}`,
-      text: getPersonNames(registrant).join(', '),
-    });
-  }
+  const rows = summarizeParty(event.questions, registrant);
   if (rows.length === 0) {
     return null;
   }
@@ -42,12 +27,12 @@ export function PartySection({
         )
       }>
       <Card>
-        {rows.map(({key, caption, text}) => (
-          <Stack key={key} gap="none">
+        {rows.map(({caption, lines}, index) => (
+          <Stack key={index} gap="none">
             <Text variant="small" colour="textSecondary">
               {caption}
             </Text>
-            <Text>{text}</Text>
+            <Text>{lines.join('\n')}</Text>
           </Stack>
         ))}
       </Card>

@@ -1,6 +1,7 @@
 import {isReplyPending} from '@foyer/domain/guestView';
 import {getActiveQuestions} from '@foyer/domain/questions';
-import {Button, useToast} from '../../../components';
+import {StyleSheet} from 'react-native';
+import {Button, Row, useToast} from '../../../components';
 import {useOperation} from '../../../hooks/useOperation';
 import {useAppNavigation} from '../../../navigation/routes';
 import type {Registration} from '../../../store/ticketsSlice';
@@ -13,7 +14,6 @@ export function ReplyButtons({event, registrant}: Registration) {
   const setReply = useOperation('setReply');
   const declineButtonProps = useCancelRegistration(registrant);
   const params = {eventId: event.id, guestId: registrant.id};
-  const isPending = isReplyPending(registrant);
 
   function confirmAttendance() {
     if (
@@ -31,16 +31,27 @@ export function ReplyButtons({event, registrant}: Registration) {
     }
   }
 
+  const confirmButtonProps = {
+    isLoading: setReply.isPending,
+    onPress: confirmAttendance,
+  };
+  if (!isReplyPending(registrant)) {
+    return <Button {...confirmButtonProps} label="I can come after all" />;
+  }
   return (
-    <>
+    <Row gap="sm" align="stretch" canWrap>
       <Button
-        label={isPending ? 'I’m coming' : 'I can come after all'}
-        isLoading={setReply.isPending}
-        onPress={confirmAttendance}
+        {...declineButtonProps}
+        variant="secondary"
+        style={styles.button}
       />
-      {isPending && (
-        <Button {...declineButtonProps} variant="text" size="small" />
-      )}
-    </>
+      <Button
+        {...confirmButtonProps}
+        label="I’m coming"
+        style={styles.button}
+      />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({button: {flexGrow: 1, flexShrink: 1}});

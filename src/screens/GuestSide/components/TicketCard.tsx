@@ -1,3 +1,9 @@
+import {
+  formatEventByline,
+  isLongTicketValue,
+  isLongTitle,
+  type TicketField,
+} from '@foyer/domain/guestView';
 import {formatPartyName} from '@foyer/domain/model';
 import type {ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
@@ -9,6 +15,7 @@ import {
   Row,
   Stack,
   Text,
+  useIsCompact,
   useTheme,
 } from '../../../components';
 import type {Registration} from '../../../store/ticketsSlice';
@@ -16,21 +23,18 @@ import type {Registration} from '../../../store/ticketsSlice';
 const COVER_HEIGHT = 132;
 const MIN_NAME_WIDTH = 110;
 const NOTCH_SIZE = 24;
-const MAX_LARGE_VALUE_LENGTH = 7;
-
-type Field = {caption: string; value: string};
 
 type Props = Registration & {
   now: number;
   /** Captioned values beside the guest's name. */
-  fields: Field[];
+  fields: TicketField[];
   /** Shown below the perforation. */
   children: ReactNode;
 };
 
-function TicketField({caption, value}: Field) {
+function CaptionedValue({caption, value}: TicketField) {
   const styles = useStyles();
-  const isLarge = value.length <= MAX_LARGE_VALUE_LENGTH;
+  const isLarge = !isLongTicketValue(value);
   return (
     <Stack
       gap={isLarge ? 'none' : 'xs'}
@@ -72,15 +76,27 @@ function Perforation() {
 
 export function TicketCard({event, registrant, now, fields, children}: Props) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const {fontScale} = useWindowDimensions();
+  // A taller cover would move the QR code off a small screen.
+  const maxLineCount = fields.length === 0 ? undefined : 2;
   const guestFieldStyle = {flexGrow: 1, flexBasis: MIN_NAME_WIDTH * fontScale};
   return (
     <View style={styles.card}>
       <EventCover event={event} minHeight={COVER_HEIGHT}>
-        <Text role="heading" variant="title" colour="onDark" numberOfLines={3}>
+        {fields.length === 0 && (
+          <Text variant="overline" colour="onDark">
+            {formatEventByline(event)}
+          </Text>
+        )}
+        <Text
+          role="heading"
+          variant={isLongTitle(event.title) ? 'subheading' : 'title'}
+          colour="onDark"
+          numberOfLines={maxLineCount}>
           {event.title}
         </Text>
-        <Text variant="small" colour="onDark" numberOfLines={2}>
+        <Text variant="small" colour="onDark" numberOfLines={maxLineCount}>
           {formatEventSummary(event, now)}
         </Text>
       </EventCover>
@@ -91,9 +107,13 @@ export function TicketCard({event, registrant, now, fields, children}: Props) {
           </Text>
           <Text variant="subheading">{formatPartyName(registrant)}</Text>
         </Stack>
-        <Row gap="lg" align="flex-start" canWrap style={styles.shrinking}>
+        <Row
+          gap={isCompact ? 'lg' : 'xxl'}
+          align="flex-start"
+          canWrap
+          style={styles.values}>
           {fields.map(field => (
-            <TicketField key={field.caption} {...field} />
+            <CaptionedValue key={field.caption} {...field} />
           ))}
         </Row>
       </Row>
@@ -105,24 +125,27 @@ export function TicketCard({event, registrant, now, fields, children}: Props) {
   );
 }
 
-const useStyles = createThemedStyles(({colours, radii, shadows, spacing}) => ({
-  card: {
-    borderRadius: radii.sheet,
-    backgroundColor: colours.surface,
-    overflow: 'hidden',
-    boxShadow: shadows.card,
-  },
-  fields: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.lg,
-  },
-  shrinking: {flexShrink: 1},
-  perforation: {marginHorizontal: -NOTCH_SIZE / 2},
-  notch: {
-    width: NOTCH_SIZE,
-    height: NOTCH_SIZE,
-    borderRadius: radii.full,
-    backgroundColor: colours.surfaceMuted,
-  },
-  body: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
-}));
+const useStyles = createThemedStyles(
+  ({colours, isDark, radii, shadows, spacing}) => ({
+    card: {
+      borderRadius: radii.sheet,
+      backgroundColor: colours.surface,
+      overflow: 'hidden',
+      boxShadow: shadows.card,
+    },
+    fields: {
+      paddingHorizontal: spacing.lg,
+      paddingTop: spacing.lg,
+    },
+    shrinking: {flexShrink: 1},
+    values: {flexShrink: 1, rowGap: spacing.sm},
+    perforation: {marginHorizontal: -NOTCH_SIZE / 2},
+    notch: {
+      width: NOTCH_SIZE,
+      height: NOTCH_SIZE,
+      borderRadius: radii.full,
+      backgroundColor: isDark ? colours.background : colours.surfaceMuted,
+    },
+    body: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+  }),
+);

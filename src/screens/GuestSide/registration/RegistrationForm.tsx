@@ -12,7 +12,13 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useMemo, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {createRequestId} from '../../../api/requests';
-import {Button, Chip, FormTextField, Notice, Stack} from '../../../components';
+import {
+  Button,
+  Chip,
+  Divider,
+  FormTextField,
+  Notice,
+} from '../../../components';
 import {useDiscardWarning} from '../../../hooks/useDiscardWarning';
 import {useOperation} from '../../../hooks/useOperation';
 import {useSession} from '../../../hooks/useSession';
@@ -73,7 +79,7 @@ export function RegistrationForm({view, onSubmit, onRegistered}: Props) {
   });
 
   const footer = (
-    <Stack gap="sm">
+    <>
       {failure && (
         <RefusalNotice
           {...failure}
@@ -81,13 +87,12 @@ export function RegistrationForm({view, onSubmit, onRegistered}: Props) {
           canJoinWaitlist={event.waitlistEnabled}
         />
       )}
-
       <Button
         label={joinWaitlist ? 'Join the waitlist' : 'Register'}
         isLoading={registerGuest.isPending}
         onPress={submitForm}
       />
-    </Stack>
+    </>
   );
 
   return (
@@ -98,6 +103,7 @@ export function RegistrationForm({view, onSubmit, onRegistered}: Props) {
           remainingCapacity && <Chip tone="brand" label={remainingCapacity} />
         }
       />
+      {event.description !== '' && <Divider />}
       {view.state === 'waitlist' && (
         <Notice {...REGISTRATION_NOTICES.waitlist} />
       )}

@@ -1,8 +1,10 @@
-import {formatEventByline, type PublicEvent} from '@foyer/domain/guestView';
+import {
+  formatEventByline,
+  isLongTitle,
+  type PublicEvent,
+} from '@foyer/domain/guestView';
 import type {ReactNode} from 'react';
 import {EventCover, Screen, Text} from '../../../components';
-
-const MAX_LARGE_TITLE_LENGTH = 48;
 
 type Props = {event: PublicEvent; footer?: ReactNode; children: ReactNode};
 
@@ -14,9 +16,7 @@ export function RegistrationLayout({event, footer, children}: Props) {
       </Text>
       <Text
         role="heading"
-        variant={
-          event.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'display'
-        }
+        variant={isLongTitle(event.title) ? 'heading' : 'display'}
         colour="onDark">
         {event.title}
       </Text>

@@ -1,20 +1,21 @@
-import type {GuestStatus} from '@foyer/domain/guestView';
+import type {LucideIcon} from 'lucide-react-native';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles, Stack, Text, useTheme} from '../../../components';
-import {STATUS_APPEARANCES} from './StatusChip';
+import type {Tone} from '../../../theme';
 
-/** Takes the QR code's position on a card that has no ticket. */
-export function TicketStatus({
-  status,
-  children,
-}: {
-  status: GuestStatus;
+type Props = {
+  icon: LucideIcon;
+  tone: Tone;
+  title: string;
+  message: string;
   children?: ReactNode;
-}) {
+};
+
+/** A centred icon, heading and explanation that replace a form or a QR code. */
+export function Outcome({icon: Glyph, tone, title, message, children}: Props) {
   const {tones, sizes} = useTheme();
   const styles = useStyles();
-  const {icon: Glyph, tone} = STATUS_APPEARANCES[status.state];
   return (
     <Stack gap="sm" align="center" style={styles.container}>
       <View
@@ -22,11 +23,11 @@ export function TicketStatus({
         style={[styles.badge, {backgroundColor: tones[tone].tint}]}>
         <Glyph color={tones[tone].text} size={sizes.iconLarge} />
       </View>
-      <Text variant="heading" align="center" aria-live="polite">
-        {status.title}
+      <Text role="heading" variant="heading" align="center" aria-live="polite">
+        {title}
       </Text>
       <Text variant="small" colour="textSecondary" align="center">
-        {status.message}
+        {message}
       </Text>
       {children}
     </Stack>
