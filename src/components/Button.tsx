@@ -85,7 +85,11 @@ const useStyles = createThemedStyles(({colours, radii, sizes, spacing}) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
-  regular: {minHeight: sizes.button, borderRadius: radii.button},
+  regular: {
+    minHeight: sizes.button,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.button,
+  },
   small: {
     minHeight: sizes.touchTarget,
     borderRadius: radii.full,

@@ -31,8 +31,14 @@ export function Checkbox({
       aria-checked={value}
       disabled={isDisabled}
       onPress={() => onChange(role === 'radio' || !value)}
-      style={styles.row}>
-      <View style={[styles.control, styles[role], value && styles.checked]}>
+      style={[styles.row, isDisabled && styles.disabledRow]}>
+      <View
+        style={[
+          styles.control,
+          styles[role],
+          value && styles.checked,
+          isDisabled && styles.disabledControl,
+        ]}>
         {value && <Icon icon={Check} colour="onBrand" size={sizes.iconSmall} />}
       </View>
       <LabelBlock label={label} description={description} />
@@ -40,22 +46,27 @@ export function Checkbox({
   );
 }
 
-const useStyles = createThemedStyles(({colours, radii, sizes, spacing}) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.touchTarget,
-  },
-  control: {
-    width: sizes.iconLarge,
-    height: sizes.iconLarge,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1.5,
-    borderColor: colours.inputBorder,
-  },
-  checkbox: {borderRadius: radii.chip},
-  radio: {borderRadius: radii.full},
-  checked: {backgroundColor: colours.brand, borderColor: colours.brand},
-}));
+const useStyles = createThemedStyles(
+  ({colours, opacities, radii, sizes, spacing}) => ({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      minHeight: sizes.touchTarget,
+    },
+    // A read-only choice must stay readable, so only its control is dimmed.
+    disabledRow: {opacity: 1},
+    disabledControl: {opacity: opacities.disabled},
+    control: {
+      width: sizes.iconLarge,
+      height: sizes.iconLarge,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: 1.5,
+      borderColor: colours.inputBorder,
+    },
+    checkbox: {borderRadius: radii.chip},
+    radio: {borderRadius: radii.full},
+    checked: {backgroundColor: colours.brand, borderColor: colours.brand},
+  }),
+);

@@ -1,17 +1,6 @@
 import {formatDate} from '@foyer/domain/time';
-import type {ReactNode} from 'react';
-import {View} from 'react-native';
-import {createThemedStyles} from '../theme';
 import {Text} from './Text';
-
-/** A small square surface, for an icon beside a line of details. */
-export function Tile({children}: {children: ReactNode}) {
-  return (
-    <View aria-hidden style={useStyles().tile}>
-      {children}
-    </View>
-  );
-}
+import {Tile} from './Tile';
 
 /** The month and day of `time`. Screen readers skip it, so state the date beside it too. */
 export function DateTile({time, timeZone}: {time: number; timeZone: string}) {
@@ -26,16 +15,3 @@ export function DateTile({time, timeZone}: {time: number; timeZone: string}) {
     </Tile>
   );
 }
-
-const useStyles = createThemedStyles(({colours, radii, sizes}) => ({
-  tile: {
-    width: sizes.button,
-    height: sizes.button,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderColor: colours.border,
-    borderRadius: radii.tile,
-    backgroundColor: colours.surface,
-  },
-}));

@@ -29,7 +29,8 @@ export function EmptyState({
   secondaryAction,
 }: Props) {
   const styles = useStyles();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const {height, fontScale} = useWindowDimensions();
+  const isShortWindow = height / fontScale < SHORT_WINDOW_HEIGHT;
   return (
     <Stack gap="gutter" justify="center" style={styles.container}>
       <Stack gap="sm" align="center">

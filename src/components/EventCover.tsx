@@ -47,7 +47,7 @@ export function EventCover({
     styles.hero,
     {
       minHeight: insets.top + HERO_HEIGHT,
-      paddingTop: insets.top + sizes.header,
+      paddingTop: insets.top + sizes.header + spacing.sm,
       // Aligns the title with the content column on a tablet.
       paddingHorizontal:
         spacing.gutter + Math.max(0, width - sizes.maxContentWidth) / 2,

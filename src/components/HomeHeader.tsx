@@ -36,7 +36,7 @@ export function HomeHeader({greeting, title, actions}: Props) {
           role="heading"
           variant={isCompact ? 'heading' : 'display'}
           colour="onBrand"
-          maxFontSizeMultiplier={1.2}>
+          maxFontSizeMultiplier={isCompact ? 1.4 : 1.2}>
           {title}
         </Text>
       </Stack>

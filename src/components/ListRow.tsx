@@ -39,11 +39,12 @@ export function ListRow({
   accessibilityLabel,
 }: Props) {
   const styles = useStyles();
-  const lineCountFactor = useIsLargeText() ? 2 : 1;
+  const isLargeText = useIsLargeText();
+  const lineCountFactor = isLargeText ? 2 : 1;
   const hasChevron = onPress && trailing === undefined && !actions;
   const content = (
     <>
-      {icon && (
+      {icon && !isLargeText && (
         <Icon icon={icon} colour={isDestructive ? 'dangerText' : 'brandText'} />
       )}
       {leading}

@@ -10,6 +10,7 @@ import {createThemedStyles, useTheme, type Tone} from '../theme';
 import {Row, Stack} from './Stack';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {useIsLargeText} from './useIsLargeText';
 
 export const TONE_ICONS: Record<Tone, LucideIcon> = {
   neutral: Info,
@@ -41,14 +42,17 @@ export function Notice({
 }: Props) {
   const {tones, sizes} = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const {text, tint} = tones[tone];
   const Glyph = icon ?? TONE_ICONS[tone];
   const actions = [action, secondaryAction].filter(item => item !== undefined);
   return (
     <Row align="flex-start" style={[styles.notice, {backgroundColor: tint}]}>
-      <View aria-hidden>
-        <Glyph color={text} size={sizes.icon} />
-      </View>
+      {!isLargeText && (
+        <View aria-hidden>
+          <Glyph color={text} size={sizes.icon} />
+        </View>
+      )}
       <Stack gap="none" isFlexible>
         {!!title && <Text variant="label">{title}</Text>}
         <Text
@@ -116,5 +120,6 @@ const useStyles = createThemedStyles(({radii, sizes, spacing}) => ({
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: spacing.sm,
   },
 }));

@@ -55,7 +55,8 @@ export function OptionSheet<Value>({
                   : undefined
               }
               leading={
-                hasColours && (
+                hasColours &&
+                !icon && (
                   <View
                     style={[
                       styles.dot,
@@ -86,6 +87,7 @@ const useStyles = createThemedStyles(({colours, radii, sizes, spacing}) => ({
   dot: {
     width: sizes.iconSmall,
     height: sizes.iconSmall,
+    margin: (sizes.icon - sizes.iconSmall) / 2,
     borderRadius: radii.full,
   },
   emptyDot: {borderWidth: 1, borderColor: colours.inputBorder},

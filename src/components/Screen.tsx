@@ -1,9 +1,10 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useState, type ReactNode} from 'react';
-import {ScrollView, StatusBar, View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {useLayoutEffect, useState, type ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, useTheme} from '../theme';
 import {KeyboardAvoidingArea} from './KeyboardAvoidingArea';
+import {ScreenFooter} from './ScreenFooter';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 
 const HERO_COLLAPSE_OFFSET = 32;
@@ -37,14 +38,22 @@ export function Screen({
   const {isDark, spacing} = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const [isScrolled, setIsScrolled] = useState(false);
   const isOverHero = !!hero && !isScrolled;
   const themeBarStyle = isDark ? 'light-content' : 'dark-content';
   const heroBarStyle = isOverHero
     ? (statusBarStyle ?? 'light-content')
     : themeBarStyle;
+  const barStyle = hero ? heroBarStyle : (statusBarStyle ?? themeBarStyle);
   const bottomInset = footer ? 0 : insets.bottom;
+
+  // React Native's StatusBar uses an API that has no effect from iOS 27.
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      statusBarStyle: barStyle === 'light-content' ? 'light' : 'dark',
+    });
+  }, [navigation, barStyle]);
 
   return (
     <KeyboardAvoidingArea
@@ -52,15 +61,13 @@ export function Screen({
         styles.screen,
         {paddingLeft: insets.left, paddingRight: insets.right},
       ]}>
-      {/* The most recently mounted StatusBar applies, even on a covered screen. */}
-      {isFocused && (
-        <StatusBar
-          barStyle={hero ? heroBarStyle : (statusBarStyle ?? themeBarStyle)}
-        />
-      )}
-      <View style={!!hero && styles.floatingHeader}>
+      <View style={[styles.header, !!hero && styles.floatingHeader]}>
         {header === undefined ? (
-          <ScreenHeader {...headerProps} isTransparent={isOverHero} />
+          <ScreenHeader
+            {...headerProps}
+            isTransparent={isOverHero}
+            hasDivider={isScrolled && layout === 'scroll'}
+          />
         ) : (
           header
         )}
@@ -97,10 +104,9 @@ export function Screen({
       )}
       {layout === 'bleed' && <View style={styles.bleed}>{children}</View>}
       {!!footer && (
-        <View
-          style={[styles.footer, {paddingBottom: insets.bottom + spacing.md}]}>
+        <ScreenFooter>
           <View style={[styles.column, styles.footerColumn]}>{footer}</View>
-        </View>
+        </ScreenFooter>
       )}
     </KeyboardAvoidingArea>
   );
@@ -108,12 +114,12 @@ export function Screen({
 
 const useStyles = createThemedStyles(({colours, sizes, spacing}) => ({
   screen: {flex: 1, backgroundColor: colours.background},
+  header: {zIndex: 1},
   floatingHeader: {
     position: 'absolute',
     top: 0,
     left: 0,
     right: 0,
-    zIndex: 1,
     pointerEvents: 'box-none',
   },
   column: {
@@ -126,11 +132,5 @@ const useStyles = createThemedStyles(({colours, sizes, spacing}) => ({
   scrollContent: {flexGrow: 1},
   fixed: {flex: 1, paddingTop: spacing.xs},
   bleed: {flex: 1},
-  footer: {
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colours.border,
-    backgroundColor: colours.surface,
-  },
   footerColumn: {gap: spacing.sm},
 }));

@@ -1,6 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
+import {
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles, useTheme} from '../theme';
@@ -23,19 +27,24 @@ export function ScreenHeader({
   actions,
   onBack,
   isTransparent,
-}: ScreenHeaderProps & {isTransparent: boolean}) {
+  hasDivider,
+}: ScreenHeaderProps & {isTransparent: boolean; hasDivider: boolean}) {
   const {sizes} = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
-  // Read once: canGoBack() is also true for a root screen while another screen covers it.
-  const [canGoBack] = useState(() => navigation.canGoBack());
-  const hasBackButton = canGoBack || onBack !== undefined;
+  const {key} = useRoute();
+  // canGoBack() describes the top of the stack, and is stale while a sign-out replaces the stack.
+  const isRootScreen = useNavigationState(
+    state => state.routes[0]?.key === key,
+  );
+  const hasBackButton = !isRootScreen || onBack !== undefined;
   return (
     <View
       style={[
         styles.header,
         !isTransparent && styles.opaque,
+        hasDivider && styles.divided,
         {paddingTop: insets.top},
       ]}>
       {(hasBackButton || title !== undefined) && (
@@ -86,5 +95,10 @@ export function ScreenHeader({
 const useStyles = createThemedStyles(({colours, sizes, spacing}) => ({
   header: {pointerEvents: 'box-none'},
   opaque: {backgroundColor: colours.background},
-  bar: {minHeight: sizes.header, paddingHorizontal: spacing.gutter},
+  divided: {boxShadow: `0 1px 0 ${colours.border}`},
+  bar: {
+    minHeight: sizes.header,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+  },
 }));

@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
 import {createThemedStyles} from '../theme';
 import {Row, Stack} from './Stack';
 import {Text} from './Text';
@@ -22,12 +21,7 @@ export function Section({title, action, children}: Props) {
   );
 }
 
-export function Divider() {
-  return <View style={useStyles().divider} />;
-}
-
-const useStyles = createThemedStyles(({colours, spacing}) => ({
+const useStyles = createThemedStyles(({spacing}) => ({
   section: {marginTop: spacing.sm},
   title: {flex: 1},
-  divider: {height: 1, backgroundColor: colours.border},
 }));

@@ -1,6 +1,6 @@
 import type {DimensionValue} from 'react-native';
 import {View} from 'react-native';
-import {useTheme} from '../theme';
+import {createThemedStyles, useTheme} from '../theme';
 import {Stack} from './Stack';
 
 type Props = {height: number; width?: DimensionValue; radius?: number};
@@ -20,6 +20,17 @@ export function Skeleton({height, width, radius}: Props) {
   );
 }
 
+/** A card with placeholders for a title and a subtitle at its bottom. */
+export function SkeletonCard({height}: {height: number}) {
+  const {spacing} = useTheme();
+  return (
+    <Stack gap="sm" justify="flex-end" style={[useStyles().card, {height}]}>
+      <Skeleton height={spacing.lg} width="55%" />
+      <Skeleton height={spacing.md} width="35%" />
+    </Stack>
+  );
+}
+
 /** Placeholder rows that fade towards the bottom, announced as "Loading". */
 export function SkeletonList({
   rowCount = 6,
@@ -32,9 +43,20 @@ export function SkeletonList({
     <Stack accessible role="progressbar" aria-label="Loading">
       {Array.from({length: rowCount}, (_, index) => (
         <View key={index} style={{opacity: 1 - (index / rowCount) * 0.8}}>
-          <Skeleton height={rowHeight} />
+          <SkeletonCard height={rowHeight} />
         </View>
       ))}
     </Stack>
   );
 }
+
+const useStyles = createThemedStyles(({colours, radii, spacing}) => ({
+  card: {
+    overflow: 'hidden',
+    padding: spacing.lg,
+    borderWidth: 1,
+    borderColor: colours.border,
+    borderRadius: radii.row,
+    backgroundColor: colours.surface,
+  },
+}));

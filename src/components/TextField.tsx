@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import {useState, type Ref} from 'react';
+import {useState, type ReactNode, type Ref} from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {useTheme} from '../theme';
 import {Field, useFieldStyles, type FieldProps} from './Field';
@@ -28,6 +28,8 @@ const INPUT_PRESETS = {
 export type TextFieldProps = FieldProps &
   Omit<TextInputProps, 'style'> & {
     kind?: keyof typeof INPUT_PRESETS;
+    /** An `IconButton` at the end of the box. */
+    trailing?: ReactNode;
     ref?: Ref<TextInput>;
   };
 
@@ -36,6 +38,7 @@ export function TextField({
   hint,
   error,
   kind = 'text',
+  trailing,
   onFocus,
   onBlur,
   ...inputProps
@@ -59,6 +62,8 @@ export function TextField({
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colours.textSecondary}
+          // With its own scrolling, a multiline input stays under the keyboard on iOS.
+          scrollEnabled={!inputProps.multiline}
           secureTextEntry={kind === 'password' && !isRevealed}
           {...INPUT_PRESETS[kind]}
           {...inputProps}
@@ -80,11 +85,12 @@ export function TextField({
             onPress={() => setIsRevealed(!isRevealed)}
           />
         )}
+        {trailing}
       </View>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  multiline: {minHeight: 104, maxHeight: 220, textAlignVertical: 'top'},
+  multiline: {minHeight: 104, textAlignVertical: 'top'},
 });

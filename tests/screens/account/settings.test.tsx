@@ -10,7 +10,7 @@ import {
 } from '../../support';
 import {fillFields, press} from '../../support/interactions';
 import {renderApp} from '../../support/renderApp';
-import {openScanner, scan} from '../door/doorScreen';
+import {openScanner, scanCode} from '../door/doorScreen';
 
 const backend = setUpTestBackend();
 
@@ -85,13 +85,23 @@ it('returns to Welcome after sign-out', async () => {
   await waitFor(() => expect(app.getRouteName()).toBe('Welcome'));
 });
 
+it('leaves no back button on Welcome after sign-out', async () => {
+  await openSettings(await createHost(backend));
+
+  await press('Sign out');
+  await press('Sign out');
+  await screen.findByText('I’m hosting');
+
+  expect(screen.queryByRole('button', {name: 'Back'})).toBeNull();
+});
+
 it('warns about unsynced check-ins before sign-out', async () => {
   const host = await createHost(backend);
   const event = await createPublishedEvent(host);
   const guest = await addTicketedGuest(host, event);
   const app = await openScanner(host, event);
   await app.setNetwork('offline');
-  await scan(app, guest);
+  await scanCode(app, guest);
   await screen.findByText('Ana Ribeiro');
   await app.navigate('Settings');
 

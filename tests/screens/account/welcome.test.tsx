@@ -28,6 +28,27 @@ async function submitSignUp(email) {
   await press('Create account');
 }
 
+describe('an error outside every screen', () => {
+  // React logs each error that a boundary catches.
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  it('replaces the navigator, which "Try again" renders anew', async () => {
+    const app = await renderApp(backend);
+    const {subscribeToPress} = app.device.notifications;
+    app.device.notifications.subscribeToPress = () => {
+      throw new Error('subscribeToPress failed');
+    };
+    await submitSignIn(await createHost(backend));
+    await screen.findByText('Something went wrong');
+    app.device.notifications.subscribeToPress = subscribeToPress;
+
+    await press('Try again');
+
+    expect(await screen.findByText('No events yet')).toBeOnTheScreen();
+  });
+});
+
 describe('sign-up', () => {
   it('opens Guest Home for the guest role', async () => {
     const app = await renderApp(backend);
