@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {
   createThemedStyles,
@@ -18,7 +19,7 @@ type Props = {
 };
 
 /** A status label. Not pressable: see `FilterChip`. */
-export function Chip({
+export const Chip = memo(function ChipContent({
   label,
   tone = 'neutral',
   colour,
@@ -43,7 +44,7 @@ export function Chip({
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({radii, spacing}) => ({
   chip: {

@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {createThemedStyles, type ColourName} from '../theme';
 import {Badge} from './Badge';
@@ -23,7 +24,7 @@ type Props = {
   isDisabled?: boolean;
 };
 
-export function IconButton({
+export const IconButton = memo(function IconButtonContent({
   icon,
   label,
   onPress,
@@ -44,7 +45,7 @@ export function IconButton({
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(({colours, radii, sizes, spacing}) => ({
   button: {

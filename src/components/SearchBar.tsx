@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import {useCallback} from 'react';
 import {TextInput, View} from 'react-native';
 import {createThemedStyles, useTheme} from '../theme';
 import {useFieldStyles} from './Field';
@@ -19,6 +20,8 @@ export function SearchBar({label = 'Search', ...inputProps}: Props) {
   const {colours, scheme} = useTheme();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
+  const {onChangeText} = inputProps;
+  const clearText = useCallback(() => onChangeText(''), [onChangeText]);
   return (
     <View style={[fieldStyles.box, styles.bar]}>
       <Icon icon={Search} colour="textSecondary" />
@@ -39,7 +42,7 @@ export function SearchBar({label = 'Search', ...inputProps}: Props) {
           icon={X}
           label="Clear"
           variant="plain"
-          onPress={() => inputProps.onChangeText('')}
+          onPress={clearText}
         />
       )}
     </View>

@@ -1,5 +1,5 @@
 import {Text as NativeText, type TextProps} from 'react-native';
-import {useTheme, type ColourName, type TextVariant} from '../theme';
+import {createThemedStyles, type ColourName, type TextVariant} from '../theme';
 
 const MAX_FONT_SCALE = 2;
 /** Headings grow less than body text, as the system's own do. */
@@ -25,17 +25,27 @@ export function Text({
   style,
   ...textProps
 }: Props) {
-  const {typography, colours} = useTheme();
+  const variantStyle = useVariantStyles()[variant];
+  const colourStyle = useColourStyles()[colour];
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxFontScale(typography[variant].fontSize)}
+      maxFontSizeMultiplier={getMaxFontScale(variantStyle.fontSize)}
       {...textProps}
       style={[
-        typography[variant],
-        {color: colours[colour], textAlign: align},
+        variantStyle,
+        colourStyle,
+        align && {textAlign: align},
         isTabular && {fontVariant: ['tabular-nums']},
         style,
       ]}
     />
   );
 }
+
+const useVariantStyles = createThemedStyles(({typography}) => typography);
+
+const useColourStyles = createThemedStyles(({colours}) =>
+  Object.fromEntries(
+    Object.entries(colours).map(([name, color]) => [name, {color}]),
+  ),
+);

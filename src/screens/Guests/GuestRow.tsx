@@ -6,13 +6,15 @@ import {
   Avatar,
   Chip,
   Icon,
-  Stack,
   Text,
   Touchable,
   useIsCompact,
   getMaxLineCount,
 } from '../../components';
 import {createThemedStyles, type Tone} from '../../theme';
+
+/** The avatar with the row's padding, border and margin. */
+export const MIN_GUEST_ROW_HEIGHT = 74;
 
 type Props = {
   guest: Guest;
@@ -58,7 +60,7 @@ export const GuestRow = memo(function GuestRowContent({
       ) : (
         <Avatar name={guest.name} colour={colour} />
       )}
-      <Stack gap="none" isFlexible>
+      <View style={styles.labels}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {formatPartyName(guest)}
         </Text>
@@ -73,8 +75,8 @@ export const GuestRow = memo(function GuestRowContent({
         {isCompact && statusChip && (
           <View style={styles.stackedStatus}>{statusChip}</View>
         )}
-      </Stack>
-      {!isCompact && statusChip && <View>{statusChip}</View>}
+      </View>
+      {!isCompact && statusChip}
     </Touchable>
   );
 });
@@ -97,6 +99,7 @@ const useStyles = createThemedStyles(
       borderColor: colours.brandText,
       backgroundColor: colours.brandTint,
     },
+    labels: {flex: 1},
     stackedStatus: {alignItems: 'flex-start', marginTop: spacing.xs},
     selector: {
       width: sizes.avatar,

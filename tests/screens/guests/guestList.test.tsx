@@ -1,5 +1,7 @@
 import {paths} from '@foyer/domain/model';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {getTicketPayload} from '../../door/doorFixtures';
+import {startHeadlessPhone} from '../../door/startHeadlessPhone';
 import {
   addGuest,
   addGuests,
@@ -58,6 +60,23 @@ describe('the guest list', () => {
     await fillFields({'Search guests': 'MUNOZ ines'});
 
     await expectRows(['Inés Muñoz']);
+  });
+
+  it('renders only the changed row when another phone checks a guest in', async () => {
+    const {host, event, guests} = await openList({seatingMode: 'open'});
+    const otherPhone = await startHeadlessPhone(host, event.id);
+    // Rendering a row again gives its text a new props object.
+    const readRowProps = () =>
+      guests.map(({name}) => screen.getByText(name).props);
+    const previousProps = readRowProps();
+
+    await otherPhone.commands.scanTicket(getTicketPayload(guests[1]));
+    await screen.findByText('Checked in');
+    await otherPhone.stop();
+
+    expect(
+      readRowProps().map((props, index) => props !== previousProps[index]),
+    ).toEqual([false, true, false]);
   });
 
   it('combines the category and seat filters', async () => {

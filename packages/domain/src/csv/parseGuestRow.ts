@@ -23,7 +23,7 @@ function quoteValue(value: string): string {
 }
 
 function normalizeSpacing(text: string): string {
-  return text.replace(/\s+/g, ' ');
+  return text.replace(/\s{2,}|[^\S ]/g, ' ');
 }
 
 function findValidEmail(emails: string[]): string | null {

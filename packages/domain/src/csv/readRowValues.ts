@@ -161,6 +161,10 @@ export function readRowValues(
       (values[resolveContactField(field, value)] ??= []).push(value);
     }
   }
+  const {companionNames, unnamedCompanionCount} = readCompanions(
+    cells,
+    columns,
+  );
   return {
     name:
       values.name?.[0] ??
@@ -175,6 +179,7 @@ export function readRowValues(
     household: values.household?.[0] ?? null,
     partySizes: values.partySize ?? [],
     attendanceAnswers: values.attendance ?? [],
-    ...readCompanions(cells, columns),
+    companionNames,
+    unnamedCompanionCount,
   };
 }

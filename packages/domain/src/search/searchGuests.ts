@@ -35,11 +35,11 @@ function buildSearchTexts({
   companionNames = [],
 }: SearchableGuest) {
   const names = [name, ...companionNames].join(' ');
-  const nameText = ` ${normalizeWords(`${names} ${transliterateText(names)}`)}`;
+  const nameText = normalizeWords(` ${names} ${transliterateText(names)}`);
   const phoneDigits = phone?.replace(/\D/g, '') ?? '';
   return {
     nameText,
-    fullText: `${nameText} ${normalizeWords(email ?? '')} ${phoneDigits}`,
+    fullText: [nameText, normalizeWords(email ?? ''), phoneDigits].join(' '),
   };
 }
 

@@ -4,13 +4,13 @@ import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {
   Button,
+  ButtonRow,
   Card,
   EmptyState,
   Screen,
   Stack,
   Text,
 } from '../../../components';
-import {ButtonRow} from '../ButtonRow';
 import {CountTiles} from './CountTiles';
 import type {ImportOutcome, UnimportedRow} from './importOutcome';
 import {LimitNotices} from './LimitNotices';

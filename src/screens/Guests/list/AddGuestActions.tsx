@@ -1,9 +1,8 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import {memo} from 'react';
-import {EmptyState, useIsCompact} from '../../../components';
+import {ButtonRow, EmptyState, useIsCompact} from '../../../components';
 import {useAppNavigation} from '../../../navigation/routes';
-import {ButtonRow} from '../ButtonRow';
 
 type Props = {eventId: string};
 

@@ -2,7 +2,6 @@ import type {Guest} from '@foyer/domain/model';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {
   useCallback,
-  useDeferredValue,
   useEffect,
   useMemo,
   useRef,
@@ -14,12 +13,10 @@ import {GuestRow} from '../GuestRow';
 import type {GuestData} from '../useGuestData';
 import {FilterBar} from './FilterBar';
 import type {GuestSearch} from './useGuestSearch';
+import {useListedGuests} from './useListedGuests';
 
 // Search results replace the rows, so the list must not follow the row that was on top.
 const SCROLL_ANCHORING = {disabled: true};
-
-// Each keystroke renders every row within this distance of the viewport.
-const DRAW_DISTANCE = 120;
 
 function getGuestId(guest: Guest): string {
   return guest.id;
@@ -43,15 +40,16 @@ export function GuestList({
   onPress,
   onLongPress,
 }: Props) {
-  const {query, filters, clearSearch} = search;
-  // The typed character appears first, and the next keystroke can interrupt the rows' render.
-  const matches = useDeferredValue(search.matches);
+  const {query, filters, matches, clearSearch} = search;
+  const {listedGuests, handleListLayout} = useListedGuests(matches, query);
   const listRef = useRef<FlashListRef<Guest>>(null);
   const {seatingMode} = event;
   const {categories, seatsByGuestId} = roster;
 
   useEffect(() => {
-    listRef.current?.scrollToOffset({offset: 0, animated: false});
+    if (listRef.current?.getAbsoluteLastScrollOffset()) {
+      listRef.current.scrollToOffset({offset: 0, animated: false});
+    }
   }, [query, filters]);
 
   const renderGuest = useCallback(
@@ -111,9 +109,9 @@ export function GuestList({
       />
       <FlashList
         ref={listRef}
-        data={matches}
+        data={listedGuests}
         keyExtractor={getGuestId}
-        drawDistance={DRAW_DISTANCE}
+        onLayout={handleListLayout}
         renderItem={renderGuest}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"

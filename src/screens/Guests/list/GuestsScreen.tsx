@@ -44,6 +44,7 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
   const openedGuest =
     guestId === undefined ? undefined : data?.roster.guestsById.get(guestId);
   const isFiltered = search.matches.length < guests.length;
+  const isSearching = isFiltered || search.query !== '' || isKeyboardVisible;
   const startSelection = useCallback(() => selectGuests([]), [selectGuests]);
   const shortcuts = useMemo(
     () => <ListShortcuts eventId={eventId} guests={guests} />,
@@ -96,9 +97,7 @@ export function GuestsScreen({route, navigation}: ScreenProps<'Guests'>) {
         {...guestData}
         search={search}
         selectedIds={selectedIds}
-        header={
-          isReadOnly || isFiltered || isKeyboardVisible ? null : shortcuts
-        }
+        header={isReadOnly || isSearching ? null : shortcuts}
         onPress={selectedIds ? toggleGuest : openGuest}
         onLongPress={isReadOnly ? undefined : toggleGuest}
       />

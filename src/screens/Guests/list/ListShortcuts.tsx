@@ -4,11 +4,10 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Mail from 'lucide-react-native/icons/mail';
 import {useMemo} from 'react';
 import {View} from 'react-native';
-import {createThemedStyles} from '../../../components';
+import {ButtonRow, createThemedStyles} from '../../../components';
 import {getResourceData} from '../../../hooks/resource';
 import {useDocument} from '../../../hooks/useSubscription';
 import {useAppNavigation} from '../../../navigation/routes';
-import {ButtonRow} from '../ButtonRow';
 
 const BUTTON_PROPS = {variant: 'tinted', size: 'small'} as const;
 

@@ -1,6 +1,6 @@
 import type {Guest} from '@foyer/domain/model';
 import {useState} from 'react';
-import {ButtonRow} from '../ButtonRow';
+import {ButtonRow} from '../../../components';
 import {CategoryPicker} from '../categories/CategoryPicker';
 import {useBulkActions} from '../useBulkActions';
 import type {GuestData} from '../useGuestData';

@@ -4,10 +4,9 @@ import {formatDateTime} from '@foyer/domain/time';
 import Armchair from 'lucide-react-native/icons/armchair';
 import Mail from 'lucide-react-native/icons/mail';
 import Share from 'lucide-react-native/icons/share';
-import {useToast} from '../../../components';
+import {ButtonRow, useToast} from '../../../components';
 import {useOperation} from '../../../hooks/useOperation';
 import {useBackend, useDevice} from '../../../services';
-import {ButtonRow} from '../ButtonRow';
 
 const BUTTON_PROPS = {variant: 'tinted', size: 'small'} as const;
 
