@@ -1,4 +1,4 @@
-import {navigationRef} from './navigationRef';
+import {openRoute} from './openRoute';
 
 /** A notification document, or the data of a pressed push. */
 type NotificationTarget = {
@@ -15,18 +15,18 @@ export function openNotification({
   guestId,
 }: NotificationTarget): void {
   if (!eventId || !guestId || type === 'eventCancelled') {
-    navigationRef.navigate('Notifications');
+    openRoute('Notifications', undefined);
   } else if (type === 'message') {
-    navigationRef.navigate('Thread', {
+    openRoute('Thread', {
       eventId,
       guestId,
       role: recipientRole === 'host' ? 'host' : 'guest',
     });
   } else if (recipientRole !== 'host') {
-    navigationRef.navigate('GuestEvent', {eventId, guestId});
+    openRoute('GuestEvent', {eventId, guestId});
   } else if (type === 'waitlist') {
-    navigationRef.navigate('Waitlist', {eventId});
+    openRoute('Waitlist', {eventId});
   } else {
-    navigationRef.navigate('Guests', {eventId, guestId});
+    openRoute('Guests', {eventId, guestId});
   }
 }

@@ -1,7 +1,7 @@
 import {parseLink} from '@foyer/domain/links';
 import {useEffect, useRef} from 'react';
 import {useDevice} from '../services';
-import {navigationRef} from './navigationRef';
+import {openRoute} from './openRoute';
 
 /** Opens incoming links. Call it once the navigator is ready. */
 export function useLinkNavigation(isSignedIn: boolean): void {
@@ -13,12 +13,12 @@ export function useLinkNavigation(isSignedIn: boolean): void {
     function openLink(url: string | null) {
       const link = parseLink(url ?? '');
       if (link?.type === 'registration') {
-        navigationRef.navigate('Registration', {slug: link.slug});
+        openRoute('Registration', {slug: link.slug});
       } else if (link?.type === 'guestPage') {
         signedOutAccessToken.current = isSignedInRef.current
           ? null
           : link.accessToken;
-        navigationRef.navigate('GuestLink', {accessToken: link.accessToken});
+        openRoute('GuestLink', {accessToken: link.accessToken});
       }
     }
     links.getInitialUrl().then(openLink);
@@ -31,9 +31,7 @@ export function useLinkNavigation(isSignedIn: boolean): void {
     const accessToken = signedOutAccessToken.current;
     if (isSignedIn && accessToken !== null) {
       signedOutAccessToken.current = null;
-      const timer = setTimeout(() =>
-        navigationRef.navigate('GuestLink', {accessToken}),
-      );
+      const timer = setTimeout(() => openRoute('GuestLink', {accessToken}));
       return () => clearTimeout(timer);
     }
   }, [isSignedIn]);
