@@ -5,7 +5,6 @@ import {
   limit,
   orderBy,
   query,
-  updateDoc,
   where,
   writeBatch,
 } from 'firebase/firestore';
@@ -18,6 +17,7 @@ import {
 } from './subscriptions';
 
 const RECENT_NOTIFICATION_COUNT = 50;
+const PUSH_FILTER = where('channel', '==', 'push');
 
 export function subscribeToRecentNotifications(
   {firestore}: Backend,
@@ -28,7 +28,7 @@ export function subscribeToRecentNotifications(
     query(
       collection(firestore, collections.notifications()),
       where('userId', '==', userId),
-      where('channel', '==', 'push'),
+      PUSH_FILTER,
       orderBy('createdAt', 'desc'),
       limit(RECENT_NOTIFICATION_COUNT),
     ),
@@ -45,33 +45,37 @@ export function subscribeToQueuedPushes(
     query(
       collection(firestore, collections.notifications()),
       where('userId', '==', userId),
-      where('channel', '==', 'push'),
+      PUSH_FILTER,
       where('status', '==', 'queued'),
     ),
     observer,
   );
 }
 
-export function markNotificationDelivered(
-  {firestore}: Backend,
-  notificationId: string,
-): Promise<void> {
-  return awaitRequest(
-    updateDoc(doc(firestore, paths.notification(notificationId)), {
-      deliveredAt: Date.now(),
-    }),
-  );
-}
-
-export function markNotificationsRead(
+function setTimestamps(
   {firestore}: Backend,
   notificationIds: string[],
+  field: 'deliveredAt' | 'readAt',
 ): Promise<void> {
   const batch = writeBatch(firestore);
   for (const notificationId of notificationIds) {
     batch.update(doc(firestore, paths.notification(notificationId)), {
-      readAt: Date.now(),
+      [field]: Date.now(),
     });
   }
   return awaitRequest(batch.commit());
+}
+
+export function markNotificationDelivered(
+  backend: Backend,
+  notificationId: string,
+): Promise<void> {
+  return setTimestamps(backend, [notificationId], 'deliveredAt');
+}
+
+export function markNotificationsRead(
+  backend: Backend,
+  notificationIds: string[],
+): Promise<void> {
+  return setTimestamps(backend, notificationIds, 'readAt');
 }

@@ -5,6 +5,9 @@ export type Resource<T> =
   | {status: 'error'; error: unknown; retry: () => void}
   | {status: 'ready'; data: T};
 
+export const LOADING = {status: 'loading'} as const;
+export const OFFLINE = {status: 'offline'} as const;
+
 export function getResourceData<T>(resource: Resource<T>): T | null {
   return resource.status === 'ready' ? resource.data : null;
 }

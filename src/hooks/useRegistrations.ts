@@ -1,37 +1,32 @@
 import {paths} from '@foyer/domain/model';
 import {isRefusal} from '@foyer/domain/refusals';
-import {useCallback} from 'react';
 import {subscribeToGuestAccounts} from '../api/guestAccounts';
 import {useAppSelector} from '../store/hooks';
 import {selectRegistrations, type Registration} from '../store/ticketsSlice';
-import type {Resource} from './resource';
+import {LOADING, OFFLINE, type Resource} from './resource';
+import {useFirstLoad} from './useFirstLoad';
 import {useIsOnline} from './useIsOnline';
 import {useSession} from './useSession';
-import {useDocument, useSubscription, type Subscribe} from './useSubscription';
+import {useDocument} from './useSubscription';
 
 /** The account's registrations by start time, from the persisted store. */
 export function useRegistrations(): Resource<Registration[]> {
   const registrations = useAppSelector(selectRegistrations);
   const linkedEvents = useAppSelector(state => state.tickets.linkedEvents);
-  const userId = useSession().account?.userId ?? '';
   const isOnline = useIsOnline();
-  // Until the store is filled, sharing its listener's query exposes the offline and error states.
-  const subscribe = useCallback<Subscribe<unknown>>(
-    (backend, observer) => subscribeToGuestAccounts(backend, userId, observer),
-    [userId],
-  );
-  const firstLoad = useSubscription(
-    linkedEvents === null && userId ? subscribe : null,
+  const firstLoad = useFirstLoad(
+    subscribeToGuestAccounts,
+    linkedEvents !== null,
   );
 
   if (linkedEvents === null) {
-    return firstLoad.status === 'ready' ? {status: 'loading'} : firstLoad;
+    return firstLoad;
   }
   const expectsRegistration = Object.values(linkedEvents).some(
     ({event, guestIds}) => event !== 'deleted' && guestIds.length > 0,
   );
   if (registrations.length === 0 && expectsRegistration) {
-    return isOnline ? {status: 'loading'} : {status: 'offline'};
+    return isOnline ? LOADING : OFFLINE;
   }
   return {status: 'ready', data: registrations};
 }
@@ -69,5 +64,5 @@ export function useRegistration(
   if (account.status === 'error' || account.status === 'offline') {
     return account;
   }
-  return isOnline ? {status: 'loading'} : {status: 'offline'};
+  return isOnline ? LOADING : OFFLINE;
 }

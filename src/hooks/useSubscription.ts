@@ -8,7 +8,7 @@ import {
   type Unsubscribe,
 } from '../api/subscriptions';
 import {useBackend} from '../services';
-import type {Resource} from './resource';
+import {LOADING, OFFLINE, type Resource} from './resource';
 import {useIsOnline} from './useIsOnline';
 
 export type Subscribe<T> = (
@@ -16,8 +16,6 @@ export type Subscribe<T> = (
   observer: Observer<T>,
 ) => Unsubscribe;
 
-const LOADING = {status: 'loading'} as const;
-const OFFLINE = {status: 'offline'} as const;
 /** A query is stale at once if another listener has cached some of its documents, even with a working connection. */
 const STALE_TIMEOUT_MS = 3000;
 
