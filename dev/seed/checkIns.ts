@@ -1,22 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {collections, type Guest} from '@foyer/domain/model';
-import {collection, getDocs} from 'firebase/firestore';
+import type {Guest} from '@foyer/domain/model';
 import {commitCheckIns, refreshFirstCheckIn} from '../../src/api/checkIns';
 import type {Backend} from '../../src/api/backend';
 
 const TRANSACTION_SIZE = 20;
 
 type Arrival = {guest: Guest; scannedAt: number; deviceName: string};
-
-export async function readGuests(
-  {firestore}: Backend,
-  eventId: string,
-): Promise<Guest[]> {
-  const snapshot = await getDocs(
-    collection(firestore, collections.guests(eventId)),
-  );
-  return snapshot.docs.map(document => document.data() as Guest);
-}
 
 /** Checks guests in with the transactions that the host's phone uses. */
 export async function checkInGuests(

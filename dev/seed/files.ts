@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import {uploadFile} from '../uploadFile';
 import type {SeedContext} from './context';
 
-async function upload(
+async function uploadAsHost(
   {settings, host}: SeedContext,
   file: Parameters<typeof uploadFile>[2],
 ) {
@@ -24,7 +24,7 @@ export async function uploadDocument(
   const document = new PDFDocument({size: 'A5'});
   document.fontSize(22).text(title).moveDown().fontSize(12);
   document.text(lines.join('\n'), {lineGap: 8}).end();
-  await upload(context, {
+  await uploadAsHost(context, {
     eventId,
     name: `${title}.pdf`,
     bytes: await buffer(document),
@@ -41,5 +41,5 @@ export async function uploadBanner(
     .resize(1600, 900)
     .jpeg()
     .toBuffer();
-  await upload(context, {eventId, bytes});
+  await uploadAsHost(context, {eventId, bytes});
 }

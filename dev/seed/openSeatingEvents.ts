@@ -2,15 +2,12 @@ import {randomUUID} from 'node:crypto';
 import {paths} from '@foyer/domain/model';
 import {HOUR_MS, MINUTE_MS} from '@foyer/domain/time';
 import {requestJson} from '../fetchOrThrow';
-import {checkInGuests, readGuests} from './checkIns';
-import {
-  getLocalTime,
-  publishEvent,
-  type SeedContext,
-  type SeedDetails,
-} from './context';
+import {checkInGuests} from './checkIns';
+import type {SeedContext} from './context';
+import {getLocalTime, publishEvent, type SeedDetails} from './events';
 import {uploadBanner, uploadDocument} from './files';
 import {buildPerson} from './people';
+import {readGuests} from './readGuests';
 
 async function publishWithGuests(
   context: SeedContext,
@@ -81,7 +78,7 @@ export async function seedEndedBirthday(context: SeedContext) {
   };
   const event = await publishWithGuests(context, details, 24);
   const {eventId} = event;
-  const guests = await readGuests(context.hostClient, eventId);
+  const guests = await readGuests(context, eventId);
   await checkInGuests(
     context.hostClient,
     eventId,

@@ -2,16 +2,17 @@ import {randomUUID} from 'node:crypto';
 import type {Guest, Role} from '@foyer/domain/model';
 import {HOUR_MS, MINUTE_MS} from '@foyer/domain/time';
 import {createOperationCaller} from '../operationClient';
-import {checkInGuests, readGuests} from './checkIns';
+import {checkInGuests} from './checkIns';
+import type {SeedContext} from './context';
 import {
   completeDetails,
   publishEvent,
-  type SeedContext,
   type SeedDetails,
   type SeededEvent,
-} from './context';
+} from './events';
 import {uploadDocument} from './files';
 import {buildPerson, selectCyclic} from './people';
+import {readGuests} from './readGuests';
 import {seedWeddingGuests} from './weddingGuests';
 import {seedWeddingSeating} from './weddingSeating';
 
@@ -123,7 +124,7 @@ export async function seedWedding(context: SeedContext) {
   const event = await publishEvent(context, details);
   const {eventId} = event;
   const readComingGuests = async () =>
-    (await readGuests(context.hostClient, eventId)).filter(
+    (await readGuests(context, eventId)).filter(
       guest => guest.replyStatus !== 'notComing',
     );
 

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {CATEGORY_COLOURS} from '@foyer/domain/model';
-import type {SeedContext, SeededEvent} from './context';
+import type {SeedContext} from './context';
+import type {SeededEvent} from './events';
 import {buildCompanionNames, buildPerson, selectCyclic} from './people';
 
 const INVITED_GUEST_COUNT = 148;
