@@ -41,8 +41,13 @@ const functions = createFunctions(() => {
   };
 });
 
-export const {handleOperation, handleLongOperation, uploadFile, servePage} =
-  functions;
+export const {
+  handleOperation,
+  handleLongOperation,
+  uploadFile,
+  servePage,
+  resumeJob,
+} = functions;
 
 export const sendNotifications = onDocumentCreated(
   {document: 'outbox/{outboxId}', timeoutSeconds: TRIGGER_TIMEOUT_SECONDS},

@@ -28,14 +28,14 @@ export async function startProcess(
   });
   await Promise.all([once(child, 'spawn'), log.close()]);
 
-  const interrupt = () => child.kill('SIGINT');
+  const interruptChild = () => child.kill('SIGINT');
   const hasExited = () => child.exitCode !== null || child.signalCode !== null;
-  process.once('exit', interrupt);
+  process.once('exit', interruptChild);
 
-  async function stop() {
-    process.off('exit', interrupt);
+  async function stopChild() {
+    process.off('exit', interruptChild);
     if (!hasExited()) {
-      interrupt();
+      interruptChild();
       await once(child, 'exit');
     }
   }
@@ -43,10 +43,10 @@ export async function startProcess(
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
   while (!readyPattern.test(await readFile(logPath, 'utf8'))) {
     if (hasExited() || Date.now() > deadline) {
-      await stop();
+      await stopChild();
       throw new Error(`${command} did not start. See ${logPath}`);
     }
     await delay(POLL_INTERVAL_MS);
   }
-  return stop;
+  return stopChild;
 }

@@ -52,6 +52,17 @@ body,
 
 * {
   scrollbar-width: none;
+  overflow-anchor: none;
+}
+
+/* A phone's multiline input starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* A phone dims a disabled switch. */
+div:has(> input[role='switch']:disabled) {
+  opacity: 0.5;
 }
 
 /* A phone draws no focus ring around a text input. */

@@ -19,14 +19,14 @@ function openFileInput(accept: string): Promise<File | null> {
   });
 }
 
-function toPickedFile(blob: Blob, name: string): PickedFile {
+function createPickedFile(blob: Blob, name: string): PickedFile {
   const uri = URL.createObjectURL(blob);
   return {uri, name, mimeType: blob.type, sizeBytes: blob.size};
 }
 
 async function pickFile(accept: string) {
   const file = await openFileInput(accept);
-  return file && toPickedFile(file, file.name);
+  return file && createPickedFile(file, file.name);
 }
 
 async function resizeBanner(file: File): Promise<Blob> {
@@ -75,7 +75,7 @@ export const pickers: Pickers = {
     pickFile('image/*,.pdf,.doc,.docx,.xls,.xlsx,.ppt,.pptx'),
   async pickBanner() {
     const file = await openFileInput('image/jpeg,image/png');
-    return file && toPickedFile(await resizeBanner(file), 'banner.jpg');
+    return file && createPickedFile(await resizeBanner(file), 'banner.jpg');
   },
 };
 

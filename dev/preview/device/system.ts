@@ -8,7 +8,11 @@ import type {
   Storage,
 } from '../../../src/device';
 
-function listen(target: EventTarget, types: string[], listener: () => void) {
+function subscribeToEvents(
+  target: EventTarget,
+  types: string[],
+  listener: () => void,
+) {
   const controller = new AbortController();
   for (const type of types) {
     target.addEventListener(type, listener, {signal: controller.signal});
@@ -31,13 +35,15 @@ export const network: Network = {
   subscribe(listener) {
     const reportState = () => listener(navigator.onLine);
     reportState();
-    return listen(window, ['online', 'offline'], reportState);
+    return subscribeToEvents(window, ['online', 'offline'], reportState);
   },
 };
 
 export const lifecycle: Lifecycle = {
   subscribe: listener =>
-    listen(document, ['visibilitychange'], () => listener(!document.hidden)),
+    subscribeToEvents(document, ['visibilitychange'], () =>
+      listener(!document.hidden),
+    ),
 };
 
 /** `?link=<url>` launches the app with that link. */
