@@ -1,5 +1,6 @@
 import {RefusalError} from '@foyer/domain/refusals';
-import express, {type Express} from 'express';
+import express, {type Express, type RequestHandler} from 'express';
+import type {Request} from 'firebase-functions/https';
 import helmet from 'helmet';
 import type {Services} from '../services';
 import {createAssociationRoutes} from './associationRoutes';
@@ -27,6 +28,17 @@ const securityHeaders = helmet({
   referrerPolicy: {policy: 'no-referrer'},
 });
 
+/** The Functions runtime has already parsed the body, so a parser's `limit` would not apply. */
+const limitFormSize: RequestHandler = (request, _response, next) => {
+  // `rawBody` is undefined for a request without a body.
+  const sizeBytes = (request as Request).rawBody?.length ?? 0;
+  if (sizeBytes > MAX_FORM_BYTES) {
+    const error = new Error(`Form too large: sizeBytes=${sizeBytes}`);
+    throw Object.assign(error, {status: 413});
+  }
+  next();
+};
+
 export function createPageHandler(services: Services): Express {
   // A slug or an access token authorizes each request; no page has a signed-in caller.
   const context = {...services, caller: null};
@@ -37,7 +49,7 @@ export function createPageHandler(services: Services): Express {
       response.set({'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex'});
       next();
     })
-    .use(express.urlencoded({limit: MAX_FORM_BYTES}))
+    .use(limitFormSize)
     .use(createRegistrationRoutes(context))
     .use(createGuestRoutes(context))
     .use(createImageRoutes(services))

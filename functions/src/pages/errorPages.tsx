@@ -7,7 +7,7 @@ import type {Config} from '../services';
 import {MessagePage} from './components/MessagePage';
 import {sendPage} from './sendPage';
 
-/** Express and its body parser give a malformed URL or an oversized body a 4xx `status`. */
+/** The error of a malformed URL or an oversized form has a 4xx `status`. */
 function getClientErrorStatus(error: unknown): number | null {
   const {status} = error as {status?: number};
   return status !== undefined && status >= 400 && status < 500 ? status : null;

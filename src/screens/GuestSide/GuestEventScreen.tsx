@@ -71,7 +71,7 @@ function GuestEvent({event, registrant}: Registration) {
       />
     ),
   };
-  const footer = (needsReply || state === 'notComing') && (
+  const replyButtons = (needsReply || state === 'notComing') && (
     <ReplyButtons event={event} registrant={registrant} />
   );
 
@@ -79,8 +79,11 @@ function GuestEvent({event, registrant}: Registration) {
     <Screen
       {...(ticketCode
         ? ticketHeader
-        : {title: needsReply ? 'Your invitation' : 'Your registration'})}
-      footer={footer}>
+        : {
+            title:
+              state === 'invited' ? 'Your invitation' : 'Your registration',
+          })}
+      footer={!ticketCode && replyButtons}>
       {ticketCode && state === 'checkedIn' && (
         <Notice tone="success" message={status.message} />
       )}
@@ -105,6 +108,8 @@ function GuestEvent({event, registrant}: Registration) {
           </Outcome>
         )}
       </TicketCard>
+      {/* A footer would cover the QR code on a small screen. */}
+      {ticketCode !== null && replyButtons}
       {guest && (
         <>
           <QuickActions event={event} guest={guest} now={now} />

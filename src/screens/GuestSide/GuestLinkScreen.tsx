@@ -35,7 +35,7 @@ export function GuestLinkScreen({route, navigation}: ScreenProps<'GuestLink'>) {
     return <GuestWebPage accessToken={accessToken} />;
   }
   return (
-    <Screen title="Your registration">
+    <Screen title="Your event">
       {error !== null && (
         <Notice tone="danger" message={getErrorMessage(error)} />
       )}
@@ -55,7 +55,7 @@ export function GuestLinkScreen({route, navigation}: ScreenProps<'GuestLink'>) {
       ) : (
         <EmptyState
           illustration="ticket"
-          title="Sign in to see your ticket"
+          title="Keep this event with you"
           message="With an account, your ticket works without signal and the host’s messages reach you here."
           action={{label: 'Sign in or sign up', onPress: navigation.popToTop}}
           secondaryAction={{

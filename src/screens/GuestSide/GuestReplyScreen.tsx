@@ -4,7 +4,7 @@ import {getErrorMessage} from '@foyer/domain/refusals';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {Button, Notice, Screen, Text, useToast} from '../../components';
+import {Button, Notice, Screen, Stack, Text, useToast} from '../../components';
 import {useDiscardWarning} from '../../hooks/useDiscardWarning';
 import {useOperation} from '../../hooks/useOperation';
 import {useAppNavigation, type ScreenProps} from '../../navigation/routes';
@@ -68,6 +68,16 @@ function ReplyForm({event, registrant}: Registration) {
       title={isConfirmed ? 'Your details' : 'Your reply'}
       subtitle={event.title}
       footer={footer}>
+      {!isConfirmed && (
+        <Stack gap="xs">
+          <Text role="heading" variant="title">
+            Glad you can come
+          </Text>
+          <Text colour="textSecondary">
+            The host needs a few details first.
+          </Text>
+        </Stack>
+      )}
       <PartyFields
         control={control}
         {...partyRules}

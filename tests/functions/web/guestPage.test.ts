@@ -70,7 +70,12 @@ describe('the ticket', () => {
 });
 
 it('lists each person’s answer on its own line', async () => {
-  const {guest} = await createSeatedWedding(backend);
+  const {host, event, guest} = await createSeatedWedding(backend);
+  await host.call('setReply', {
+    eventId: event.id,
+    guestId: guest.id,
+    replyStatus: 'coming',
+  });
 
   expect((await requestGuestPage(guest)).html).toContain(
     '<dd>Ana Ribeiro: Fish</dd><dd>Rui Ribeiro: Risotto</dd>',

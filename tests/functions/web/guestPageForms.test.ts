@@ -48,6 +48,15 @@ describe('replies', () => {
     });
   });
 
+  it('asks a guest for a reply without an emailed invitation', async () => {
+    const {guest} = await createSeatedWedding(backend);
+
+    const {text} = await requestGuestPage(guest);
+
+    expect(text).toContain('Can you come?');
+    expect(text).toContain('Save ticket');
+  });
+
   it('refuses a larger party', async () => {
     const {guest} = await createRegistration();
 

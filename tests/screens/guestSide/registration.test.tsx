@@ -48,6 +48,17 @@ it('registers a party with its companion and answer under the account', async ()
   ]);
 });
 
+it('leads to the ticket after registering for open seating', async () => {
+  await openRegistration(
+    await createEventAndUser(backend, {seatingMode: 'open'}),
+  );
+
+  await press('Register');
+  await press('View your ticket');
+
+  expect(await screen.findByLabelText('Ticket QR code')).toBeOnTheScreen();
+});
+
 it('asks for a missing required answer', async () => {
   const context = await createEventAndUser(backend, {
     questions: [MEAL_QUESTION],

@@ -60,8 +60,10 @@ export function Ticket({
     <Table style={styles.ticket} class="border">
       <tr>
         <td style={styles.ticketFields}>
-          <Field caption="Guest" value={partyName} isText />
-          <div style={styles.ticketFieldGroup}>
+          <div style={styles.ticketGuest}>
+            <Field caption="Guest" value={partyName} isText />
+          </div>
+          <div style={styles.ticketSeat}>
             {fields.map(field => (
               <Field {...field} isText={isLongTicketValue(field.value)} />
             ))}

@@ -26,7 +26,8 @@ export const styles = {
   ticketFields: 'padding:6px 0 12px 16px',
   // Inline blocks wrap below a long name; table cells would compress it.
   ticketField: 'display:inline-block;padding:8px 16px 0 0;vertical-align:top',
-  ticketFieldGroup: 'display:inline-block;vertical-align:top',
+  ticketGuest: 'display:inline-block;min-width:46%;vertical-align:top',
+  ticketSeat: 'display:inline-block;vertical-align:top',
   caption: `color:${light.textSecondary};font-size:12px;font-weight:600;letter-spacing:0.6px;text-transform:uppercase`,
   ticketText: 'padding-top:5px;font-size:17px;font-weight:700;line-height:1.3',
   ticketValue: 'font-size:24px;font-weight:700;line-height:1.25',

@@ -61,11 +61,8 @@ export function GuestPage({
           )}
           <FormFailure form={form} />
           <TicketCard data={data} status={status} />
-          {guest && !isEnded && !isReplyPrompted && (
+          {guest && !isEnded && (guest.ticketCode || !isReplyPrompted) && (
             <Shortcuts data={data} pagePath={pagePath} />
-          )}
-          {status.state === 'waitlisted' && (
-            <LeaveWaitlistAction pagePath={pagePath} />
           )}
         </div>
         <div class="column">
@@ -91,6 +88,9 @@ export function GuestPage({
           )}
           {guest && !isEnded && !isReplyPrompted && (
             <RegistrationSummary {...replyProps} guest={guest} />
+          )}
+          {status.state === 'waitlisted' && (
+            <LeaveWaitlistAction pagePath={pagePath} />
           )}
         </div>
       </main>

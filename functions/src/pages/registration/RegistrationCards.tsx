@@ -39,7 +39,7 @@ function ResendLinkForm({form, action}: {form: FormState; action: string}) {
         <TextField
           form={form}
           name="linkEmail"
-          label="Address you registered with"
+          label="Email you registered with"
           maxLength={MAX_EMAIL_LENGTH}
           type="email"
           autocomplete="email"

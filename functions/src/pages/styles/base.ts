@@ -40,7 +40,7 @@ p,h1{text-wrap:pretty}
 .prose{white-space:pre-line}
 .stack,.column{display:flex;flex-direction:column;gap:16px}
 .column{gap:24px}
-.columns{display:grid;gap:24px;padding:20px}
+.columns{display:grid;align-content:start;gap:24px;padding:20px}
 .card{padding:20px;background:var(--surface);border:1px solid var(--border);border-radius:24px;box-shadow:0 8px 28px -16px #0003}
 .row{display:flex;align-items:center;gap:12px}
 .heading-row{flex-wrap:wrap;justify-content:space-between;row-gap:4px}

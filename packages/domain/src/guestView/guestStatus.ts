@@ -33,13 +33,9 @@ export function isGuest(registrant: Registrant): registrant is Guest {
   return 'replyStatus' in registrant;
 }
 
-/** An invited guest may hold a ticket before replying. */
+/** True without an emailed invitation too, because a host can share a guest's link directly. Such a guest may hold a ticket. */
 export function isReplyPending(registrant: Registrant): boolean {
-  return (
-    isGuest(registrant) &&
-    registrant.replyStatus === 'noReply' &&
-    registrant.invitedAt !== null
-  );
+  return isGuest(registrant) && registrant.replyStatus === 'noReply';
 }
 
 export function getGuestStatus(
@@ -84,7 +80,7 @@ export function getGuestStatus(
       message: 'Show this code at the door.',
     };
   }
-  if (isReplyPending(registrant)) {
+  if (isReplyPending(registrant) && registrant.invitedAt !== null) {
     return {
       state: 'invited',
       title: 'You’re invited',

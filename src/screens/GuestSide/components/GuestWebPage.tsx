@@ -20,7 +20,7 @@ export function GuestWebPage({accessToken}: {accessToken: string}) {
     : {status: 'ready', data: buildGuestPageUrl(publicBaseUrl, accessToken)};
 
   return (
-    <Screen title="Your registration" layout={hasFailed ? 'scroll' : 'bleed'}>
+    <Screen title="Your event" layout={hasFailed ? 'scroll' : 'bleed'}>
       <ResourceView resource={page}>
         {url => (
           <views.WebView

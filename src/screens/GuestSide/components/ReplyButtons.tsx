@@ -1,13 +1,12 @@
 import {isReplyPending} from '@foyer/domain/guestView';
 import {getActiveQuestions} from '@foyer/domain/questions';
-import {StyleSheet} from 'react-native';
-import {Button, Row, useToast} from '../../../components';
+import {Button, ButtonRow, useToast} from '../../../components';
 import {useOperation} from '../../../hooks/useOperation';
 import {useAppNavigation} from '../../../navigation/routes';
 import type {Registration} from '../../../store/ticketsSlice';
 import {useCancelRegistration} from '../useCancelRegistration';
 
-/** For an invited guest, or one who declined and may return. */
+/** For a guest who has not replied, or one who declined and may return. */
 export function ReplyButtons({event, registrant}: Registration) {
   const navigation = useAppNavigation();
   const toast = useToast();
@@ -39,19 +38,11 @@ export function ReplyButtons({event, registrant}: Registration) {
     return <Button {...confirmButtonProps} label="I can come after all" />;
   }
   return (
-    <Row gap="sm" align="stretch" canWrap>
-      <Button
-        {...declineButtonProps}
-        variant="secondary"
-        style={styles.button}
-      />
-      <Button
-        {...confirmButtonProps}
-        label="I’m coming"
-        style={styles.button}
-      />
-    </Row>
+    <ButtonRow
+      buttons={[
+        {...declineButtonProps, variant: 'secondary'},
+        {...confirmButtonProps, label: 'I’m coming'},
+      ]}
+    />
   );
 }
-
-const styles = StyleSheet.create({button: {flexGrow: 1, flexShrink: 1}});

@@ -1,10 +1,16 @@
-import {getNextStepMessage, type PublicEvent} from '@foyer/domain/guestView';
+import {
+  getNextStepMessage,
+  isGuest,
+  type PublicEvent,
+} from '@foyer/domain/guestView';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import {Button, Card, Notice} from '../../../components';
 import {useProfile} from '../../../hooks/useSession';
 import {useAppNavigation} from '../../../navigation/routes';
+import {useAppSelector} from '../../../store/hooks';
+import {selectRegistrations} from '../../../store/ticketsSlice';
 import {EventDetails} from '../components/EventDetails';
 import {Outcome} from '../components/Outcome';
 import {useAddToCalendar} from '../useAddToCalendar';
@@ -18,15 +24,24 @@ export function RegistrationConfirmation({event, registration}: Props) {
   const navigation = useAppNavigation();
   const addToCalendar = useAddToCalendar(event);
   const isSignedIn = useProfile() !== null;
+  const hasTicket = useAppSelector(selectRegistrations).some(
+    ({registrant}) =>
+      registrant.id === guestId &&
+      isGuest(registrant) &&
+      registrant.ticketCode !== null,
+  );
+  const nextStep = hasTicket
+    ? 'Your ticket is ready.'
+    : getNextStepMessage(event);
   const emailNote = `A confirmation is on its way to ${email}.`;
 
   const footer = isSignedIn ? (
     <Button
-      label="View your registration"
+      label={hasTicket ? 'View your ticket' : 'View your registration'}
       onPress={() => navigation.replace('GuestEvent', {eventId, guestId})}
     />
   ) : (
-    <Button label="Done" onPress={navigation.popToTop} />
+    <Button label="Sign in or sign up" onPress={navigation.popToTop} />
   );
 
   return (
@@ -46,7 +61,7 @@ export function RegistrationConfirmation({event, registration}: Props) {
             icon={Check}
             tone="success"
             title="You’re registered"
-            message={`${emailNote} ${getNextStepMessage(event)}`}
+            message={`${emailNote} ${nextStep}`}
           />
           <Button
             label="Add to calendar"
@@ -59,7 +74,7 @@ export function RegistrationConfirmation({event, registration}: Props) {
       {!isSignedIn && (
         <Notice
           tone="neutral"
-          message="Sign in with this email to get your ticket here."
+          message="An account with this email keeps your ticket in the app."
         />
       )}
       <EventDetails event={event} />
