@@ -8,7 +8,6 @@ import {
   getAuthErrorMessage,
   isInvalidCredentialError,
   reauthenticate,
-  signOut,
 } from '../../api/auth';
 import {
   Button,
@@ -22,16 +21,15 @@ import {
 import {getResourceData} from '../../hooks/resource';
 import {useHostEvents} from '../../hooks/useHostEvents';
 import {useOperationCaller} from '../../hooks/useOperation';
-import {useSession} from '../../hooks/useSession';
-import {useBackend, useDevice} from '../../services';
-import {clearDurableValues} from '../../sync/storage';
+import {useBackend} from '../../services';
+import {useAppStore} from '../../store/hooks';
+import {signOutDeletedAccount} from '../../sync/startProfileSync';
 
 const passwordSchema = signInSchema.pick({password: true});
 
 export function DeleteAccountScreen() {
   const backend = useBackend();
-  const {storage} = useDevice();
-  const userId = useSession().account?.userId ?? '';
+  const store = useAppStore();
   const toast = useToast();
   const callOperation = useOperationCaller();
   const eventCount = getResourceData(useHostEvents())?.length ?? 0;
@@ -44,10 +42,7 @@ export function DeleteAccountScreen() {
     try {
       await reauthenticate(backend, password);
       await callOperation('deleteAccount', {});
-      await signOut(backend);
-      // The account is deleted by now, so a storage failure must not report otherwise.
-      await clearDurableValues(storage, userId).catch(() => {});
-      toast.showSuccess('Your account has been deleted');
+      await signOutDeletedAccount({store, backend});
     } catch (error) {
       if (isInvalidCredentialError(error)) {
         setError('password', {message: 'That isn’t your password'});
@@ -62,12 +57,22 @@ export function DeleteAccountScreen() {
     <Screen
       title="Delete account"
       footer={
-        <Button
-          label="Delete my account"
-          variant="danger"
-          isLoading={formState.isSubmitting}
-          onPress={submitForm}
-        />
+        <>
+          {/* In the footer, the field's error stays visible on a small screen. */}
+          <FormTextField
+            control={control}
+            name="password"
+            label="Password"
+            kind="password"
+            placeholder="Confirm it’s you"
+          />
+          <Button
+            label="Delete my account"
+            variant="danger"
+            isLoading={formState.isSubmitting}
+            onPress={submitForm}
+          />
+        </>
       }>
       <Text role="heading" variant="title">
         This can’t be undone
@@ -97,13 +102,6 @@ export function DeleteAccountScreen() {
           subtitle="Your tickets and your messages to hosts"
         />
       </Card>
-      <FormTextField
-        control={control}
-        name="password"
-        label="Password"
-        kind="password"
-        hint="Enter your password to confirm it’s you."
-      />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import {
   sendVerificationEmail,
 } from '../../api/auth';
 import {Notice, useToast} from '../../components';
-import {useSession} from '../../hooks/useSession';
+import {useProfile, useSession} from '../../hooks/useSession';
 import {useBackend, useDevice} from '../../services';
 
 /** Renders nothing once the account's email is verified. */
@@ -19,6 +19,7 @@ export function EmailVerificationNotice() {
 
 function UnverifiedEmailNotice({email}: {email: string}) {
   const backend = useBackend();
+  const isGuest = useProfile()?.role === 'guest';
   const {lifecycle} = useDevice();
   const toast = useToast();
 
@@ -48,7 +49,7 @@ function UnverifiedEmailNotice({email}: {email: string}) {
     <Notice
       icon={MailCheck}
       title="Confirm your email"
-      message={`Open the link we sent to ${email}.`}
+      message={`Open the link we sent to ${email}.${isGuest ? ' Then your registrations and tickets appear in Foyer.' : ''}`}
       action={{
         label: 'I’ve done it',
         onPress: () =>

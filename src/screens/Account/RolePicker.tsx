@@ -1,7 +1,14 @@
 import type {Role} from '@foyer/domain/model';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Ticket from 'lucide-react-native/icons/ticket';
-import {createThemedStyles, Icon, Row, Text, Touchable} from '../../components';
+import {
+  createThemedStyles,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+  useIsLargeText,
+} from '../../components';
 
 const ROLE_OPTIONS = [
   {role: 'host', label: 'I’m hosting', icon: CalendarHeart},
@@ -16,15 +23,24 @@ export function RolePicker({
   onChange: (role: Role) => void;
 }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <Row role="radiogroup" aria-label="Account type" align="stretch">
+    <Row
+      role="radiogroup"
+      aria-label="Account type"
+      align="stretch"
+      canWrap={isLargeText}>
       {ROLE_OPTIONS.map(({role, label, icon}) => (
         <Touchable
           key={role}
           role="radio"
           aria-checked={role === value}
           onPress={() => onChange(role)}
-          style={[styles.option, role === value && styles.selectedOption]}>
+          style={[
+            styles.option,
+            isLargeText && styles.fullWidthOption,
+            role === value && styles.selectedOption,
+          ]}>
           <Icon
             icon={icon}
             colour={role === value ? 'brandText' : 'textSecondary'}
@@ -40,17 +56,20 @@ export function RolePicker({
 
 const useStyles = createThemedStyles(({colours, radii, sizes, spacing}) => ({
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.input,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colours.border,
     borderRadius: radii.button,
     backgroundColor: colours.surface,
   },
+  fullWidthOption: {flexBasis: '100%'},
   selectedOption: {
     borderColor: colours.brandText,
     backgroundColor: colours.brandTint,

@@ -41,7 +41,7 @@ export function WelcomeHero() {
           Foyer
         </Text>
       </Row>
-      <Text variant="bodyStrong" colour="onBrand">
+      <Text variant="bodyStrong" colour="onBrand" maxFontSizeMultiplier={1.4}>
         {'Every guest invited,\nseated and welcomed.'}
       </Text>
     </Stack>

@@ -3,7 +3,13 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import {useState} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
-import {Field, Row, SelectBox, useIsCompact} from '../../components';
+import {
+  Field,
+  Row,
+  SelectBox,
+  useIsCompact,
+  useIsLargeText,
+} from '../../components';
 import {useDevice} from '../../services';
 
 type Props = {
@@ -23,6 +29,7 @@ export function DateTimeField({
 }: Props) {
   const {DateTimePicker} = useDevice().views;
   const datePattern = useIsCompact() ? 'd MMM yyyy' : 'EEE d MMM yyyy';
+  const isLargeText = useIsLargeText();
   const [pickerMode, setPickerMode] = useState<'date' | 'time' | null>(null);
 
   function openPicker(mode: 'date' | 'time') {
@@ -39,7 +46,7 @@ export function DateTimeField({
           icon={Calendar}
           isInvalid={!!error}
           onPress={() => openPicker('date')}
-          style={styles.date}
+          style={styles.fill}
         />
         <SelectBox
           label={`${label} time`}
@@ -47,6 +54,7 @@ export function DateTimeField({
           icon={Clock}
           isInvalid={!!error}
           onPress={() => openPicker('time')}
+          style={isLargeText && styles.fill}
         />
       </Row>
       {pickerMode && (
@@ -66,4 +74,4 @@ export function DateTimeField({
   );
 }
 
-const styles = StyleSheet.create({date: {flexGrow: 1}});
+const styles = StyleSheet.create({fill: {flexGrow: 1}});

@@ -6,6 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import {EventCard, Icon, Row, Text, useTheme} from '../../components';
 import {getResourceData} from '../../hooks/resource';
 import {useCheckInCounts} from '../../hooks/useCheckInCounts';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import {useAppNavigation} from '../../navigation/routes';
 import type {ColourName} from '../../theme';
 import {EventStatusChip} from './EventStatusChip';
@@ -27,7 +28,7 @@ function Figure({icon, colour, count, label}: FigureProps) {
       <Icon icon={icon} colour={colour} size={sizes.iconSmall} />
       <Text variant="small" colour="textSecondary">
         <Text variant="label" isTabular>
-          {formatFigure(count)}
+          {formatFigure(count) ?? '–'}
         </Text>{' '}
         {label}
       </Text>
@@ -37,6 +38,7 @@ function Figure({icon, colour, count, label}: FigureProps) {
 
 export function HostEventCard({event, now}: {event: Event; now: number}) {
   const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
   const counters = useGuestCounts(event.id);
   const checkInCounts = getResourceData(useCheckInCounts(event.id));
   return (
@@ -47,18 +49,26 @@ export function HostEventCard({event, now}: {event: Event; now: number}) {
       onPress={() =>
         navigation.navigate('EventDashboard', {eventId: event.id})
       }>
-      <Figure
-        icon={Users}
-        colour="brandText"
-        label="registered"
-        count={counters && getRegisteredCount(counters)}
-      />
-      <Figure
-        icon={CircleCheck}
-        colour="successText"
-        label="checked in"
-        count={checkInCounts?.checkedInCount}
-      />
+      {counters === null && !isOnline ? (
+        <Text variant="small" colour="textSecondary">
+          Guest counts need a connection
+        </Text>
+      ) : (
+        <>
+          <Figure
+            icon={Users}
+            colour="brandText"
+            label="registered"
+            count={counters && getRegisteredCount(counters)}
+          />
+          <Figure
+            icon={CircleCheck}
+            colour="successText"
+            label="checked in"
+            count={checkInCounts?.checkedInCount}
+          />
+        </>
+      )}
     </EventCard>
   );
 }

@@ -1,4 +1,4 @@
-/** A figure that has not loaded is a dash, never a misleading zero. */
-export function formatFigure(count: number | null | undefined): string {
-  return count?.toLocaleString('en-GB') ?? '–';
+/** Null for a `count` that has not loaded, which must not read as zero. */
+export function formatFigure(count: number | null | undefined): string | null {
+  return count?.toLocaleString('en-GB') ?? null;
 }

@@ -1,6 +1,6 @@
 import type {Screens} from '../../navigation/routes';
-import {EventDashboardScreen} from './Dashboard/EventDashboardScreen';
-import {EventEditorScreen} from './Editor/EventEditorScreen';
+import {EventDashboardScreen} from './dashboard/EventDashboardScreen';
+import {EventEditorScreen} from './editor/EventEditorScreen';
 import {HostHomeScreen} from './HostHomeScreen';
 
 export const eventScreens = {

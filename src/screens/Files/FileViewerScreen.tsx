@@ -24,6 +24,10 @@ export function FileViewerScreen({route}: ScreenProps<'FileViewer'>) {
   );
   const loadedFile = getResourceData(resource);
   const {saveFile, shareFile, isDownloading} = useFileDownload();
+  const canPreview =
+    loadedFile !== null &&
+    (getFileType(loadedFile).kind === 'pdf' ||
+      views.canWebViewDisplay(loadedFile.mimeType));
 
   function renderFile(file: EventFile | null) {
     if (file === null) {
@@ -35,15 +39,14 @@ export function FileViewerScreen({route}: ScreenProps<'FileViewer'>) {
         />
       );
     }
-    const {kind, label} = getFileType(file);
-    if (kind === 'pdf' || views.canWebViewDisplay(file.mimeType)) {
+    if (canPreview) {
       return <FilePreview file={file} />;
     }
     return (
       <EmptyState
         illustration="files"
-        title={`${label} file`}
-        message="This phone shows it in another app."
+        title={`${getFileType(file).label} file`}
+        message="Foyer can’t show it on this phone, but another app can."
         action={{
           label: 'Open in another app',
           icon: Share,
@@ -56,7 +59,7 @@ export function FileViewerScreen({route}: ScreenProps<'FileViewer'>) {
 
   return (
     <Screen
-      layout="bleed"
+      layout={canPreview ? 'bleed' : 'scroll'}
       title={loadedFile?.name ?? 'File'}
       subtitle={loadedFile ? formatFileSummary(loadedFile) : undefined}
       actions={

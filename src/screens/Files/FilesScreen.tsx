@@ -36,7 +36,7 @@ export function FilesScreen({route}: ScreenProps<'Files'>) {
   });
   const isReadOnly = useIsEventReadOnly(eventId);
   const isOnline = useIsOnline();
-  const {uploads, pickAndUpload, retryUpload, removeUpload} =
+  const {uploads, pickAndUploadFile, retryUpload, removeUpload} =
     useFileUploads(eventId);
 
   const fileCount = getResourceData(resource)?.files.length ?? 0;
@@ -46,7 +46,7 @@ export function FilesScreen({route}: ScreenProps<'Files'>) {
   const uploadAction = {
     label: 'Upload a file',
     icon: Upload,
-    onPress: pickAndUpload,
+    onPress: pickAndUploadFile,
   };
 
   return (

@@ -23,7 +23,7 @@ export function UploadRow({
     return (
       <Notice
         tone="danger"
-        title={name}
+        title={`“${name}” wasn’t uploaded`}
         message={getErrorMessage(error)}
         action={
           isTransientError(error)

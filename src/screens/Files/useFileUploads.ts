@@ -53,7 +53,7 @@ export function useFileUploads(eventId: string) {
     }
   }
 
-  async function pickAndUpload() {
+  async function pickAndUploadFile() {
     const file = await pickers.pickEventFile().catch(() => {
       toast.showError('That file couldn’t be opened. Try another one.');
       return null;
@@ -71,5 +71,5 @@ export function useFileUploads(eventId: string) {
     }
   }
 
-  return {uploads, pickAndUpload, retryUpload: sendUpload, removeUpload};
+  return {uploads, pickAndUploadFile, retryUpload: sendUpload, removeUpload};
 }

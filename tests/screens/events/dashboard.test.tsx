@@ -8,6 +8,7 @@ import {
   createPublishedEvent,
   endEvent,
   readEmails,
+  registerGuest,
   setUpTestBackend,
 } from '../../support';
 import {fillFields, press} from '../../support/interactions';
@@ -62,6 +63,22 @@ it('counts the cached guest list after an offline launch', async () => {
   expect(await screen.findByLabelText('Guests, 2, 3 people')).toBeOnTheScreen();
   expect(screen.getByLabelText('Seating, 1, 1 to seat')).toBeOnTheScreen();
   expect(screen.getByLabelText('Categories, 0')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Files, Offline')).toBeOnTheScreen();
+});
+
+it('shows the places taken and the parties waiting beside the link', async () => {
+  const event = await createPublishedEvent(host, {
+    capacity: 2,
+    waitlistEnabled: true,
+  });
+  await registerGuest(backend, event);
+  await registerGuest(backend, event, {partySize: 2, joinWaitlist: true});
+
+  await openDashboard(event);
+
+  expect(
+    await screen.findByText('1 of 2 places taken · 1 waiting'),
+  ).toBeOnTheScreen();
 });
 
 it('offers open seating while nobody is seated', async () => {

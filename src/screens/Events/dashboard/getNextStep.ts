@@ -4,21 +4,41 @@ import {getUnseatedCount, type GuestCounts} from '../guestCounts';
 export type NextStep = {
   title: string;
   description: string;
-  route: 'Guests' | 'Seating' | 'EventOptions';
+  route: 'Guests' | 'Invitations' | 'Seating' | 'EventOptions';
   /** Nobody is seated yet, so the host may not want a seating plan at all. */
   offersOpenSeating?: boolean;
 };
 
 /** What stands between the guests and their tickets, or null when nothing does. */
 export function getNextStep(
-  {seatingMode, ticketsHeld}: Pick<Event, 'seatingMode' | 'ticketsHeld'>,
+  {
+    seatingMode,
+    ticketsHeld,
+    publishedAt,
+  }: Pick<Event, 'seatingMode' | 'ticketsHeld' | 'publishedAt'>,
   counters: GuestCounts,
+  uninvitedCount: number,
 ): NextStep | null {
+  const isDraft = publishedAt === null;
+  const offersOpenSeating =
+    seatingMode === 'assigned' && counters.seatedGuestCount === 0;
   if (counters.guestCount === 0) {
     return {
       title: 'Add your first guests',
-      description: 'Share the link, add them by hand or import a list.',
+      description: isDraft
+        ? 'Add them by hand or import a list.'
+        : 'Share the link, add them by hand or import a list.',
       route: 'Guests',
+      offersOpenSeating,
+    };
+  }
+  // Seating emails a ticket, which should not be the first that a guest hears of the event.
+  if (!isDraft && uninvitedCount > 0 && counters.seatedGuestCount === 0) {
+    return {
+      title: `Invite ${formatCount(uninvitedCount, 'guest')}`,
+      description: 'Each gets an email to confirm or decline.',
+      route: 'Invitations',
+      offersOpenSeating,
     };
   }
   const unseatedCount = getUnseatedCount(counters);
@@ -29,7 +49,7 @@ export function getNextStep(
         ? 'Tickets are on hold while you plan.'
         : 'Each gets a ticket once they have a seat.',
       route: 'Seating',
-      offersOpenSeating: counters.seatedGuestCount === 0,
+      offersOpenSeating,
     };
   }
   return ticketsHeld

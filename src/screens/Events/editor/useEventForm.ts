@@ -5,7 +5,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {useProfile} from '../../../hooks/useSession';
-import {createDefaultDetails} from './eventDefaults';
+import {createDefaultDetails} from '../eventDefaults';
 
 export type EventForm = UseFormReturn<EventDetails>;
 

@@ -2,13 +2,12 @@ import {hasScheduleOrVenueChanged} from '@foyer/domain/events';
 import {paths, type Event} from '@foyer/domain/model';
 import {getErrorMessage} from '@foyer/domain/refusals';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {
   Button,
+  ButtonRow,
   Checkbox,
   Notice,
   ProgressBar,
-  Row,
   Stack,
   Text,
 } from '../../../components';
@@ -95,22 +94,16 @@ export function EditorFooter({event, form, banner, onSaved}: Props) {
           }
         />
       ) : (
-        <Row align="stretch">
-          {[false, true].map(publish => (
-            <Button
-              key={String(publish)}
-              label={publish ? 'Publish' : 'Save draft'}
-              variant={publish ? 'primary' : 'secondary'}
-              isLoading={isSubmitting && isPublishing === publish}
-              isDisabled={isSubmitting}
-              onPress={() => saveEvent({publish, notifyGuests: false})}
-              style={styles.button}
-            />
-          ))}
-        </Row>
+        <ButtonRow
+          buttons={[false, true].map(publish => ({
+            label: publish ? 'Publish' : 'Save draft',
+            variant: publish ? 'primary' : 'secondary',
+            isLoading: isSubmitting && isPublishing === publish,
+            isDisabled: isSubmitting,
+            onPress: () => saveEvent({publish, notifyGuests: false}),
+          }))}
+        />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({button: {flex: 1}});

@@ -30,7 +30,8 @@ export type Tile = {
     | 'Files'
     | 'Threads'
     | 'Export';
-  figure: string;
+  /** Null until loaded. */
+  figure: string | null;
   caption?: string;
   isHighlighted?: boolean;
 };
@@ -43,10 +44,11 @@ function getGuestsCaption(counters: GuestCounts | null): string {
 
 function getSeatingFigure(
   counters: GuestCounts | null,
+  isEnded: boolean,
 ): Pick<Tile, 'figure' | 'caption'> {
   const figure = formatFigure(counters?.seatedGuestCount);
   const unseatedCount = counters ? getUnseatedCount(counters) : 0;
-  if (unseatedCount <= 0) {
+  if (unseatedCount <= 0 || isEnded) {
     return {figure, caption: 'seated'};
   }
   return counters?.seatedGuestCount
@@ -64,6 +66,7 @@ export function buildTiles(
     fileCount,
     unreadMessageCount,
   }: DashboardFigures,
+  isEnded: boolean,
 ): Tile[] {
   const ticketCount = formatFigure(checkInCounts?.ticketCount);
   return [
@@ -85,7 +88,7 @@ export function buildTiles(
           label: 'Seating',
           icon: Armchair,
           route: 'Seating',
-          ...getSeatingFigure(counters),
+          ...getSeatingFigure(counters, isEnded),
         }
       : {
           label: 'Tickets',
@@ -107,7 +110,7 @@ export function buildTiles(
       route: 'Attendance',
       figure: checkInCounts
         ? `${getAttendancePercentage(checkInCounts)}%`
-        : formatFigure(null),
+        : null,
       caption: checkInCounts?.ticketCount ? `of ${ticketCount}` : undefined,
     },
     {

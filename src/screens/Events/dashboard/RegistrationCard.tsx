@@ -11,6 +11,8 @@ import {
   Touchable,
   useIsCompact,
 } from '../../../components';
+import {formatPlacesTaken} from '../formatPlacesTaken';
+import type {GuestCounts} from '../guestCounts';
 import {RegistrationQrSheet} from './RegistrationQrSheet';
 import {useRegistrationLink} from './useRegistrationLink';
 
@@ -31,10 +33,10 @@ function getRegistrationTitle(
 
 export function RegistrationCard({
   event,
-  headcount,
+  counters,
 }: {
   event: Event;
-  headcount: number;
+  counters: GuestCounts | null;
 }) {
   const styles = useStyles();
   const {url, shareLink, copyLink} = useRegistrationLink(event);
@@ -70,10 +72,20 @@ export function RegistrationCard({
           style={styles.qr}>
           <QrCode value={url} size={QR_SIZE} label="Registration QR code" />
         </Touchable>
-        <Stack gap="none" isFlexible style={!isCompact && styles.text}>
+        <Stack
+          gap="none"
+          isFlexible
+          style={[styles.text, isCompact && styles.compactText]}>
           <Text variant="bodyStrong">
-            {getRegistrationTitle(event, headcount)}
+            {getRegistrationTitle(event, counters?.headcount ?? 0)}
           </Text>
+          {counters && event.capacity !== null && (
+            <Text variant="small" isTabular>
+              {formatPlacesTaken(counters.headcount, event.capacity)}
+              {!!counters.waitlistCount &&
+                ` · ${counters.waitlistCount} waiting`}
+            </Text>
+          )}
           <Text
             variant="small"
             colour="textSecondary"
@@ -103,6 +115,7 @@ const useStyles = createThemedStyles(({radii, spacing}) => ({
     borderRadius: radii.chip,
   },
   text: {paddingTop: spacing.md},
+  compactText: {paddingBottom: spacing.md},
   actions: {
     rowGap: 0,
     columnGap: spacing.xs,

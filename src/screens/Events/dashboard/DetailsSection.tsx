@@ -5,7 +5,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
 import {Card, ListRow, Section, useToast} from '../../../components';
 import {useDevice} from '../../../services';
-import {formatFigure} from '../formatFigure';
+import {formatPlacesTaken} from '../formatPlacesTaken';
 
 export function DetailsSection({
   event,
@@ -40,7 +40,11 @@ export function DetailsSection({
           <ListRow
             variant="plain"
             icon={Users}
-            title={`${formatFigure(headcount)} of ${formatCount(capacity, 'place')} taken`}
+            title={
+              headcount === undefined
+                ? formatCount(capacity, 'place')
+                : formatPlacesTaken(headcount, capacity)
+            }
           />
         )}
       </Card>

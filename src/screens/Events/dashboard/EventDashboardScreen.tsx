@@ -1,6 +1,6 @@
 import {getEventStatus} from '@foyer/domain/events';
 import type {Event} from '@foyer/domain/model';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import FilePen from 'lucide-react-native/icons/file-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useState} from 'react';
 import {
@@ -17,6 +17,7 @@ import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useAppNavigation, type ScreenProps} from '../../../navigation/routes';
 import {buildTiles} from './buildTiles';
 import {DashboardHero} from './DashboardHero';
+import {DashboardSkeleton} from './DashboardSkeleton';
 import {DeleteEventSheet} from './DeleteEventSheet';
 import {DetailsSection} from './DetailsSection';
 import {EventMenu} from './EventMenu';
@@ -43,7 +44,9 @@ export function EventDashboardScreen({route}: ScreenProps<'EventDashboard'>) {
       ) : (
         <Screen title="Event">
           {!eventToDelete && (
-            <ResourceView resource={resource}>{() => null}</ResourceView>
+            <ResourceView resource={resource} skeleton={<DashboardSkeleton />}>
+              {() => null}
+            </ResourceView>
           )}
         </Screen>
       )}
@@ -73,7 +76,10 @@ function EventDashboard({
   const isReadOnly = status === 'ended';
   const isPublic = status === 'published' || status === 'live';
   const isPlanning = status === 'draft' || status === 'published';
-  const nextStep = isPlanning && counters && getNextStep(event, counters);
+  const nextStep =
+    isPlanning &&
+    counters &&
+    getNextStep(event, counters, figures.uninvitedCount);
 
   const actions = (
     <>
@@ -105,16 +111,18 @@ function EventDashboard({
       {status === 'draft' && (
         <Notice
           tone="neutral"
-          icon={EyeOff}
+          icon={FilePen}
           title="This is a draft"
           message="Publish it to get its registration link and QR code."
         />
       )}
-      {isPublic && (
-        <RegistrationCard event={event} headcount={counters?.headcount ?? 0} />
-      )}
+      {isPublic && <RegistrationCard event={event} counters={counters} />}
       {nextStep && <NextStepCard eventId={event.id} step={nextStep} />}
-      <TileGrid eventId={event.id} tiles={buildTiles(event, figures)} />
+      <TileGrid
+        eventId={event.id}
+        tiles={buildTiles(event, figures, isReadOnly)}
+        isOffline={figures.isOffline}
+      />
       {isPublic && <StatusLines event={event} now={now} />}
       <ManageSection
         event={event}

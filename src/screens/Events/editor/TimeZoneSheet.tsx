@@ -18,7 +18,7 @@ export function TimeZoneSheet({timeZone, onSelect, onClose}: Props) {
       isVisible
       isScrollable={false}
       title="Time zone"
-      subtitle={`Now: ${formatTimeZone(timeZone)}`}
+      subtitle={`Set to ${formatTimeZone(timeZone)}`}
       onClose={onClose}>
       <SearchBar
         value={query}

@@ -7,9 +7,9 @@ import {useRef} from 'react';
 import {View} from 'react-native';
 import {
   Button,
+  ButtonRow,
   createThemedStyles,
   QrCode,
-  Row,
   Sheet,
   Text,
   useIsCompact,
@@ -73,21 +73,21 @@ export function RegistrationQrSheet({
       <Text variant="small" colour="textSecondary" align="center" selectable>
         {url}
       </Text>
-      <Row align="stretch">
-        <Button
-          label="Share QR"
-          icon={isCompact ? undefined : Share}
-          variant="secondary"
-          onPress={() => exportImage(file => sharing.shareFile(file))}
-          style={styles.button}
-        />
-        <Button
-          label="Save image"
-          icon={isCompact ? undefined : Download}
-          onPress={() => exportImage(saveImage)}
-          style={styles.button}
-        />
-      </Row>
+      <ButtonRow
+        buttons={[
+          {
+            label: 'Share QR',
+            icon: isCompact ? undefined : Share,
+            variant: 'secondary',
+            onPress: () => exportImage(file => sharing.shareFile(file)),
+          },
+          {
+            label: 'Save image',
+            icon: isCompact ? undefined : Download,
+            onPress: () => exportImage(saveImage),
+          },
+        ]}
+      />
       <Button
         label="Open registration page"
         icon={ExternalLink}
@@ -107,5 +107,4 @@ const useStyles = createThemedStyles(({colours, radii}) => ({
     borderColor: colours.border,
     borderRadius: radii.card,
   },
-  button: {flex: 1},
 }));

@@ -6,10 +6,10 @@ import {useOperationCaller} from '../../../hooks/useOperation';
 import type {BannerEdit} from './useBannerEdit';
 import type {EventForm} from './useEventForm';
 
-export type SaveOptions = {publish: boolean; notifyGuests: boolean};
+type SaveOptions = {publish: boolean; notifyGuests: boolean};
 
 /** `savedEventId` is set when the details were saved and only the banner failed. */
-export type SaveFailure = {error: unknown; savedEventId: string | null};
+type SaveFailure = {error: unknown; savedEventId: string | null};
 
 type Options = {
   /** Null for a new event. */

@@ -11,11 +11,14 @@ import {
 } from '../../../components';
 import {useAppNavigation} from '../../../navigation/routes';
 import type {Tile} from './buildTiles';
+import {describeFigure, TileFigure} from './TileFigure';
 
 /** A window width at 100% text size. */
 const MIN_WIDTH_FOR_TWO_COLUMNS = 300;
 
-export function TileGrid({eventId, tiles}: {eventId: string; tiles: Tile[]}) {
+type Props = {eventId: string; tiles: Tile[]; isOffline: boolean};
+
+export function TileGrid({eventId, tiles, isOffline}: Props) {
   const {sizes} = useTheme();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -28,9 +31,7 @@ export function TileGrid({eventId, tiles}: {eventId: string; tiles: Tile[]}) {
         <Card
           key={label}
           tone={isHighlighted ? 'brand' : undefined}
-          accessibilityLabel={[label, figure, caption]
-            .filter(Boolean)
-            .join(', ')}
+          accessibilityLabel={`${label}, ${describeFigure({figure, caption, isOffline})}`}
           onPress={() => navigation.navigate(route, {eventId})}
           style={[styles.tile, isSingleColumn && styles.wideTile]}>
           <Row gap="sm">
@@ -38,7 +39,7 @@ export function TileGrid({eventId, tiles}: {eventId: string; tiles: Tile[]}) {
             <Text variant="label" style={styles.label}>
               {label}
             </Text>
-            {!isCompact && (
+            {(!isCompact || isSingleColumn) && (
               <Icon
                 icon={ChevronRight}
                 colour="textSecondary"
@@ -46,16 +47,7 @@ export function TileGrid({eventId, tiles}: {eventId: string; tiles: Tile[]}) {
               />
             )}
           </Row>
-          <Row gap="none" align="baseline" canWrap style={styles.figures}>
-            <Text variant="heading" isTabular>
-              {figure}
-            </Text>
-            {!!caption && (
-              <Text variant="caption" colour="textSecondary">
-                {caption}
-              </Text>
-            )}
-          </Row>
+          <TileFigure figure={figure} caption={caption} isOffline={isOffline} />
         </Card>
       ))}
     </Row>
@@ -66,5 +58,4 @@ const useStyles = createThemedStyles(({spacing}) => ({
   tile: {flexGrow: 1, flexBasis: '40%', gap: spacing.xs, padding: spacing.md},
   wideTile: {flexBasis: '100%'},
   label: {flex: 1},
-  figures: {columnGap: 6},
 }));

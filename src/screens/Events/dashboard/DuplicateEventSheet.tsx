@@ -16,7 +16,7 @@ import {
 import {useOperationCaller} from '../../../hooks/useOperation';
 import {useAppNavigation} from '../../../navigation/routes';
 import {DateTimeField} from '../DateTimeField';
-import {getDefaultStartAt} from '../Editor/eventDefaults';
+import {getDefaultStartAt} from '../eventDefaults';
 import {FailureNotice} from '../FailureNotice';
 
 const copySchema = z.object({
