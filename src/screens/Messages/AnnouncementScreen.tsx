@@ -6,17 +6,20 @@ import {
 } from '@foyer/domain/messages';
 import {formatCount} from '@foyer/domain/model';
 import {getErrorMessage} from '@foyer/domain/refusals';
+import {zodResolver} from '@hookform/resolvers/zod';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {z} from 'zod';
 import {createRequestId} from '../../api/requests';
 import {
   Button,
+  FormTextField,
   Notice,
   OfflineNotice,
   ReadOnlyNotice,
   ResourceView,
   Screen,
-  TextField,
   useConfirm,
   useToast,
 } from '../../components';
@@ -28,6 +31,8 @@ import {useRoster} from '../../hooks/useRoster';
 import type {ScreenProps} from '../../navigation/routes';
 import {AudiencePicker} from './AudiencePicker';
 
+const resolver = zodResolver(z.object({body: messageBodySchema}));
+
 export function AnnouncementScreen({
   navigation,
   route,
@@ -38,13 +43,14 @@ export function AnnouncementScreen({
   const resource = useRoster(eventId);
   const isReadOnly = useIsEventReadOnly(eventId);
   const isOnline = useIsOnline();
-  const sending = useOperation('sendAnnouncement');
+  const {run: sendAnnouncement, isPending} = useOperation('sendAnnouncement');
   const [requestId] = useState(createRequestId);
   const [audience, setAudience] = useState<Audience>({type: 'everyone'});
-  const [text, setText] = useState('');
-  const [fieldError, setFieldError] = useState<string>();
-  const [failureMessage, setFailureMessage] = useState<string | null>(null);
-  const allowLeaving = useDiscardWarning(text.trim() !== '');
+  const {control, handleSubmit, setError, formState} = useForm({
+    resolver,
+    defaultValues: {body: ''},
+  });
+  const allowLeaving = useDiscardWarning(formState.isDirty);
 
   const guests = resource.status === 'ready' ? resource.data.guests : [];
   const recipientCount = selectAudience(guests, audience).filter(
@@ -52,32 +58,32 @@ export function AnnouncementScreen({
   ).length;
   const recipientLabel = formatCount(recipientCount, 'guest');
 
-  async function sendAnnouncement() {
-    const {data: body, error: validationError} =
-      messageBodySchema.safeParse(text);
-    setFieldError(validationError?.issues[0]?.message);
-    setFailureMessage(null);
-    if (
-      body === undefined ||
-      !(await confirm({
-        title: `Send to ${recipientLabel}?`,
-        message: 'An announcement can’t be taken back.',
-        confirmLabel: 'Send',
-      }))
-    ) {
+  const submitForm = handleSubmit(async ({body}) => {
+    const isConfirmed = await confirm({
+      title: `Send to ${recipientLabel}?`,
+      message: 'An announcement can’t be taken back.',
+      confirmLabel: 'Send',
+    });
+    if (!isConfirmed) {
       return;
     }
     try {
-      const result = await sending.run({requestId, eventId, audience, body});
+      const result = await sendAnnouncement({
+        requestId,
+        eventId,
+        audience,
+        body,
+      });
       toast.showSuccess(
         `Sent to ${formatCount(result.recipientCount, 'guest')}`,
       );
       allowLeaving();
       navigation.goBack();
     } catch (error) {
-      setFailureMessage(getErrorMessage(error));
+      setError('root', {message: getErrorMessage(error)});
     }
-  }
+  });
+  const failureMessage = formState.errors.root?.message;
 
   return (
     <Screen
@@ -88,9 +94,9 @@ export function AnnouncementScreen({
           <Button
             label={`Send to ${recipientLabel}`}
             icon={Megaphone}
-            isLoading={sending.isPending}
+            isLoading={isPending}
             isDisabled={recipientCount === 0 || !isOnline}
-            onPress={sendAnnouncement}
+            onPress={submitForm}
           />
         )
       }>
@@ -101,7 +107,7 @@ export function AnnouncementScreen({
             {!isOnline && (
               <OfflineNotice message="You’re offline. You can send this when you’re back." />
             )}
-            {failureMessage && (
+            {!!failureMessage && (
               <Notice tone="danger" message={failureMessage} />
             )}
             <AudiencePicker
@@ -109,15 +115,14 @@ export function AnnouncementScreen({
               audience={audience}
               onChange={setAudience}
             />
-            <TextField
+            <FormTextField
+              control={control}
+              name="body"
               multiline
               label="Message"
               placeholder="The shuttle leaves the hotel at 16:15."
               hint="Each guest gets it in their own conversation, so replies stay private."
               editable={!isReadOnly}
-              value={text}
-              error={fieldError}
-              onChangeText={setText}
             />
           </>
         )}

@@ -1,8 +1,10 @@
 import {canReceiveNotifications} from '@foyer/domain/admission';
 import {selectAudience, type Audience} from '@foyer/domain/messages';
 import {formatCount, type Guest} from '@foyer/domain/model';
+import Clock from 'lucide-react-native/icons/clock';
+import Users from 'lucide-react-native/icons/users';
 import {useState} from 'react';
-import {OptionSheet, SelectField} from '../../components';
+import {OptionSheet, SelectField, type Option} from '../../components';
 import type {Roster} from '../../hooks/useRoster';
 
 type Props = {
@@ -11,13 +13,13 @@ type Props = {
   onChange: (audience: Audience) => void;
 };
 
-function formatReach(guests: Guest[]): string {
+function formatRecipientCounts(guests: Guest[]): string {
   const reachableCount = guests.filter(canReceiveNotifications).length;
   const unreachableCount = guests.length - reachableCount;
-  const reach = `Reaches ${formatCount(reachableCount, 'guest')}`;
+  const reachableLabel = `Reaches ${formatCount(reachableCount, 'guest')}`;
   return unreachableCount === 0
-    ? reach
-    : `${reach} · ${unreachableCount} more without email`;
+    ? reachableLabel
+    : `${reachableLabel} · ${unreachableCount} more without email`;
 }
 
 function getAudienceKey(audience: Audience): string {
@@ -26,9 +28,9 @@ function getAudienceKey(audience: Audience): string {
 
 export function AudiencePicker({roster, audience, onChange}: Props) {
   const [isOpen, setIsOpen] = useState(false);
-  const choices: {value: Audience; label: string; colour?: string}[] = [
-    {value: {type: 'everyone'}, label: 'Everyone'},
-    {value: {type: 'notArrived'}, label: 'Not arrived'},
+  const choices: Option<Audience>[] = [
+    {value: {type: 'everyone'}, label: 'Everyone', icon: Users},
+    {value: {type: 'notArrived'}, label: 'Not arrived', icon: Clock},
     ...roster.categories.map(({id, name, colour}) => ({
       value: {type: 'category', categoryId: id} as const,
       label: name,
@@ -39,7 +41,7 @@ export function AudiencePicker({roster, audience, onChange}: Props) {
     ({value}) => getAudienceKey(value) === getAudienceKey(audience),
   );
   const describeAudience = (value: Audience) =>
-    formatReach(selectAudience(roster.guests, value));
+    formatRecipientCounts(selectAudience(roster.guests, value));
 
   return (
     <>

@@ -4,16 +4,21 @@ import {buildSearchIndex, searchGuests} from '@foyer/domain/search';
 import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState} from 'react';
 import {Avatar, EmptyState, ListRow, SearchBar, Sheet} from '../../components';
+import type {Roster} from '../../hooks/useRoster';
+import {getGuestColour} from './getGuestColour';
 
 type Props = {
-  guests: Guest[];
+  roster: Roster;
   onSelect: (guest: Guest) => void;
   onClose: () => void;
 };
 
-export function RecipientSheet({guests, onSelect, onClose}: Props) {
+export function RecipientSheet({roster, onSelect, onClose}: Props) {
   const [query, setQuery] = useState('');
-  const searchIndex = useMemo(() => buildSearchIndex(guests), [guests]);
+  const searchIndex = useMemo(
+    () => buildSearchIndex(roster.guests),
+    [roster.guests],
+  );
   return (
     <Sheet isVisible isScrollable={false} title="New message" onClose={onClose}>
       <SearchBar
@@ -35,7 +40,12 @@ export function RecipientSheet({guests, onSelect, onClose}: Props) {
         renderItem={({item: guest}) => (
           <ListRow
             variant="plain"
-            leading={<Avatar name={guest.name} />}
+            leading={
+              <Avatar
+                name={guest.name}
+                colour={getGuestColour(roster, guest)}
+              />
+            }
             title={guest.name}
             subtitle={
               canReceiveNotifications(guest) ? guest.email : 'No email address'

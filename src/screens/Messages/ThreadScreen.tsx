@@ -43,6 +43,7 @@ export function ThreadScreen({route}: ScreenProps<'Thread'>) {
       unsent.role === role &&
       !sentMessages.some(sent => sent.requestId === unsent.requestId),
   );
+  const hasMessages = sentMessages.length + unsentMessages.length > 0;
   const title =
     role === 'host'
       ? (guest?.name ?? thread?.guestName ?? 'Guest')
@@ -63,7 +64,7 @@ export function ThreadScreen({route}: ScreenProps<'Thread'>) {
 
   return (
     <Screen
-      layout="fixed"
+      layout={hasMessages ? 'fixed' : 'scroll'}
       title={title}
       subtitle={event?.title}
       footer={
@@ -84,7 +85,7 @@ export function ThreadScreen({route}: ScreenProps<'Thread'>) {
           message="This guest has no email address. They’ll see your messages only on the page that you share from their guest details."
         />
       )}
-      {sentMessages.length + unsentMessages.length > 0 ? (
+      {hasMessages ? (
         <MessageList
           messages={sentMessages}
           unsentMessages={unsentMessages}

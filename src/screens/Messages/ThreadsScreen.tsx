@@ -19,6 +19,7 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import {useRoster} from '../../hooks/useRoster';
 import {useCollection} from '../../hooks/useSubscription';
 import type {ScreenProps} from '../../navigation/routes';
+import {getGuestColour} from './getGuestColour';
 import {RecipientSheet} from './RecipientSheet';
 import {ThreadRow} from './ThreadRow';
 
@@ -42,7 +43,8 @@ export function ThreadsScreen({navigation, route}: ScreenProps<'Threads'>) {
   const now = useCurrentTime();
   const [isChoosingRecipient, setIsChoosingRecipient] = useState(false);
 
-  const unreadCount = getResourceData(resource)?.threads.reduce(
+  const threads = getResourceData(resource)?.threads ?? [];
+  const unreadCount = threads.reduce(
     (sum, thread) => sum + thread.hostUnread,
     0,
   );
@@ -55,14 +57,11 @@ export function ThreadsScreen({navigation, route}: ScreenProps<'Threads'>) {
 
   function renderThread(thread: MessageThread, event: Event) {
     const guest = roster?.guestsById.get(thread.id);
-    const category = roster?.categories.find(
-      ({id}) => id === guest?.categoryId,
-    );
     return (
       <ThreadRow
         thread={thread}
         guestName={guest?.name ?? thread.guestName}
-        colour={category?.colour ?? null}
+        colour={getGuestColour(roster, guest)}
         timeZone={event.timeZone}
         now={now}
         onPress={() => openThread(thread.id)}
@@ -72,7 +71,7 @@ export function ThreadsScreen({navigation, route}: ScreenProps<'Threads'>) {
 
   return (
     <Screen
-      layout="fixed"
+      layout={threads.length > 0 ? 'fixed' : 'scroll'}
       title="Messages"
       subtitle={unreadCount ? `${unreadCount} unread` : undefined}
       actions={
@@ -96,12 +95,20 @@ export function ThreadsScreen({navigation, route}: ScreenProps<'Threads'>) {
       {isReadOnly && <ReadOnlyNotice />}
       {!isOnline && resource.status === 'ready' && <OfflineNotice />}
       <ResourceView resource={resource}>
-        {({event, threads}) =>
+        {({event}) =>
           threads.length === 0 ? (
             <EmptyState
               illustration="messages"
               title="No messages yet"
               message="Each guest has a private conversation with you."
+              action={
+                !isReadOnly && roster?.guests.length === 0
+                  ? {
+                      label: 'Add guests',
+                      onPress: () => navigation.navigate('Guests', {eventId}),
+                    }
+                  : undefined
+              }
               secondaryAction={
                 canWrite
                   ? {
@@ -124,7 +131,7 @@ export function ThreadsScreen({navigation, route}: ScreenProps<'Threads'>) {
       </ResourceView>
       {isChoosingRecipient && roster && (
         <RecipientSheet
-          guests={roster.guests}
+          roster={roster}
           onSelect={guest => openThread(guest.id)}
           onClose={() => setIsChoosingRecipient(false)}
         />

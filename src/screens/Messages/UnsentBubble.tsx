@@ -1,6 +1,6 @@
 import {Button, Row} from '../../components';
 import {useIsOnline} from '../../hooks/useIsOnline';
-import {useAppDispatch} from '../../store/hooks';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
   messageDequeued,
   messageErrorSet,
@@ -15,12 +15,18 @@ export function UnsentBubble({
 }) {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
+  const isUnsaved = useAppSelector(
+    state => state.storage.hasWriteFailed.unsentMessages,
+  );
   if (errorMessage === null) {
+    const offlineStatus = isUnsaved
+      ? 'Keep Foyer open until this is sent'
+      : 'Will send when you’re online';
     return (
       <MessageBubble
         isOwn
         body={body}
-        status={isOnline ? 'Sending…' : 'Will send when you’re online'}
+        status={isOnline ? 'Sending…' : offlineStatus}
       />
     );
   }

@@ -92,6 +92,25 @@ it('marks the thread read when the host opens it', async () => {
   );
 });
 
+it('marks only the thread’s own notifications read', async () => {
+  await sendAsGuest('Is parking available?');
+  const app = await renderApp(backend, {user: host});
+  await screen.findByLabelText('Notifications, 2 unread');
+
+  await app.navigate('Thread', {...target, role: 'host'});
+  await screen.findByText('Is parking available?');
+  await waitUntil(
+    async () =>
+      (await backend.readDocument(paths.thread(target.eventId, target.guestId)))
+        .hostReadAt,
+  );
+  await app.goBack();
+
+  expect(
+    await screen.findByLabelText('Notifications, 1 unread'),
+  ).toBeOnTheScreen();
+});
+
 it('loads earlier messages at the end of a page', async () => {
   await Promise.all(
     Array.from({length: 35}, (_, index) => sendAsGuest(`Message ${index}`)),

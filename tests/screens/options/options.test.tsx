@@ -1,5 +1,5 @@
 import {paths} from '@foyer/domain/model';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {MEAL_QUESTION} from '../../functions/admission/helpers';
 import {
   addGuests,
@@ -129,6 +129,29 @@ describe('Questions', () => {
     expect(await screen.findByLabelText('Trout: 1')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Meal', 'Move down'],
+    ['Drink', 'Move up'],
+  ])('reorders the questions when "%s" gets "%s"', async (label, action) => {
+    const {event, openScreen} = await setUpEvent(backend, {
+      questions: [
+        MEAL_QUESTION,
+        {...MEAL_QUESTION, id: 'drink', label: 'Drink'},
+      ],
+    });
+    await openScreen('Questions');
+
+    await press(`Options for ${label}`);
+    await press(action);
+
+    await waitFor(async () =>
+      expect((await readEvent(event)).questions).toMatchObject([
+        {id: 'drink'},
+        {id: 'meal'},
+      ]),
+    );
+  });
+
   it('asks a removed question again', async () => {
     const {event, openScreen} = await setUpEvent(backend, {
       questions: [MEAL_QUESTION],
@@ -136,7 +159,8 @@ describe('Questions', () => {
     await registerGuest(backend, event, {answers: {meal: ['fish']}});
     await openScreen('Questions');
 
-    await press('Remove Meal');
+    await press('Options for Meal');
+    await press('Remove');
     await press('Remove');
     await press('Ask Meal again');
 

@@ -94,7 +94,8 @@ export function AnswerCard({
       <Sheet
         isVisible={isExpanded}
         isScrollable={false}
-        title={question.label}
+        title={formatCount(textAnswers.length, 'answer')}
+        subtitle={question.label}
         onClose={() => setIsExpanded(false)}>
         <FlashList
           data={textAnswers}

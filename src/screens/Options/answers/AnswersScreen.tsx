@@ -1,4 +1,5 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Plus from 'lucide-react-native/icons/plus';
 import {
   EmptyState,
   IconButton,
@@ -31,6 +32,7 @@ export function AnswersScreen({route, navigation}: ScreenProps<'Answers'>) {
             canChange
               ? {
                   label: 'Add question',
+                  icon: Plus,
                   onPress: () =>
                     navigation.navigate('QuestionEditor', {eventId}),
                 }

@@ -23,7 +23,7 @@ export function InvitationsScreen({
 }: ScreenProps<'Invitations'>) {
   const {eventId} = route.params;
   const toast = useToast();
-  const publish = useOperation('publishEvent');
+  const {run: publishEvent} = useOperation('publishEvent');
   const resource = useGuestData(eventId);
   const canChange = useCanChangeEvent(eventId);
   const data = getResourceData(resource);
@@ -63,20 +63,21 @@ export function InvitationsScreen({
         />
       );
     }
-    return (
+    const notices = (
       <>
+        <ChangeNotice eventId={eventId} />
         {isDraft && canChange && (
           <Notice
             message={getRefusalMessage('event_not_published')}
             action={{
               label: 'Publish event',
-              onPress: () => publish.run({eventId}).catch(toast.showError),
+              onPress: () => publishEvent({eventId}).catch(toast.showError),
             }}
           />
         )}
-        <ReplyList {...guestData} />
       </>
     );
+    return <ReplyList {...guestData} notices={notices} />;
   }
 
   const footer = canChange &&
@@ -101,7 +102,7 @@ export function InvitationsScreen({
     );
   return (
     <Screen
-      layout="fixed"
+      layout={guests.length > 0 ? 'fixed' : 'scroll'}
       title="Invitations"
       subtitle={
         guests.length > 0
@@ -109,7 +110,7 @@ export function InvitationsScreen({
           : undefined
       }
       footer={footer}>
-      {data && <ChangeNotice eventId={eventId} />}
+      {data && guests.length === 0 && <ChangeNotice eventId={eventId} />}
       <ResourceView resource={resource}>{renderContent}</ResourceView>
     </Screen>
   );

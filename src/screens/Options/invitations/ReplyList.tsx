@@ -1,7 +1,7 @@
-import type {Guest, ReplyStatus} from '@foyer/domain/model';
+import {formatCount, type Guest, type ReplyStatus} from '@foyer/domain/model';
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useState} from 'react';
-import {EmptyState} from '../../../components';
+import {useCallback, useState, type ReactNode} from 'react';
+import {EmptyState, Stack, Text, useTheme} from '../../../components';
 import {useIsEventReadOnly} from '../../../hooks/useEvent';
 import type {Tone} from '../../../theme';
 import {GuestRow} from '../../Guests/GuestRow';
@@ -48,35 +48,50 @@ function getInvitationStatus(guest: Guest): {
       };
 }
 
-export function ReplyList({event, roster}: GuestData) {
+type Props = GuestData & {
+  /** Shown above the tiles, and scrolled with the list. */
+  notices: ReactNode;
+};
+
+export function ReplyList({event, roster, notices}: Props) {
+  const {spacing} = useTheme();
   const isReadOnly = useIsEventReadOnly(event.id);
   const [replyStatus, setReplyStatus] = useState<ReplyStatus>('noReply');
   const [openedGuestId, setOpenedGuestId] = useState('');
   const openGuest = useCallback(({id}: Guest) => setOpenedGuestId(id), []);
   const openedGuest = roster.guestsById.get(openedGuestId);
+  const guests = roster.guests.filter(
+    guest => guest.replyStatus === replyStatus,
+  );
+  const noEmailCount = guests.filter(({email}) => email === null).length;
 
   return (
     <>
-      <ReplyTiles
-        guests={roster.guests}
-        value={replyStatus}
-        onChange={setReplyStatus}
-      />
       <FlashList
-        key={replyStatus}
-        data={roster.guests.filter(guest => guest.replyStatus === replyStatus)}
+        maintainVisibleContentPosition={{disabled: true}}
+        ListHeaderComponent={
+          <Stack style={{marginBottom: spacing.md}}>
+            {notices}
+            <ReplyTiles
+              guests={roster.guests}
+              value={replyStatus}
+              onChange={setReplyStatus}
+            />
+            {replyStatus === 'noReply' && noEmailCount > 0 && !isReadOnly && (
+              <Text variant="small" colour="textSecondary">
+                {formatCount(noEmailCount, 'guest has', 'guests have')} no
+                email. Tap a name to share their link or record their reply.
+              </Text>
+            )}
+          </Stack>
+        }
+        data={guests}
         keyExtractor={guest => guest.id}
         ListEmptyComponent={<EmptyState {...EMPTY_STATES[replyStatus]} />}
         renderItem={({item: guest}) => (
           <GuestRow
             guest={guest}
-            subtitle={
-              guest.email ??
-              guest.phone ??
-              (replyStatus === 'noReply' && !isReadOnly
-                ? 'Tap to enter their reply'
-                : null)
-            }
+            subtitle={guest.email ?? guest.phone}
             colour={
               roster.categories.find(({id}) => id === guest.categoryId)?.colour
             }

@@ -45,7 +45,10 @@ export function ReplyTiles({guests, value, onChange}: Props) {
             <Text variant="title" isTabular style={{color: text}}>
               {count.toLocaleString('en-GB')}
             </Text>
-            <Text variant="captionStrong" align="center">
+            <Text
+              variant="captionStrong"
+              align="center"
+              maxFontSizeMultiplier={1.4}>
               {label}
             </Text>
           </Touchable>

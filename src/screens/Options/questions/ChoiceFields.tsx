@@ -5,11 +5,9 @@ import {useFieldArray, useFormState, type Control} from 'react-hook-form';
 import {createRequestId} from '../../../api/requests';
 import {
   Button,
-  createThemedStyles,
   FormTextField,
   IconButton,
   Notice,
-  Row,
   Stack,
 } from '../../../components';
 
@@ -20,32 +18,28 @@ export function createChoice(): QuestionInput['choices'][number] {
 }
 
 export function ChoiceFields({control}: {control: Control<QuestionInput>}) {
-  const styles = useStyles();
   const {fields, append, remove} = useFieldArray({control, name: 'choices'});
   const {errors} = useFormState({control, name: 'choices'});
   const listError = errors.choices?.root?.message ?? errors.choices?.message;
   return (
     <Stack>
       {fields.map((field, index) => (
-        <Row key={field.id} gap="xs" align="flex-start">
-          <Stack isFlexible>
-            <FormTextField
-              control={control}
-              name={`choices.${index}.label`}
-              label={`Choice ${index + 1}`}
-            />
-          </Stack>
-          {fields.length > MIN_CHOICE_COUNT && (
-            <Stack style={styles.removeButton}>
+        <FormTextField
+          key={field.id}
+          control={control}
+          name={`choices.${index}.label`}
+          label={`Choice ${index + 1}`}
+          trailing={
+            fields.length > MIN_CHOICE_COUNT && (
               <IconButton
                 icon={X}
                 variant="plain"
                 label={`Remove choice ${index + 1}`}
                 onPress={() => remove(index)}
               />
-            </Stack>
-          )}
-        </Row>
+            )
+          }
+        />
       ))}
       {!!listError && <Notice tone="danger" message={listError} />}
       {fields.length < MAX_CHOICE_COUNT && (
@@ -60,8 +54,3 @@ export function ChoiceFields({control}: {control: Control<QuestionInput>}) {
     </Stack>
   );
 }
-
-// The margin skips the field's label, which aligns the button with the input.
-const useStyles = createThemedStyles(({spacing}) => ({
-  removeButton: {marginTop: spacing.xl},
-}));

@@ -1,8 +1,6 @@
 import type {Event, Question} from '@foyer/domain/model';
 import {getActiveQuestions, MAX_QUESTION_COUNT} from '@foyer/domain/questions';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Lock from 'lucide-react-native/icons/lock';
-import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {
   IconButton,
@@ -14,19 +12,7 @@ import {
 } from '../../../components';
 import {useOperation} from '../../../hooks/useOperation';
 import {useAppNavigation} from '../../../navigation/routes';
-
-function describeQuestion({
-  type,
-  choices,
-  scope,
-  isRequired,
-}: Question): string {
-  return [
-    type === 'choice' ? `${choices.length} choices` : 'Text',
-    scope === 'person' ? 'Each person' : 'Per party',
-    isRequired ? 'Required' : 'Optional',
-  ].join(' · ');
-}
+import {QuestionRow} from './QuestionRow';
 
 export function QuestionList({
   event,
@@ -48,13 +34,16 @@ export function QuestionList({
     run({eventId: event.id, questions: nextQuestions}).catch(toast.showError);
   }
 
-  function moveQuestionUp(question: Question, index: number) {
-    const others = questions.filter(({id}) => id !== question.id);
-    saveQuestions([
-      ...others.slice(0, index - 1),
-      question,
-      ...others.slice(index - 1),
-    ]);
+  function moveQuestion(question: Question, targetIndex: number) {
+    const nextQuestions = questions.filter(({id}) => id !== question.id);
+    nextQuestions.splice(targetIndex, 0, question);
+    saveQuestions(nextQuestions);
+  }
+
+  function restoreQuestion(question: Question) {
+    saveQuestions(
+      getActiveQuestions([...questions, {...question, isArchived: false}]),
+    );
   }
 
   async function removeQuestion(question: Question) {
@@ -70,6 +59,20 @@ export function QuestionList({
     }
   }
 
+  const createHandlers = (question: Question, index: number) => ({
+    edit: () =>
+      navigation.navigate('QuestionEditor', {
+        eventId: event.id,
+        questionId: question.id,
+      }),
+    moveUp: index > 0 ? () => moveQuestion(question, index - 1) : undefined,
+    moveDown:
+      index < questions.length - 1
+        ? () => moveQuestion(question, index + 1)
+        : undefined,
+    remove: () => removeQuestion(question),
+  });
+
   return (
     <>
       <ListRow
@@ -78,41 +81,11 @@ export function QuestionList({
         subtitle="Always part of the form"
       />
       {questions.map((question, index) => (
-        <ListRow
+        <QuestionRow
           key={question.id}
-          title={question.label}
-          subtitle={describeQuestion(question)}
-          onPress={
-            canChange
-              ? () =>
-                  navigation.navigate('QuestionEditor', {
-                    eventId: event.id,
-                    questionId: question.id,
-                  })
-              : undefined
-          }
-          actions={
-            canChange && (
-              <>
-                {index > 0 && (
-                  <IconButton
-                    icon={ArrowUp}
-                    variant="plain"
-                    label={`Move ${question.label} up`}
-                    isDisabled={isPending}
-                    onPress={() => moveQuestionUp(question, index)}
-                  />
-                )}
-                <IconButton
-                  icon={Trash}
-                  variant="plain"
-                  label={`Remove ${question.label}`}
-                  isDisabled={isPending}
-                  onPress={() => removeQuestion(question)}
-                />
-              </>
-            )
-          }
+          question={question}
+          handlers={canChange ? createHandlers(question, index) : null}
+          isSaving={isPending}
         />
       ))}
       {archivedQuestions.length > 0 && (
@@ -133,14 +106,7 @@ export function QuestionList({
                     isDisabled={
                       isPending || questions.length >= MAX_QUESTION_COUNT
                     }
-                    onPress={() =>
-                      saveQuestions([
-                        ...questions,
-                        ...getActiveQuestions([
-                          {...question, isArchived: false},
-                        ]),
-                      ])
-                    }
+                    onPress={() => restoreQuestion(question)}
                   />
                 )
               }

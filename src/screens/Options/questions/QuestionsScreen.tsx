@@ -20,7 +20,7 @@ import {FormPreview} from './FormPreview';
 import {QuestionList} from './QuestionList';
 
 const VIEWS = [
-  {value: 'edit', label: 'Edit'},
+  {value: 'edit', label: 'Questions'},
   {value: 'preview', label: 'Preview'},
 ] as const;
 

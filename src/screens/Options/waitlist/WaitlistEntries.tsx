@@ -1,4 +1,4 @@
-import {formatCount, type Event, type WaitlistEntry} from '@foyer/domain/model';
+import type {Event, WaitlistEntry} from '@foyer/domain/model';
 import {getErrorMessage} from '@foyer/domain/refusals';
 import {FlashList} from '@shopify/flash-list';
 import {
@@ -8,6 +8,7 @@ import {
   Text,
   UpgradeNotice,
 } from '../../../components';
+import {formatPlacesTaken} from '../../Events/formatPlacesTaken';
 import {useCanChangeEvent} from '../useCanChangeEvent';
 import {useWaitlistActions} from './useWaitlistActions';
 import {WaitlistRow} from './WaitlistRow';
@@ -30,9 +31,9 @@ export function WaitlistEntries({event, entries, headcount}: Props) {
   const capacityCard =
     capacity === null ? null : (
       <Card style={styles.capacityCard}>
-        <Text
-          variant="subheading"
-          isTabular>{`${headcount.toLocaleString('en-GB')} of ${formatCount(capacity, 'place')} taken`}</Text>
+        <Text variant="subheading" isTabular>
+          {formatPlacesTaken(headcount, capacity)}
+        </Text>
         <ProgressBar progress={headcount / capacity} label="Places taken" />
         <Text variant="small" colour="textSecondary">
           When someone cancels or you raise the capacity, the earliest parties

@@ -9,6 +9,7 @@ import {
   Row,
   Stack,
   Text,
+  useIsCompact,
 } from '../../../components';
 
 type Props = {
@@ -25,15 +26,17 @@ type Props = {
 
 export function WaitlistRow({entry, position, timeZone, actions}: Props) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   return (
     <Card style={styles.card}>
-      <Row canWrap gap="sm" justify="flex-end">
-        <Row style={styles.details}>
+      <Row canWrap={isCompact} gap="sm" justify="flex-end">
+        <Row style={[styles.details, isCompact && styles.fullWidthDetails]}>
           <Stack align="center" justify="center" style={styles.position}>
             <Text
               variant="label"
               colour="brandText"
               isTabular
+              maxFontSizeMultiplier={1.3}
               aria-label={`Position ${position}`}>
               {position}
             </Text>
@@ -74,14 +77,14 @@ export function WaitlistRow({entry, position, timeZone, actions}: Props) {
   );
 }
 
-const useStyles = createThemedStyles(({colours, radii, sizes, spacing}) => ({
+const useStyles = createThemedStyles(({colours, radii, spacing}) => ({
   card: {
     marginBottom: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.row,
   },
-  // Below this width the buttons wrap to their own line.
-  details: {flexGrow: 1, flexShrink: 1, flexBasis: 4 * sizes.touchTarget},
+  details: {flexGrow: 1, flexBasis: 0},
+  fullWidthDetails: {flexBasis: '100%'},
   position: {
     minWidth: spacing.xxl,
     minHeight: spacing.xxl,

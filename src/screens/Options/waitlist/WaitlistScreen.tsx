@@ -46,7 +46,7 @@ export function WaitlistScreen({route, navigation}: ScreenProps<'Waitlist'>) {
 
   return (
     <Screen
-      layout="fixed"
+      layout={entries.length > 0 ? 'fixed' : 'scroll'}
       title="Waitlist"
       subtitle={
         entries.length > 0

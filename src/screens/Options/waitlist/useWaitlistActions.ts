@@ -8,8 +8,8 @@ import {useOperation} from '../../../hooks/useOperation';
 export function useWaitlistActions(event: Event, headcount: number) {
   const confirm = useConfirm();
   const toast = useToast();
-  const admit = useOperation('admitWaitingParty');
-  const remove = useOperation('leaveWaitlist');
+  const admission = useOperation('admitWaitingParty');
+  const removal = useOperation('leaveWaitlist');
   const [upgradeError, setUpgradeError] = useState<unknown>(null);
 
   async function admitParty({id, name, partySize}: WaitlistEntry) {
@@ -26,12 +26,14 @@ export function useWaitlistActions(event: Event, headcount: number) {
     }
     setUpgradeError(null);
     try {
-      await admit.run({eventId: event.id, guestId: id, raiseCapacity});
+      await admission.run({eventId: event.id, guestId: id, raiseCapacity});
       toast.showSuccess(`${name} is on the guest list.`);
     } catch (error) {
-      (isRefusal(error, 'guest_limit_reached')
-        ? setUpgradeError
-        : toast.showError)(error);
+      if (isRefusal(error, 'guest_limit_reached')) {
+        setUpgradeError(error);
+      } else {
+        toast.showError(error);
+      }
     }
   }
 
@@ -44,7 +46,9 @@ export function useWaitlistActions(event: Event, headcount: number) {
       isDestructive: true,
     };
     if (await confirm(confirmation)) {
-      await remove.run({eventId: event.id, guestId: id}).catch(toast.showError);
+      await removal
+        .run({eventId: event.id, guestId: id})
+        .catch(toast.showError);
     }
   }
 
@@ -52,6 +56,6 @@ export function useWaitlistActions(event: Event, headcount: number) {
     admitParty,
     removeParty,
     upgradeError,
-    isPending: admit.isPending || remove.isPending,
+    isPending: admission.isPending || removal.isPending,
   };
 }
