@@ -6,20 +6,27 @@ import {createThemedStyles, useTheme} from '../theme';
 import {useFieldStyles} from './Field';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
+import {useIsLargeText} from './useIsLargeText';
 
 type Props = {
   value: string;
   onChangeText: (text: string) => void;
+  /** Replaced by "Search" at text sizes that would clip it. */
   placeholder: string;
   /** Read by screen readers; defaults to "Search". */
   label?: string;
   autoFocus?: boolean;
 };
 
-export function SearchBar({label = 'Search', ...inputProps}: Props) {
+export function SearchBar({
+  label = 'Search',
+  placeholder,
+  ...inputProps
+}: Props) {
   const {colours, scheme} = useTheme();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const {onChangeText} = inputProps;
   const clearText = useCallback(() => onChangeText(''), [onChangeText]);
   return (
@@ -34,6 +41,7 @@ export function SearchBar({label = 'Search', ...inputProps}: Props) {
         enterKeyHint="search"
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
+        placeholder={isLargeText ? 'Search' : placeholder}
         placeholderTextColor={colours.textSecondary}
         style={fieldStyles.input}
       />
