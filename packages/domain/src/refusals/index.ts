@@ -1,8 +1,8 @@
 import {admissionRefusals} from './admission';
+import {categoryRefusals} from './categories';
 import {checkInRefusals} from './checkIn';
 import {coreRefusals} from './core';
-import {guestsRefusals} from './guests';
-import {guestViewRefusals} from './guestView';
+import {printRefusals} from './print';
 import {seatingRefusals} from './seating';
 import type {RefusalDetails, RefusalMessages} from './types';
 
@@ -10,8 +10,8 @@ const refusalMessages = {
   ...coreRefusals,
   ...admissionRefusals,
   ...checkInRefusals,
-  ...guestsRefusals,
-  ...guestViewRefusals,
+  ...categoryRefusals,
+  ...printRefusals,
   ...seatingRefusals,
 };
 

@@ -115,24 +115,24 @@ export function getFootprintBounds(
   footprints: readonly Footprint[],
   margin = 0,
 ): Bounds {
-  const xs = footprints.flatMap(item => [
+  const xCoordinates = footprints.flatMap(item => [
     item.x - getHalfExtent(item, 0),
     item.x + getHalfExtent(item, 0),
   ]);
-  const ys = footprints.flatMap(item => [
+  const yCoordinates = footprints.flatMap(item => [
     item.y - getHalfExtent(item, 90),
     item.y + getHalfExtent(item, 90),
   ]);
   if (footprints.length === 0) {
     return {x: 0, y: 0, width: 2 * margin, height: 2 * margin};
   }
-  const x = Math.min(...xs) - margin;
-  const y = Math.min(...ys) - margin;
+  const x = Math.min(...xCoordinates) - margin;
+  const y = Math.min(...yCoordinates) - margin;
   return {
     x,
     y,
-    width: Math.max(...xs) + margin - x,
-    height: Math.max(...ys) + margin - y,
+    width: Math.max(...xCoordinates) + margin - x,
+    height: Math.max(...yCoordinates) + margin - y,
   };
 }
 

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import {buildSeatIndex} from '../model';
 import {RefusalError} from '../refusals';
-import {applyLayoutChanges, invertLayoutChanges} from './layoutChanges';
+import {invertLayoutChanges} from './invertLayoutChanges';
+import {applyLayoutChanges} from './layoutChanges';
 import {buildProposal} from './proposal';
+import {resizeParty} from './resizeParty';
 import {
   applyPlacements,
   applySeatAssignment,
-  resizeParty,
   unseatParties,
 } from './seatChanges';
 import {selectPartySeats} from './seatSelection';

@@ -7,7 +7,6 @@ import {
   countFreeSeats,
   fillSeats,
   selectPartySeats,
-  selectAdjacentSeats,
 } from './seatSelection';
 
 // Each function returns the next tables and keeps the identity of unchanged ones. The server and
@@ -53,14 +52,7 @@ function requireTable(tables: Tables, tableId: string): SeatingTable {
   return table;
 }
 
-function countPartySeats(
-  seats: SeatingTable['seats'],
-  guestId: string,
-): number {
-  return seats.filter(occupantId => occupantId === guestId).length;
-}
-
-function replaceSeats(
+export function replaceSeats(
   tables: Tables,
   target: SeatingTable,
   seats: SeatingTable['seats'],
@@ -68,7 +60,7 @@ function replaceSeats(
   return tables.map(table => (table === target ? {...table, seats} : table));
 }
 
-function createPartyDoesNotFitError(
+export function createPartyDoesNotFitError(
   table: SeatingTable,
   guest: SeatingGuest,
   missingSeatCount: number,
@@ -160,63 +152,6 @@ export function applySeatAssignment(
     sourceTable.id,
     sourceTable.seats.indexOf(guestId),
     requireSeatableGuest(guests, occupantId),
-  );
-}
-
-function shrinkParty(
-  table: SeatingTable,
-  guest: SeatingGuest,
-): SeatingTable['seats'] {
-  const ownSeats = table.seats.map(guestId =>
-    guestId === guest.id ? null : 'unavailable',
-  );
-  const keptIndexes =
-    selectAdjacentSeats(ownSeats, hasCircularSeats(table), guest.partySize) ??
-    [];
-  return fillSeats(clearSeats(table.seats, [guest.id]), keptIndexes, guest.id);
-}
-
-function growParty(
-  table: SeatingTable,
-  guest: SeatingGuest,
-): SeatingTable['seats'] {
-  const availableSeats = clearSeats(table.seats, [guest.id]);
-  let {seats} = table;
-  // Widens the selection around the party's first seat until it has added enough free seats.
-  for (
-    let count = 1;
-    countPartySeats(seats, guest.id) < guest.partySize;
-    count++
-  ) {
-    const seatIndexes = selectPartySeats(
-      availableSeats,
-      hasCircularSeats(table),
-      table.seats.indexOf(guest.id),
-      count,
-    );
-    if (!seatIndexes) {
-      throw createPartyDoesNotFitError(
-        table,
-        guest,
-        guest.partySize - countFreeSeats(availableSeats),
-      );
-    }
-    seats = fillSeats(seats, seatIndexes, guest.id);
-  }
-  return seats;
-}
-
-/** Gives a seated party `guest.partySize` seats at its table, keeping as many of its seats as it can. */
-export function resizeParty(tables: Tables, guest: SeatingGuest): Tables {
-  const table = findGuestTable(tables, guest.id);
-  if (!table || countPartySeats(table.seats, guest.id) === guest.partySize) {
-    return tables;
-  }
-  const isShrinking = countPartySeats(table.seats, guest.id) > guest.partySize;
-  return replaceSeats(
-    tables,
-    table,
-    isShrinking ? shrinkParty(table, guest) : growParty(table, guest),
   );
 }
 

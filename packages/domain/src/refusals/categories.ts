@@ -1,6 +1,6 @@
 import type {RefusalMessages} from './types';
 
-export const guestsRefusals = {
+export const categoryRefusals = {
   category_name_taken: ({name}) =>
     `You already have a category named “${name}”.`,
   category_not_found: 'This category has been deleted.',
