@@ -5,6 +5,7 @@ import {
   type CallableRequest,
 } from 'firebase-functions/https';
 import {handleUpload} from './files/handleUpload';
+import {resumeJob} from './jobs/resumeJob';
 import {deliverOutbox} from './notifications/deliverOutbox';
 import {createCaller} from './operations/context';
 import {convertToHttpsError} from './operations/convertToHttpsError';
@@ -70,6 +71,14 @@ export function createFunctions(getServices: () => Services) {
         timeoutSeconds: 540,
       },
       event => deliverOutbox(loadServices(), event.params.outboxId),
+    ),
+    resumeJob: onDocumentCreated(
+      {
+        ...DEDICATED_INSTANCE,
+        document: 'events/{eventId}/jobs/{jobId}',
+        retry: true,
+      },
+      event => resumeJob(loadServices(), event.params),
     ),
   };
 }

@@ -32,4 +32,5 @@ export const {
   uploadFile,
   servePage,
   sendNotifications,
+  resumeJob,
 } = createFunctions(createProductionServices);

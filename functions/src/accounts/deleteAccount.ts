@@ -48,6 +48,7 @@ export async function deleteAccount(
   const notifications = await firestore
     .collection(collections.notifications())
     .where('userId', '==', userId)
+    .select()
     .get();
   await deleteDocuments(firestore, [
     ...notifications.docs.map(document => document.ref),

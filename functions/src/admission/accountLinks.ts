@@ -26,7 +26,7 @@ async function linkClaim(
   {eventId, guestId, email}: EmailClaim,
   userId: string,
 ): Promise<boolean> {
-  async function link(draft: EventDraft): Promise<boolean> {
+  async function applyLink(draft: EventDraft): Promise<boolean> {
     const registrant = await findRegistrant(draft, guestId);
     // A draft stays private, although its imported guests already have claims.
     if (
@@ -41,7 +41,7 @@ async function linkClaim(
   }
 
   try {
-    return await commitEventChange(context, eventId, link, {
+    return await commitEventChange(context, eventId, applyLink, {
       prefetch: [paths.guest(eventId, guestId)],
       allowEnded: true,
     });
@@ -89,7 +89,7 @@ export async function linkGuestPage(
   }
   const {eventId, guestId} = record;
 
-  async function link(draft: EventDraft): Promise<void> {
+  async function applyLink(draft: EventDraft): Promise<void> {
     const registrant = await findRegistrant(draft, guestId);
     if (registrant?.accessToken !== accessToken) {
       throw new RefusalError('link_not_found');
@@ -101,6 +101,6 @@ export async function linkGuestPage(
     }
   }
 
-  await commitEventChange(context, eventId, link, {allowEnded: true});
+  await commitEventChange(context, eventId, applyLink, {allowEnded: true});
   return {eventId, guestId};
 }

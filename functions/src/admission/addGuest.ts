@@ -12,6 +12,7 @@ import {
   assertCanAdmit,
   assertCategoryExists,
   insertGuest,
+  raiseCapacityFor,
   setGuestNote,
 } from './guestRecords';
 import {validateAnswers} from './validateAnswers';
@@ -34,7 +35,14 @@ export async function insertHostEnteredGuest(
 }
 
 export async function addGuest(
-  {eventId, requestId, details, source, arrivedAt}: ParsedInput<'addGuest'>,
+  {
+    eventId,
+    requestId,
+    details,
+    source,
+    arrivedAt,
+    raiseCapacity,
+  }: ParsedInput<'addGuest'>,
   context: OperationContext,
 ): Promise<OperationOutput<'addGuest'>> {
   const isWalkIn = source === 'walkIn';
@@ -42,7 +50,7 @@ export async function addGuest(
   const guestPath = paths.guest(eventId, guestId);
   const {note, ...fields} = details;
 
-  async function add(draft: EventDraft): Promise<void> {
+  async function admitGuest(draft: EventDraft): Promise<void> {
     if (await draft.get(guestPath)) {
       return;
     }
@@ -55,6 +63,9 @@ export async function addGuest(
       throw new RefusalError('event_ended');
     }
     await assertEmailUnclaimed(draft, fields.email);
+    if (raiseCapacity) {
+      raiseCapacityFor(draft, fields.partySize);
+    }
     await assertCanAdmit(draft, fields.partySize);
     await assertCategoryExists(draft, fields.categoryId);
     await insertHostEnteredGuest(draft, {
@@ -68,7 +79,7 @@ export async function addGuest(
     }
   }
 
-  await commitEventChange(context, eventId, add, {
+  await commitEventChange(context, eventId, admitGuest, {
     prefetch: [guestPath],
     allowEnded: true,
   });

@@ -41,7 +41,9 @@ export function addToParties(
   {eventId, additions}: ParsedInput<'addToParties'>,
   context: OperationContext,
 ): Promise<PartyAdditionResult> {
-  async function addAll(draft: EventDraft): Promise<PartyAdditionResult> {
+  async function applyAdditions(
+    draft: EventDraft,
+  ): Promise<PartyAdditionResult> {
     const refusedAdditions: PartyAdditionResult['refusedAdditions'] = [];
     for (const [additionIndex, addition] of additions.entries()) {
       try {
@@ -63,7 +65,7 @@ export function addToParties(
     };
   }
 
-  return commitEventChange(context, eventId, addAll, {
+  return commitEventChange(context, eventId, applyAdditions, {
     prefetch: additions.map(({guestId}) => paths.guest(eventId, guestId)),
   });
 }

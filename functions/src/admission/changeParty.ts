@@ -37,8 +37,8 @@ export async function changeParty(
 
   if (addedHeadcount !== 0) {
     await (replyStatus === 'notComing'
-      ? releaseSeats(draft, guest.id)
-      : resizePartySeats(draft, guest.id, partySize));
+      ? releaseSeats(draft, [guest.id])
+      : resizePartySeats(draft, {...guest, partySize}));
   }
   draft.update(paths.guest(draft.eventId, guest.id), fields);
   countGuest(draft, guest, -1);

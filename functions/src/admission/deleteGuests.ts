@@ -1,6 +1,7 @@
 import {collections, paths} from '@foyer/domain/model';
 import type {ParsedInput} from '@foyer/domain/operations';
-import {commitEventChange, type EventDraft} from '../eventChanges';
+import type {EventDraft} from '../eventChanges';
+import {commitJob, type Job} from '../jobs';
 import {deleteGuestNotifications} from '../notifications/guestNotifications';
 import type {OperationContext} from '../operations/context';
 import {usagePaths} from '../rateLimits';
@@ -8,6 +9,7 @@ import {releaseSeats} from '../seating/partySeats';
 import {revokeTicket} from '../tickets';
 import {releaseCredentials} from './credentials';
 import {countGuest, setGuestNote} from './guestRecords';
+import {readGuests} from './readGuests';
 import {admitFromWaitlist} from './waitlist';
 
 async function deleteThreads(
@@ -54,12 +56,12 @@ export async function removeGuests(
   const {eventId} = draft;
   const uniqueIds = new Set(guestIds);
   const [guests] = await Promise.all([
-    draft.getAll([...uniqueIds].map(guestId => paths.guest(eventId, guestId))),
+    readGuests(draft, guestIds),
     deleteThreads(draft, [...uniqueIds]),
     deleteSeatingRules(draft, uniqueIds),
   ]);
-  for (const guest of guests.filter(candidate => candidate !== null)) {
-    await releaseSeats(draft, guest.id);
+  await releaseSeats(draft, guestIds);
+  for (const guest of guests) {
     await releaseCredentials(draft, guest);
     revokeTicket(draft, guest);
     setGuestNote(draft, guest.id, null);
@@ -69,14 +71,24 @@ export async function removeGuests(
   }
 }
 
+export const guestDeletionJob: Job = {
+  name: 'guestDeletion',
+  // Leaves 50 KB of a commit for each guest's messages.
+  chunkSize: 200,
+  async applyChunk(draft, guestIds) {
+    await removeGuests(draft, guestIds);
+    await admitFromWaitlist(draft);
+  },
+};
+
 export async function deleteGuests(
   {eventId, guestIds}: ParsedInput<'deleteGuests'>,
   context: OperationContext,
 ): Promise<null> {
-  await commitEventChange(context, eventId, async draft => {
-    await removeGuests(draft, guestIds);
-    await admitFromWaitlist(draft);
-  });
+  await commitJob(context, eventId, guestDeletionJob, async () => ({
+    guestIds,
+    input: null,
+  }));
   await deleteGuestNotifications(context.firestore, eventId, guestIds);
   return null;
 }

@@ -1,28 +1,25 @@
-import {collections, type SeatingMode} from '@foyer/domain/model';
+import {collections} from '@foyer/domain/model';
 import type {ParsedInput} from '@foyer/domain/operations';
 import {mergeQuestions, type QuestionInput} from '@foyer/domain/questions';
-import {commitEventChange, type EventDraft} from '../eventChanges';
+import type {EventDraft} from '../eventChanges';
+import {commitJob, DEFAULT_CHUNK_SIZE, type Job} from '../jobs';
 import type {OperationContext} from '../operations/context';
 import {syncTickets} from '../tickets';
+import {readGuests} from './readGuests';
 
 /** The tables keep their guests, so switching back restores the plan. */
-async function changeSeatingMode(
-  draft: EventDraft,
-  seatingMode: SeatingMode,
-): Promise<void> {
-  draft.updateEvent({seatingMode, ticketsHeld: false});
-  const guests = await draft.list(collections.guests(draft.eventId));
-  // A guest who has not replied gets the ticket on confirming.
-  const comingIds = guests
-    .filter(({replyStatus}) => replyStatus === 'coming')
-    .map(({id}) => id);
-  await syncTickets(draft, comingIds, {notify: true});
-  await syncTickets(
-    draft,
-    guests.map(({id}) => id),
-    {notify: false},
-  );
-}
+export const seatingModeJob: Job = {
+  name: 'seatingMode',
+  chunkSize: DEFAULT_CHUNK_SIZE,
+  async applyChunk(draft, guestIds) {
+    // A guest who has not replied gets the ticket email on confirming.
+    const comingIds = (await readGuests(draft, guestIds))
+      .filter(({replyStatus}) => replyStatus === 'coming')
+      .map(({id}) => id);
+    await syncTickets(draft, comingIds, {notify: true});
+    await syncTickets(draft, guestIds, {notify: false});
+  },
+};
 
 async function changeQuestions(
   draft: EventDraft,
@@ -40,7 +37,7 @@ async function changeQuestions(
   });
 }
 
-export function updateEventOptions(
+export async function updateEventOptions(
   {
     eventId,
     seatingMode,
@@ -49,18 +46,21 @@ export function updateEventOptions(
   }: ParsedInput<'updateEventOptions'>,
   context: OperationContext,
 ): Promise<null> {
-  return commitEventChange(context, eventId, async draft => {
+  await commitJob(context, eventId, seatingModeJob, async draft => {
     const {
       maxPartySize = draft.event.maxPartySize,
       waitlistEnabled = draft.event.waitlistEnabled,
     } = options;
     draft.updateEvent({maxPartySize, waitlistEnabled});
-    if (seatingMode !== undefined && seatingMode !== draft.event.seatingMode) {
-      await changeSeatingMode(draft, seatingMode);
-    }
     if (questions !== undefined) {
       await changeQuestions(draft, questions);
     }
-    return null;
+    if (seatingMode === undefined || seatingMode === draft.event.seatingMode) {
+      return {guestIds: [], input: null};
+    }
+    draft.updateEvent({seatingMode, ticketsHeld: false});
+    const guests = await draft.list(collections.guests(eventId));
+    return {guestIds: guests.map(({id}) => id), input: null};
   });
+  return null;
 }

@@ -5,7 +5,7 @@ import {
   trimCompanionNames,
   type Occupancy,
 } from '@foyer/domain/admission';
-import {paths, type Guest, type Party} from '@foyer/domain/model';
+import {MAX_CAPACITY, paths, type Guest, type Party} from '@foyer/domain/model';
 import {RefusalError} from '@foyer/domain/refusals';
 import type {EventDraft} from '../eventChanges';
 import {getPlanLimits} from '../rateLimits';
@@ -36,6 +36,15 @@ export async function readOccupancy(draft: EventDraft): Promise<Occupancy> {
     guestCount,
     guestLimit: guestLimitPerEvent,
   };
+}
+
+/** Raises the capacity just enough for `partySize` more people, so no waiting party gains a place. */
+export function raiseCapacityFor(draft: EventDraft, partySize: number): void {
+  const {capacity} = draft.event;
+  const requiredCapacity = draft.counters.headcount + partySize;
+  if (capacity !== null && capacity < requiredCapacity) {
+    draft.updateEvent({capacity: Math.min(requiredCapacity, MAX_CAPACITY)});
+  }
 }
 
 export async function assertCanAdmit(

@@ -2,59 +2,84 @@ import {needsInvitation, needsReplyReminder} from '@foyer/domain/admission';
 import {collections, paths, type Guest} from '@foyer/domain/model';
 import type {ParsedInput} from '@foyer/domain/operations';
 import {RefusalError} from '@foyer/domain/refusals';
-import {commitEventChange, type EventDraft} from '../eventChanges';
-import {commitInChunks} from '../eventChanges/commitInChunks';
+import type {EventDraft} from '../eventChanges';
+import {commitJob, DEFAULT_CHUNK_SIZE, type Job} from '../jobs';
 import {queueGuestNotification} from '../notifications/queueNotification';
 import type {OperationContext} from '../operations/context';
 import {consumeRateLimit} from '../rateLimits';
+import {readGuests} from './readGuests';
 
-const INVITATIONS_PER_COMMIT = 2000;
+export const invitationJob: Job = {
+  name: 'invitations',
+  chunkSize: DEFAULT_CHUNK_SIZE,
+  async applyChunk(draft, guestIds) {
+    const guests = await readGuests(draft, guestIds);
+    for (const guest of guests.filter(needsInvitation)) {
+      draft.update(paths.guest(draft.eventId, guest.id), {
+        invitedAt: draft.now,
+      });
+      queueGuestNotification(draft, guest, {type: 'invitation'});
+    }
+  },
+};
 
-async function listRecipients(
+export const replyReminderJob: Job = {
+  name: 'replyReminders',
+  chunkSize: DEFAULT_CHUNK_SIZE,
+  async applyChunk(draft, guestIds) {
+    const guests = await readGuests(draft, guestIds);
+    for (const guest of guests.filter(needsReplyReminder)) {
+      queueGuestNotification(draft, guest, {type: 'replyReminder'});
+    }
+  },
+};
+
+async function listRecipientIds(
   draft: EventDraft,
   isRecipient: (guest: Guest) => boolean,
-): Promise<Guest[]> {
+): Promise<string[]> {
   if (draft.event.publishedAt === null) {
     throw new RefusalError('event_not_published');
   }
-  return (await draft.list(collections.guests(draft.eventId))).filter(
-    isRecipient,
-  );
+  const guests = await draft.list(collections.guests(draft.eventId));
+  return guests.filter(isRecipient).map(({id}) => id);
 }
 
 /** Each guest is invited once, so a repeated request sends nothing. */
-export function sendInvitations(
+export async function sendInvitations(
   {eventId}: ParsedInput<'sendInvitations'>,
   context: OperationContext,
 ): Promise<{sentCount: number}> {
-  return commitInChunks(context, eventId, {
-    chunkSize: INVITATIONS_PER_COMMIT,
-    async selectGuests(draft) {
-      const guests = await listRecipients(draft, needsInvitation);
-      return {guests, result: {sentCount: guests.length}};
-    },
-    applyChunk(draft, guests) {
-      for (const guest of guests.filter(needsInvitation)) {
-        draft.update(paths.guest(eventId, guest.id), {invitedAt: draft.now});
-        queueGuestNotification(draft, guest, {type: 'invitation'});
-      }
-    },
-  });
+  const {guestIds} = await commitJob(
+    context,
+    eventId,
+    invitationJob,
+    async draft => ({
+      guestIds: await listRecipientIds(draft, needsInvitation),
+      input: null,
+    }),
+  );
+  return {sentCount: guestIds.length};
 }
 
-export function sendReplyReminders(
+export async function sendReplyReminders(
   {eventId}: ParsedInput<'sendReplyReminders'>,
   context: OperationContext,
 ): Promise<{sentCount: number}> {
-  return commitEventChange(context, eventId, async draft => {
-    const guests = await listRecipients(draft, needsReplyReminder);
-    if (guests.length === 0) {
+  async function selectGuests(draft: EventDraft) {
+    const guestIds = await listRecipientIds(draft, needsReplyReminder);
+    if (guestIds.length === 0) {
       throw new RefusalError('no_recipients');
     }
     await consumeRateLimit(draft, 'replyReminders');
-    guests.forEach(guest =>
-      queueGuestNotification(draft, guest, {type: 'replyReminder'}),
-    );
-    return {sentCount: guests.length};
-  });
+    return {guestIds, input: null};
+  }
+
+  const {guestIds} = await commitJob(
+    context,
+    eventId,
+    replyReminderJob,
+    selectGuests,
+  );
+  return {sentCount: guestIds.length};
 }

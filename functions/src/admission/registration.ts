@@ -79,7 +79,7 @@ export async function registerGuest(
       ? [claimPath]
       : [claimPath, paths.guestAccount(eventId, userId)];
 
-  async function register(draft: EventDraft): Promise<Status> {
+  async function registerParty(draft: EventDraft): Promise<Status> {
     if (
       draft.event.publishedAt === null ||
       isEventEnded(draft.event, draft.now)
@@ -105,7 +105,7 @@ export async function registerGuest(
   return {
     eventId,
     guestId,
-    status: await commitEventChange(context, eventId, register, {
+    status: await commitEventChange(context, eventId, registerParty, {
       prefetch,
       allowEnded: true,
     }),

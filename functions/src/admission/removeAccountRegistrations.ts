@@ -48,7 +48,7 @@ export async function removeAccountRegistrations(
   eventId: string,
   userId: string,
 ): Promise<void> {
-  async function remove(draft: EventDraft): Promise<void> {
+  async function removeRegistrations(draft: EventDraft): Promise<void> {
     const accountPath = paths.guestAccount(eventId, userId);
     const guestIds = (await draft.get(accountPath))?.guestIds ?? [];
     const entries = await draft.getAll(
@@ -66,7 +66,9 @@ export async function removeAccountRegistrations(
   }
 
   try {
-    await commitEventChange(services, eventId, remove, {allowEnded: true});
+    await commitEventChange(services, eventId, removeRegistrations, {
+      allowEnded: true,
+    });
   } catch (error) {
     // The event's own deletion removes its guests.
     if (!isRefusal(error, 'event_not_found')) {

@@ -85,7 +85,8 @@ async function applyReply(
   } else if (
     replyStatus !== guest.replyStatus &&
     replyStatus === 'coming' &&
-    draft.event.seatingMode === 'open'
+    draft.event.seatingMode === 'open' &&
+    draft.event.publishedAt !== null
   ) {
     queueTicket(draft, await requireGuest(draft, guest.id));
   }

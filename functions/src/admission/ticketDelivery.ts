@@ -2,17 +2,16 @@ import {
   canReceiveNotifications,
   listUnsentTickets,
 } from '@foyer/domain/admission';
-import {collections, type Guest} from '@foyer/domain/model';
+import {collections} from '@foyer/domain/model';
 import type {OperationOutput, ParsedInput} from '@foyer/domain/operations';
 import {RefusalError} from '@foyer/domain/refusals';
 import {commitEventChange, type EventDraft} from '../eventChanges';
-import {commitInChunks} from '../eventChanges/commitInChunks';
+import {commitJob, DEFAULT_CHUNK_SIZE, type Job} from '../jobs';
 import type {OperationContext} from '../operations/context';
 import {consumeRateLimit} from '../rateLimits';
 import {queueTicket, readSeatIndex, syncTickets} from '../tickets';
 import {requireGuest} from './guestRecords';
-
-const TICKETS_PER_COMMIT = 1000;
+import {readGuests} from './readGuests';
 
 export function holdTickets(
   {eventId}: ParsedInput<'holdTickets'>,
@@ -25,56 +24,58 @@ export function holdTickets(
   });
 }
 
-async function sendTicketChunk(
-  draft: EventDraft,
-  guests: Guest[],
-): Promise<void> {
-  const recipients = listUnsentTickets(
-    draft.event,
-    guests,
-    await readSeatIndex(draft),
-  );
-  await syncTickets(
-    draft,
-    guests.map(({id}) => id),
-    {notify: false},
-  );
-  for (const {id, emailedSeat} of recipients) {
-    const guest = await requireGuest(draft, id);
-    // A hold that began after the first chunk issues no ticket.
-    if (!draft.event.ticketsHeld) {
+export const ticketDeliveryJob: Job = {
+  name: 'ticketDelivery',
+  chunkSize: DEFAULT_CHUNK_SIZE,
+  async applyChunk(draft, guestIds) {
+    // A hold that began after the first chunk stops the delivery.
+    if (draft.event.ticketsHeld) {
+      return;
+    }
+    const recipients = listUnsentTickets(
+      draft.event,
+      await readGuests(draft, guestIds),
+      await readSeatIndex(draft),
+    );
+    await syncTickets(draft, guestIds, {notify: false});
+    for (const {id, emailedSeat} of recipients) {
       queueTicket(
         draft,
-        guest,
+        await requireGuest(draft, id),
         emailedSeat
           ? 'Your seat has changed. Your QR code stays the same.'
           : undefined,
       );
     }
-  }
-}
+  },
+};
 
-export function sendTickets(
+export async function sendTickets(
   {eventId}: ParsedInput<'sendTickets'>,
   context: OperationContext,
 ): Promise<OperationOutput<'sendTickets'>> {
-  return commitInChunks(context, eventId, {
-    chunkSize: TICKETS_PER_COMMIT,
-    async selectGuests(draft) {
-      const [guests, seatsByGuestId] = await Promise.all([
-        draft.list(collections.guests(eventId)),
-        readSeatIndex(draft),
-      ]);
-      const recipients = listUnsentTickets(draft.event, guests, seatsByGuestId);
-      const sentCount = recipients.filter(canReceiveNotifications).length;
-      draft.updateEvent({ticketsHeld: false});
-      return {
-        guests,
-        result: {sentCount, unreachableCount: recipients.length - sentCount},
-      };
-    },
-    applyChunk: sendTicketChunk,
-  });
+  async function selectGuests(draft: EventDraft) {
+    const [guests, seatsByGuestId] = await Promise.all([
+      draft.list(collections.guests(eventId)),
+      readSeatIndex(draft),
+    ]);
+    draft.updateEvent({ticketsHeld: false});
+    return {
+      // A moved guest who cannot be notified also needs the new seat on the ticket.
+      guestIds: guests.map(({id}) => id),
+      input: null,
+      recipients: listUnsentTickets(draft.event, guests, seatsByGuestId),
+    };
+  }
+
+  const {recipients} = await commitJob(
+    context,
+    eventId,
+    ticketDeliveryJob,
+    selectGuests,
+  );
+  const sentCount = recipients.filter(canReceiveNotifications).length;
+  return {sentCount, unreachableCount: recipients.length - sentCount};
 }
 
 export function resendTicket(

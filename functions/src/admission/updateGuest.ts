@@ -14,6 +14,7 @@ import {
   releaseCredentials,
 } from './credentials';
 import {assertCategoryExists, requireGuest, setGuestNote} from './guestRecords';
+import {readGuests} from './readGuests';
 import {validateAnswers} from './validateAnswers';
 import {admitFromWaitlist} from './waitlist';
 
@@ -117,10 +118,7 @@ export function setGuestCategory(
 ): Promise<null> {
   return commitEventChange(context, eventId, async draft => {
     await assertCategoryExists(draft, categoryId);
-    const guests = await draft.getAll(
-      guestIds.map(guestId => paths.guest(eventId, guestId)),
-    );
-    for (const guest of guests.filter(candidate => candidate !== null)) {
+    for (const guest of await readGuests(draft, guestIds)) {
       draft.update(paths.guest(eventId, guest.id), {categoryId});
     }
     return null;

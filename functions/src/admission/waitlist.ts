@@ -1,7 +1,10 @@
-import {findExceededLimit, trimCompanionNames} from '@foyer/domain/admission';
+import {
+  findExceededLimit,
+  selectAdmissibleEntries,
+  trimCompanionNames,
+} from '@foyer/domain/admission';
 import {
   collections,
-  MAX_CAPACITY,
   paths,
   type Party,
   type WaitlistEntry,
@@ -9,12 +12,18 @@ import {
 import type {ParsedInput} from '@foyer/domain/operations';
 import {RefusalError} from '@foyer/domain/refusals';
 import {commitEventChange, type EventDraft} from '../eventChanges';
+import {startJob, type Job} from '../jobs';
 import {queueGuestNotification} from '../notifications/queueNotification';
 import type {OperationContext} from '../operations/context';
 import {usagePaths} from '../rateLimits';
 import {confirmAttendance, notifyHost} from './confirmations';
 import {releaseCredentials} from './credentials';
-import {assertCanAdmit, insertGuest, readOccupancy} from './guestRecords';
+import {
+  assertCanAdmit,
+  insertGuest,
+  raiseCapacityFor,
+  readOccupancy,
+} from './guestRecords';
 
 export type Registration = Party &
   Pick<WaitlistEntry, 'id' | 'userId' | 'accessToken'>;
@@ -66,25 +75,38 @@ async function admitEntry(
   await admitRegistration(draft, registration, ADMITTED_MESSAGE);
 }
 
-/** Admits waiting parties in order of arrival. A party that does not fit keeps its position and blocks nobody. */
+export const waitlistAdmissionJob: Job = {
+  name: 'waitlistAdmission',
+  // An admission also writes the guest and notifies the host.
+  chunkSize: 500,
+  async applyChunk(draft, guestIds) {
+    const entries = await draft.getAll(
+      guestIds.map(guestId => paths.waitlistEntry(draft.eventId, guestId)),
+    );
+    for (const entry of entries.filter(candidate => candidate !== null)) {
+      const occupancy = await readOccupancy(draft);
+      if (findExceededLimit(occupancy, entry.partySize) === null) {
+        await admitEntry(draft, entry);
+        notifyHost(draft, 'registration', entry, 'came off the waitlist');
+      }
+    }
+  },
+};
+
+/** `resumeJob` admits the parties beyond the first chunk. */
 export async function admitFromWaitlist(draft: EventDraft): Promise<void> {
-  if (
-    draft.counters.waitlistCount === 0 ||
-    findExceededLimit(await readOccupancy(draft), 1) !== null
-  ) {
+  if (draft.counters.waitlistCount === 0) {
+    return;
+  }
+  const occupancy = await readOccupancy(draft);
+  if (findExceededLimit(occupancy, 1) !== null) {
     return;
   }
   const entries = await draft.list(collections.waitlist(draft.eventId));
-  for (const entry of entries.sort(
-    (first, second) => first.sequenceNumber - second.sequenceNumber,
-  )) {
-    if (
-      findExceededLimit(await readOccupancy(draft), entry.partySize) === null
-    ) {
-      await admitEntry(draft, entry);
-      notifyHost(draft, 'registration', entry, 'came off the waitlist');
-    }
-  }
+  await startJob(draft, waitlistAdmissionJob, {
+    guestIds: selectAdmissibleEntries(entries, occupancy).map(({id}) => id),
+    input: null,
+  });
 }
 
 export async function removeWaitlistEntry(
@@ -123,10 +145,8 @@ export function admitWaitingParty(
     if (entry === null) {
       throw new RefusalError('waitlist_entry_not_found');
     }
-    const {capacity} = draft.event;
-    const requiredCapacity = draft.counters.headcount + entry.partySize;
-    if (raiseCapacity && capacity !== null && capacity < requiredCapacity) {
-      draft.updateEvent({capacity: Math.min(requiredCapacity, MAX_CAPACITY)});
+    if (raiseCapacity) {
+      raiseCapacityFor(draft, entry.partySize);
     }
     await assertCanAdmit(draft, entry.partySize);
     await admitEntry(draft, entry);

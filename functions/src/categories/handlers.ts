@@ -5,6 +5,7 @@ import {RefusalError} from '@foyer/domain/refusals';
 import {commitEventChange} from '../eventChanges';
 import {deriveId} from '../identifiers';
 import type {OperationHandlers} from '../operations/context';
+import {deleteCategory} from './deleteCategory';
 
 function assertNameAvailable(
   categories: readonly Category[],
@@ -54,14 +55,5 @@ export const categoryHandlers: OperationHandlers<typeof categoryOperations> = {
       return null;
     }),
 
-  deleteCategory: ({eventId, categoryId}, context) =>
-    commitEventChange(context, eventId, async draft => {
-      for (const guest of await draft.list(collections.guests(eventId))) {
-        if (guest.categoryId === categoryId) {
-          draft.update(paths.guest(eventId, guest.id), {categoryId: null});
-        }
-      }
-      draft.delete(paths.category(eventId, categoryId));
-      return null;
-    }),
+  deleteCategory,
 };

@@ -28,6 +28,9 @@ const CONFLICT_CODES: unknown[] = [
   GrpcStatus.ABORTED,
 ];
 
+/** By default, an event that has ended or is marked for deletion refuses every change. */
+export type EventStateOptions = {allowEnded?: boolean; allowDeleted?: boolean};
+
 /** At commit, an update of a missing document would fail the whole batch on every retry. */
 async function assertUpdateTargetsExist(draft: EventDraft): Promise<void> {
   const updatedPaths = [...draft.writes]
@@ -80,7 +83,7 @@ export class EventBatch {
     return stored ? (stored.data as CommitPriority) : null;
   }
 
-  /** Must precede every other read: the counters' update time vouches only for later reads. */
+  /** Must precede every other read: the counters' precondition protects only later reads. */
   async load(prefetchPaths: readonly DocumentPath[]): Promise<void> {
     await this.reader.loadDocuments([
       paths.counters(this.eventId),
@@ -93,7 +96,7 @@ export class EventBatch {
   /** Stages the writes of `change`, or none of them if it throws. */
   async applyChange<Result>(
     change: (draft: EventDraft) => Result | Promise<Result>,
-    allowEnded: boolean,
+    {allowEnded, allowDeleted}: EventStateOptions,
   ): Promise<Result> {
     const draft = new EventDraft(
       this.eventId,
@@ -101,7 +104,7 @@ export class EventBatch {
       this.reader,
       this.writes,
     );
-    if (draft.event.deletedAt !== null) {
+    if (!allowDeleted && draft.event.deletedAt !== null) {
       throw new RefusalError('event_not_found');
     }
     if (!allowEnded && isEventEnded(draft.event, this.now)) {

@@ -3,7 +3,7 @@ import {RefusalError} from '@foyer/domain/refusals';
 import type {Firestore} from 'firebase-admin/firestore';
 import type {Services} from '../services';
 import {acquirePriority} from './commitPriority';
-import {EventBatch} from './EventBatch';
+import {EventBatch, type EventStateOptions} from './EventBatch';
 import type {EventDraft} from './EventDraft';
 
 const MAX_BATCH_SIZE = 500;
@@ -11,10 +11,9 @@ const RETRY_TIMEOUT_MS = 20_000;
 
 type BatchServices = Pick<Services, 'firestore' | 'getCurrentTime'>;
 
-type ChangeOptions = {
+export type ChangeOptions = EventStateOptions & {
   /** Documents that the change reads. A batch loads those of all its changes in one request. */
   prefetch?: readonly DocumentPath[];
-  allowEnded?: boolean;
 };
 
 type PendingChange = {
@@ -37,14 +36,14 @@ export function commitEventChange<Result>(
   services: BatchServices,
   eventId: string,
   change: (draft: EventDraft) => Result | Promise<Result>,
-  {prefetch = [], allowEnded = false}: ChangeOptions = {},
+  {prefetch = [], ...stateOptions}: ChangeOptions = {},
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
     enqueueChange(services, eventId, {
       prefetch,
       queuedAt: Date.now(),
       apply: async batch => {
-        const result = await batch.applyChange(change, allowEnded);
+        const result = await batch.applyChange(change, stateOptions);
         return () => resolve(result);
       },
       reject,

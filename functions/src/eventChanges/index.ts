@@ -1,2 +1,2 @@
-export {commitEventChange} from './commitEventChange';
+export {commitEventChange, type ChangeOptions} from './commitEventChange';
 export type {EventDraft} from './EventDraft';

@@ -1,22 +1,14 @@
 import {isEventEnded, isTitleConfirmed} from '@foyer/domain/events';
-import {
-  collections,
-  paths,
-  type Event,
-  type OutboxEntry,
-} from '@foyer/domain/model';
+import {paths, type Event} from '@foyer/domain/model';
 import type {ParsedInput} from '@foyer/domain/operations';
 import {isRefusal, RefusalError} from '@foyer/domain/refusals';
-import {
-  FieldPath,
-  type DocumentReference,
-  type Firestore,
-} from 'firebase-admin/firestore';
 import {deleteDocuments, readDocument} from '../documents';
 import {commitEventChange} from '../eventChanges';
 import {deleteEventObjects} from '../files/storedObjects';
+import {finishJobs, startJob} from '../jobs';
 import type {Services} from '../services';
-import {notifyGuests} from './notifyGuests';
+import {findChildDocuments, findExternalDocuments} from './findEventDocuments';
+import {cancellationNoticeJob, listNoticeRecipientIds} from './notices';
 
 async function markEventDeleted(
   services: Services,
@@ -29,7 +21,10 @@ async function markEventDeleted(
       eventId,
       async draft => {
         if (shouldNotify && !isEventEnded(draft.event, draft.now)) {
-          await notifyGuests(draft, 'eventCancelled');
+          await startJob(draft, cancellationNoticeJob, {
+            guestIds: await listNoticeRecipientIds(draft),
+            input: null,
+          });
         }
         draft.updateEvent({deletedAt: draft.now});
       },
@@ -43,56 +38,6 @@ async function markEventDeleted(
   }
 }
 
-async function findChildDocuments(
-  eventReference: DocumentReference,
-): Promise<DocumentReference[]> {
-  // Messages are the only second-level collection. Their paths sort within this range.
-  const messages = eventReference.firestore
-    .collectionGroup('messages')
-    .orderBy(FieldPath.documentId())
-    .startAt(eventReference.path)
-    .endAt(`${eventReference.path}/\uf8ff/\uf8ff`);
-  const queries = [messages, ...(await eventReference.listCollections())];
-  const snapshots = await Promise.all(
-    queries.map(query => query.select().get()),
-  );
-  return snapshots.flatMap(snapshot =>
-    snapshot.docs.map(document => document.ref),
-  );
-}
-
-/** Returns the event's documents in top-level collections, except the notices of its cancellation. */
-async function findExternalDocuments(
-  firestore: Firestore,
-  event: Event,
-): Promise<DocumentReference[]> {
-  const findByEvent = async (path: string) =>
-    (await firestore.collection(path).where('eventId', '==', event.id).get())
-      .docs;
-  const [accessTokens, notifications, outboxEntries] = await Promise.all([
-    findByEvent(collections.accessTokens()),
-    findByEvent(collections.notifications()),
-    findByEvent(collections.outbox()),
-  ]);
-  const noticeIds = new Set(
-    notifications
-      .filter(document => document.get('type') === 'eventCancelled')
-      .map(document => document.id),
-  );
-  return [
-    ...accessTokens,
-    ...notifications.filter(document => !noticeIds.has(document.id)),
-    ...outboxEntries.filter(
-      document =>
-        !(document.data() as OutboxEntry).notificationIds.some(id =>
-          noticeIds.has(id),
-        ),
-    ),
-  ]
-    .map(document => document.ref)
-    .concat(firestore.doc(paths.slug(event.slug)));
-}
-
 /** Safe to repeat: the event document goes last, so an interrupted deletion can be found and resumed. */
 export async function removeEvent(
   services: Services,
@@ -103,6 +48,8 @@ export async function removeEvent(
   const eventReference = firestore.doc(paths.event(event.id));
 
   await markEventDeleted(services, event.id, shouldNotify);
+  // The notices need the guests' addresses, also when an earlier attempt started them.
+  await finishJobs(services, event.id, cancellationNoticeJob);
   await deleteEventObjects(services, event.id);
   await deleteDocuments(firestore, await findChildDocuments(eventReference));
   await deleteDocuments(

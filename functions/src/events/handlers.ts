@@ -4,7 +4,8 @@ import type {OperationHandlers} from '../operations/context';
 import {createEvent} from './createEvent';
 import {deleteEvent} from './deleteEvent';
 import {duplicateEvent} from './duplicateEvent';
-import {publishEvent, updateEvent} from './updateEvent';
+import {publishEvent} from './publishEvent';
+import {updateEvent} from './updateEvent';
 
 export const eventHandlers: OperationHandlers<typeof eventOperations> = {
   createEvent,

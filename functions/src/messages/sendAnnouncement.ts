@@ -1,76 +1,77 @@
 import {canReceiveNotifications} from '@foyer/domain/admission';
 import {selectAudience} from '@foyer/domain/messages';
-import {collections, paths, type Guest} from '@foyer/domain/model';
+import {collections, paths, type Message} from '@foyer/domain/model';
 import type {ParsedInput} from '@foyer/domain/operations';
 import {RefusalError} from '@foyer/domain/refusals';
+import {readGuests} from '../admission/readGuests';
 import type {EventDraft} from '../eventChanges';
-import {commitInChunks} from '../eventChanges/commitInChunks';
 import {deriveId} from '../identifiers';
+import {commitJob, type Job} from '../jobs';
 import {consumeRateLimit} from '../rateLimits';
 import type {Services} from '../services';
 import {appendMessage} from './appendMessage';
 
-// A recipient costs up to 20 KB, and a commit holds at most 10 MiB.
-const RECIPIENTS_PER_COMMIT = 300;
+type Announcement = Pick<Message, 'id' | 'requestId' | 'body'>;
 
-async function findPendingRecipients(
+async function findPendingIds(
   draft: EventDraft,
-  guests: Guest[],
+  guestIds: readonly string[],
   messageId: string,
-): Promise<Guest[]> {
+): Promise<string[]> {
   const messages = await draft.getAll(
-    guests.map(guest => paths.message(draft.eventId, guest.id, messageId)),
+    guestIds.map(guestId => paths.message(draft.eventId, guestId, messageId)),
   );
-  return guests.filter((_, index) => messages[index] === null);
+  return guestIds.filter((_, index) => messages[index] === null);
 }
 
-/** The message has one ID in every thread, so a retry reaches only those whom the first attempt missed. */
-export function sendAnnouncement(
-  {eventId, requestId, audience, body}: ParsedInput<'sendAnnouncement'>,
-  services: Services,
-) {
-  const messageId = deriveId(requestId, audience, body);
-
-  async function selectGuests(draft: EventDraft) {
-    const recipients = selectAudience(
-      await draft.list(collections.guests(eventId)),
-      audience,
-    ).filter(canReceiveNotifications);
-    if (recipients.length === 0) {
-      throw new RefusalError('no_recipients');
-    }
-    // A retry finds its message in the first chunk, and is not counted again.
-    const firstChunk = recipients.slice(0, RECIPIENTS_PER_COMMIT);
-    const pendingGuests = await findPendingRecipients(
-      draft,
-      firstChunk,
-      messageId,
-    );
-    if (pendingGuests.length === firstChunk.length) {
-      await consumeRateLimit(draft, 'announcements');
-    }
-    return {guests: recipients, result: {recipientCount: recipients.length}};
-  }
-
-  async function applyChunk(draft: EventDraft, guests: Guest[]) {
-    const [pendingGuests] = await Promise.all([
-      findPendingRecipients(draft, guests, messageId),
-      draft.getAll(guests.map(guest => paths.thread(eventId, guest.id))),
+/** The message has one ID in every thread, so a repeated request skips those who have it. */
+export const announcementJob: Job<Announcement> = {
+  name: 'announcement',
+  // A recipient costs up to 20 KB.
+  chunkSize: 300,
+  async applyChunk(draft, guestIds, announcement) {
+    const [pendingIds] = await Promise.all([
+      findPendingIds(draft, guestIds, announcement.id),
+      draft.getAll(guestIds.map(id => paths.thread(draft.eventId, id))),
     ]);
-    for (const guest of pendingGuests) {
+    for (const guest of await readGuests(draft, pendingIds)) {
       await appendMessage(draft, guest, {
-        id: messageId,
-        requestId,
+        ...announcement,
         senderRole: 'host',
-        body,
         isAnnouncement: true,
       });
     }
+  },
+};
+
+export async function sendAnnouncement(
+  {eventId, requestId, audience, body}: ParsedInput<'sendAnnouncement'>,
+  services: Services,
+) {
+  const id = deriveId(requestId, audience, body);
+
+  async function selectGuests(draft: EventDraft) {
+    const guests = await draft.list(collections.guests(eventId));
+    const guestIds = selectAudience(guests, audience)
+      .filter(canReceiveNotifications)
+      .map(guest => guest.id);
+    if (guestIds.length === 0) {
+      throw new RefusalError('no_recipients');
+    }
+    // A retry finds its message in the first chunk, and is not counted again.
+    const firstChunk = guestIds.slice(0, announcementJob.chunkSize);
+    const pendingIds = await findPendingIds(draft, firstChunk, id);
+    if (pendingIds.length === firstChunk.length) {
+      await consumeRateLimit(draft, 'announcements');
+    }
+    return {guestIds, input: {id, requestId, body}};
   }
 
-  return commitInChunks(services, eventId, {
-    chunkSize: RECIPIENTS_PER_COMMIT,
+  const {guestIds} = await commitJob(
+    services,
+    eventId,
+    announcementJob,
     selectGuests,
-    applyChunk,
-  });
+  );
+  return {recipientCount: guestIds.length};
 }

@@ -1,47 +1,54 @@
-import {collections, paths, type SeatingTable} from '@foyer/domain/model';
+import {collections, type Event, type SeatingTable} from '@foyer/domain/model';
 import {RefusalError} from '@foyer/domain/refusals';
 import type {GuestLookup} from '@foyer/domain/seating';
-import type {EventDraft} from '../eventChanges';
+import {readGuests} from '../admission/readGuests';
+import type {ChangeOptions, EventDraft} from '../eventChanges';
+import {commitJob, DEFAULT_CHUNK_SIZE, type Job} from '../jobs';
+import type {Services} from '../services';
 import {syncTickets} from '../tickets';
 import {stageTables} from './stagePlan';
 
 export function assertAssignedSeating({
   seatingMode,
-}: {
-  seatingMode: string;
-}): void {
+}: Pick<Event, 'seatingMode'>): void {
   if (seatingMode === 'open') {
     throw new RefusalError('seating_is_open');
   }
 }
 
-export async function readGuests(
+export async function readGuestLookup(
   draft: EventDraft,
   guestIds: readonly (string | null)[],
 ): Promise<GuestLookup> {
-  const guests = await draft.getAll(
-    guestIds
-      .filter(guestId => guestId !== null)
-      .map(guestId => paths.guest(draft.eventId, guestId)),
+  const guests = await readGuests(
+    draft,
+    guestIds.filter(guestId => guestId !== null),
   );
-  return new Map(
-    guests.filter(guest => guest !== null).map(guest => [guest.id, guest]),
-  );
+  return new Map(guests.map(guest => [guest.id, guest]));
 }
 
-/** Stages the tables that `getNextTables` returns, with the tickets of every guest whom they affect. */
+export const ticketSyncJob: Job = {
+  name: 'ticketSync',
+  chunkSize: DEFAULT_CHUNK_SIZE,
+  applyChunk: (draft, guestIds) => syncTickets(draft, guestIds, {notify: true}),
+};
+
+/** Commits the tables that `getNextTables` returns, and updates the ticket of every guest whom they affect. */
 export async function changeTables(
-  draft: EventDraft,
+  services: Services,
+  eventId: string,
   getNextTables: (
+    draft: EventDraft,
     tables: SeatingTable[],
-  ) => readonly SeatingTable[] | Promise<readonly SeatingTable[]>,
+  ) => Promise<readonly SeatingTable[]>,
+  options?: ChangeOptions,
 ): Promise<null> {
-  const tables = await draft.list(collections.tables(draft.eventId));
-  const affectedGuestIds = stageTables(
-    draft,
-    tables,
-    await getNextTables(tables),
-  );
-  await syncTickets(draft, affectedGuestIds, {notify: true});
+  async function stageChange(draft: EventDraft) {
+    const tables = await draft.list(collections.tables(eventId));
+    const nextTables = await getNextTables(draft, tables);
+    return {guestIds: stageTables(draft, tables, nextTables), input: null};
+  }
+
+  await commitJob(services, eventId, ticketSyncJob, stageChange, options);
   return null;
 }

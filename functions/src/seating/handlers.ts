@@ -5,54 +5,54 @@ import {
   applySeatAssignment,
   unseatParties,
 } from '@foyer/domain/seating';
-import {commitEventChange} from '../eventChanges';
 import type {OperationHandlers} from '../operations/context';
-import {assertAssignedSeating, changeTables, readGuests} from './changeTables';
+import {
+  assertAssignedSeating,
+  changeTables,
+  readGuestLookup,
+} from './changeTables';
 import {applySeatingProposal, proposeSeating} from './proposals';
 import {stageDocuments} from './stagePlan';
 
 export const seatingHandlers: OperationHandlers<typeof seatingOperations> = {
   changeLayout: ({eventId, changes}, context) =>
-    commitEventChange(context, eventId, draft =>
-      changeTables(draft, async tables => {
-        const changedTables = tables.filter(table =>
-          changes.some(({id}) => id === table.id),
-        );
-        const [landmarks, guests] = await Promise.all([
-          draft.list(collections.landmarks(eventId)),
-          readGuests(
-            draft,
-            changedTables.flatMap(table => table.seats),
-          ),
-        ]);
-        const nextPlan = applyLayoutChanges({tables, landmarks}, changes, {
-          eventId,
-          guests,
-        });
-        stageDocuments(draft, paths.landmark, landmarks, nextPlan.landmarks);
-        return nextPlan.tables;
-      }),
-    ),
+    changeTables(context, eventId, async (draft, tables) => {
+      const changedTables = tables.filter(table =>
+        changes.some(({id}) => id === table.id),
+      );
+      const [landmarks, guests] = await Promise.all([
+        draft.list(collections.landmarks(eventId)),
+        readGuestLookup(
+          draft,
+          changedTables.flatMap(table => table.seats),
+        ),
+      ]);
+      const nextPlan = applyLayoutChanges({tables, landmarks}, changes, {
+        eventId,
+        guests,
+      });
+      stageDocuments(draft, paths.landmark, landmarks, nextPlan.landmarks);
+      return nextPlan.tables;
+    }),
 
   assignSeat: ({eventId, ...assignment}, context) =>
-    commitEventChange(
+    changeTables(
       context,
       eventId,
-      draft =>
-        changeTables(draft, async tables => {
-          assertAssignedSeating(draft.event);
-          const guests = await readGuests(draft, [
-            assignment.guestId,
-            assignment.swapGuestId,
-          ]);
-          return applySeatAssignment(tables, assignment, guests);
-        }),
+      async (draft, tables) => {
+        assertAssignedSeating(draft.event);
+        const guests = await readGuestLookup(draft, [
+          assignment.guestId,
+          assignment.swapGuestId,
+        ]);
+        return applySeatAssignment(tables, assignment, guests);
+      },
       {prefetch: [paths.guest(eventId, assignment.guestId)]},
     ),
 
   unseatGuests: ({eventId, guestIds}, context) =>
-    commitEventChange(context, eventId, draft =>
-      changeTables(draft, tables => unseatParties(tables, guestIds)),
+    changeTables(context, eventId, async (_draft, tables) =>
+      unseatParties(tables, guestIds),
     ),
 
   proposeSeating,

@@ -1,5 +1,10 @@
-import {collections, paths, type SeatingTable} from '@foyer/domain/model';
-import {resizeParty, unseatParties} from '@foyer/domain/seating';
+import {collections, type SeatingTable} from '@foyer/domain/model';
+import {isRefusal} from '@foyer/domain/refusals';
+import {
+  resizeParty,
+  unseatParties,
+  type SeatingGuest,
+} from '@foyer/domain/seating';
 import type {EventDraft} from '../eventChanges';
 import {stageTables} from './stagePlan';
 
@@ -14,24 +19,31 @@ async function listTablesIfOccupied(
     : draft.list(collections.tables(draft.eventId));
 }
 
-/** Frees the seats of `guestId`, if that guest has any. */
+/** Frees the seats of those of `guestIds` who have any. */
 export async function releaseSeats(
   draft: EventDraft,
-  guestId: string,
+  guestIds: readonly string[],
 ): Promise<void> {
   const tables = await listTablesIfOccupied(draft);
-  stageTables(draft, tables, unseatParties(tables, [guestId]));
+  stageTables(draft, tables, unseatParties(tables, guestIds));
 }
 
-/** Gives a seated party `partySize` seats at its table, or refuses with `party_does_not_fit`. */
+/** Gives a seated party `guest.partySize` seats at its table, or refuses with `party_does_not_fit`. */
 export async function resizePartySeats(
   draft: EventDraft,
-  guestId: string,
-  partySize: number,
+  guest: SeatingGuest,
 ): Promise<void> {
-  const guest = await draft.get(paths.guest(draft.eventId, guestId));
-  if (guest) {
-    const tables = await listTablesIfOccupied(draft);
-    stageTables(draft, tables, resizeParty(tables, {...guest, partySize}));
+  const tables = await listTablesIfOccupied(draft);
+  try {
+    stageTables(draft, tables, resizeParty(tables, guest));
+  } catch (error) {
+    // Open seating keeps the plan but hides it, so the host could not make room.
+    if (
+      draft.event.seatingMode !== 'open' ||
+      !isRefusal(error, 'party_does_not_fit')
+    ) {
+      throw error;
+    }
+    await releaseSeats(draft, [guest.id]);
   }
 }

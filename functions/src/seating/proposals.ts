@@ -11,7 +11,6 @@ import {
   type SeatingProposal,
 } from '@foyer/domain/seating';
 import {readCollection, readEvent} from '../documents';
-import {commitEventChange} from '../eventChanges';
 import type {Services} from '../services';
 import {assertAssignedSeating, changeTables} from './changeTables';
 
@@ -44,26 +43,22 @@ export function applySeatingProposal(
   {eventId, fingerprint, placements}: ParsedInput<'applySeatingProposal'>,
   services: Services,
 ): Promise<null> {
-  return commitEventChange(services, eventId, draft =>
-    changeTables(draft, async tables => {
-      assertAssignedSeating(draft.event);
-      const [guests, rules] = await Promise.all([
-        draft.list(collections.guests(eventId)),
-        draft.list(collections.seatingRules(eventId)),
-      ]);
-      const nextTables = applyPlacements(
-        tables,
-        placements,
-        new Map(guests.map(guest => [guest.id, guest])),
-      );
-      // A retry after a lost response finds its placements applied and the fingerprint changed by them.
-      const isRetry = nextTables.every(
-        (table, index) => table === tables[index],
-      );
-      if (!isRetry && getFingerprint({tables, guests, rules}) !== fingerprint) {
-        throw new RefusalError('proposal_stale');
-      }
-      return nextTables;
-    }),
-  );
+  return changeTables(services, eventId, async (draft, tables) => {
+    assertAssignedSeating(draft.event);
+    const [guests, rules] = await Promise.all([
+      draft.list(collections.guests(eventId)),
+      draft.list(collections.seatingRules(eventId)),
+    ]);
+    const nextTables = applyPlacements(
+      tables,
+      placements,
+      new Map(guests.map(guest => [guest.id, guest])),
+    );
+    // A retry after a lost response finds its placements applied and the fingerprint changed by them.
+    const isRetry = nextTables.every((table, index) => table === tables[index]);
+    if (!isRetry && getFingerprint({tables, guests, rules}) !== fingerprint) {
+      throw new RefusalError('proposal_stale');
+    }
+    return nextTables;
+  });
 }

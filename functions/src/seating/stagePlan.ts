@@ -7,16 +7,24 @@ import {
 } from '@foyer/domain/model';
 import type {EventDraft} from '../eventChanges';
 
-/** Stages the difference between two lists of documents. An unchanged document is the same object in both. */
+/** An unchanged document is the same object in both lists. */
+function omitShared<Document>(
+  documents: readonly Document[],
+  otherDocuments: readonly Document[],
+): Document[] {
+  const otherSet = new Set(otherDocuments);
+  return documents.filter(document => !otherSet.has(document));
+}
+
+/** Stages the difference between two lists of documents. */
 export function stageDocuments<Document extends {id: string}>(
   draft: EventDraft,
   getPath: (eventId: string, id: string) => DocumentPath<Document>,
   previousDocuments: readonly Document[],
   nextDocuments: readonly Document[],
 ): void {
-  const previousSet = new Set(previousDocuments);
   const nextIds = new Set(nextDocuments.map(({id}) => id));
-  for (const document of nextDocuments.filter(next => !previousSet.has(next))) {
+  for (const document of omitShared(nextDocuments, previousDocuments)) {
     draft.set(getPath(draft.eventId, document.id), document);
   }
   for (const {id} of previousDocuments.filter(
@@ -33,10 +41,14 @@ export function stageTables(
   nextTables: readonly SeatingTable[],
 ): string[] {
   stageDocuments(draft, paths.table, previousTables, nextTables);
-  const previousSeats = buildSeatIndex(previousTables);
-  const nextSeats = buildSeatIndex(nextTables);
-  if (nextSeats.size !== draft.counters.seatedGuestCount) {
-    draft.updateCounters({seatedGuestCount: nextSeats.size});
+  // A party sits at one table, so only the changed tables can hold an affected guest.
+  const previousSeats = buildSeatIndex(omitShared(previousTables, nextTables));
+  const nextSeats = buildSeatIndex(omitShared(nextTables, previousTables));
+  if (nextSeats.size !== previousSeats.size) {
+    draft.updateCounters({
+      seatedGuestCount:
+        draft.counters.seatedGuestCount + nextSeats.size - previousSeats.size,
+    });
   }
   return [...new Set([...previousSeats.keys(), ...nextSeats.keys()])].filter(
     guestId =>

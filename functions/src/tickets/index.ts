@@ -6,6 +6,7 @@ import {
   type Guest,
   type SeatLocation,
 } from '@foyer/domain/model';
+import {readGuests} from '../admission/readGuests';
 import type {EventDraft} from '../eventChanges';
 import {createSecret} from '../identifiers';
 import {queueGuestNotification} from '../notifications/queueNotification';
@@ -92,16 +93,12 @@ export async function syncTickets(
 ): Promise<void> {
   const {seatingMode, ticketsHeld} = draft.event;
   const [guests, seatsByGuestId] = await Promise.all([
-    draft.getAll(
-      [...new Set(guestIds)].map(guestId =>
-        paths.guest(draft.eventId, guestId),
-      ),
-    ),
+    readGuests(draft, guestIds),
     readSeatIndex(draft),
   ]);
   const isHeld = ticketsHeld && seatingMode === 'assigned';
 
-  for (const guest of guests.filter(candidate => candidate !== null)) {
+  for (const guest of guests) {
     const seat = seatsByGuestId.get(guest.id) ?? null;
     const isEligible =
       guest.replyStatus !== 'notComing' &&

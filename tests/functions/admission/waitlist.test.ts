@@ -108,6 +108,24 @@ describe('waitlist', () => {
     expect(await listGuestNames()).toEqual(['Second', 'Zoe']);
   });
 
+  it('raises the capacity once for a repeated walk-in, and admits no waiting party', async () => {
+    const {callAsHost, readEvent, listGuestNames} = await setUpFullEvent(2, {
+      Ana: 1,
+    });
+    const walkIn = {
+      requestId: 'walkIn',
+      source: 'walkIn',
+      details: {name: 'Omar', partySize: 2},
+      raiseCapacity: true,
+    };
+
+    await callAsHost('addGuest', walkIn);
+    await callAsHost('addGuest', walkIn);
+
+    expect((await readEvent()).capacity).toBe(4);
+    expect(await listGuestNames()).toEqual(['Omar', 'Zoe']);
+  });
+
   it('lets a waiting guest leave, which frees the email and the account link', async () => {
     const {event, eventId} = await setUpFullEvent(1, {});
     const user = await createGuestUser(backend);

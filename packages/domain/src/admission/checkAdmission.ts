@@ -1,4 +1,11 @@
-import type {Event, EventCounters, Guest, Party, Plan} from '../model';
+import type {
+  Event,
+  EventCounters,
+  Guest,
+  Party,
+  Plan,
+  WaitlistEntry,
+} from '../model';
 import {foldText} from '../search';
 
 export type Occupancy = {
@@ -59,6 +66,24 @@ export function getRegistrationState(
   return event.waitlistEnabled && waitlistCount < guestLimit
     ? 'waitlist'
     : 'full';
+}
+
+/** Selects in order of arrival. A party that does not fit keeps its position and blocks nobody. */
+export function selectAdmissibleEntries(
+  entries: readonly WaitlistEntry[],
+  initialOccupancy: Occupancy,
+): WaitlistEntry[] {
+  const occupancy = {...initialOccupancy};
+  return [...entries]
+    .sort((first, second) => first.sequenceNumber - second.sequenceNumber)
+    .filter(({partySize}) => {
+      if (findExceededLimit(occupancy, partySize) !== null) {
+        return false;
+      }
+      occupancy.headcount += partySize;
+      occupancy.guestCount += 1;
+      return true;
+    });
 }
 
 type Contact = Pick<Party, 'name' | 'email' | 'phone'>;

@@ -114,6 +114,7 @@ export const admissionOperations = {
       source: z.enum(['manual', 'walkIn']).default('manual'),
       /** Lets a walk-in who arrived before the event ended be synced after it. */
       arrivedAt: z.number().optional(),
+      raiseCapacity: z.boolean().default(false),
     }),
     output: z.custom<{guestId: string}>(),
   },

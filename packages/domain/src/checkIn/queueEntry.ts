@@ -26,6 +26,8 @@ export const queueEntrySchema = z.object({
   ticketCode: z.string().nullable(),
   /** Set if the guest has to be created first. */
   walkIn: walkInSchema.nullable(),
+  /** Lets the walk-in raise the capacity of a full event. */
+  raiseCapacity: z.boolean().optional(),
   scans: z.record(
     z.string(),
     z.object({
@@ -56,6 +58,7 @@ export function mergeQueueEntries(
     ...addedEntry,
     ticketCode: addedEntry.ticketCode ?? queuedEntry.ticketCode,
     walkIn: addedEntry.walkIn ?? queuedEntry.walkIn,
+    raiseCapacity: addedEntry.raiseCapacity ?? queuedEntry.raiseCapacity,
     scans: mergeScans(queuedEntry.scans, addedEntry.scans),
   };
 }

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {isNotArrived} from '../checkIn/attendance';
 import {
   createTextSchema,
   idSchema,
@@ -27,7 +28,7 @@ function isInAudience(guest: Guest, audience: Audience): boolean {
     case 'everyone':
       return true;
     case 'notArrived':
-      return guest.ticketCode !== null && guest.checkedInAt === null;
+      return isNotArrived(guest);
     case 'category':
       return guest.categoryId === audience.categoryId;
   }
