@@ -55,6 +55,8 @@ describe('an update', () => {
     ['users/anaUser', {email: 'other@example.test'}, 'anaUser'],
     ['users/anaUser', {name: ''}, 'anaUser'],
     ['users/anaUser', {name: 'x'.repeat(121)}, 'anaUser'],
+    ['users/anaUser', {phone: '1'.repeat(41)}, 'anaUser'],
+    ['events/open/files/menu', {name: 'x'.repeat(121)}, 'host'],
     ['users/anaUser', {pushEnabled: 'yes'}, 'anaUser'],
     ['plans/host', {eventLimit: 99}, 'host'],
     ['notifications/one', {status: 'sent'}, 'anaUser'],
@@ -95,6 +97,19 @@ describe('a creation', () => {
   ])('of %s with %j is denied to the host', async (path, data) => {
     expect(await setDocument('host', path, data)).toBe('denied');
   });
+});
+
+it('accepts 200 scans of a guest and denies the 201st', async () => {
+  const addScans = scanIds =>
+    updateDocument(
+      'host',
+      'events/open/guests/ana',
+      Object.fromEntries(scanIds.map(id => [`scans.${id}`, {isUndone: true}])),
+    );
+  const scanIds = Array.from({length: 199}, (_, index) => `scan${index}`);
+
+  expect(await addScans(['first', ...scanIds])).toBe('allowed');
+  expect(await addScans(['last'])).toBe('denied');
 });
 
 it('keeps a recorded scan from being removed', async () => {

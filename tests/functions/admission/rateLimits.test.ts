@@ -3,7 +3,10 @@ import {
   addGuest,
   addGuests,
   addTicketedGuest,
+  buildEventDetails,
+  createGuestUser,
   createPublishedEvent,
+  createRequestId,
   registerGuest,
   setUpTestBackend,
 } from '../../support';
@@ -37,6 +40,63 @@ describe('rate limits', () => {
 
     expect(outcomes).toEqual({accepted: 5, rate_limited: 1});
   });
+
+  it('sends 10 announcements a day', async () => {
+    const {host, event, callAsHost} = await setUpEvent(backend);
+    await addGuest(host, event);
+
+    const outcomes = await countOutcomes(
+      Array.from({length: 11}, () =>
+        callAsHost('sendAnnouncement', {
+          requestId: createRequestId(),
+          audience: {type: 'everyone'},
+          body: 'Doors open at six.',
+        }),
+      ),
+    );
+
+    expect(outcomes).toEqual({accepted: 10, rate_limited: 1});
+  });
+
+  it('sends 5 change notices a day', async () => {
+    const {host, event, callAsHost} = await setUpEvent(backend);
+    await addGuest(host, event);
+
+    const outcomes = await countOutcomes(
+      Array.from({length: 6}, (_, index) =>
+        callAsHost('updateEvent', {
+          details: buildEventDetails({venueName: `Room ${index}`}),
+          notifyGuests: true,
+        }),
+      ),
+    );
+
+    expect(outcomes).toEqual({accepted: 5, rate_limited: 1});
+  });
+
+  it.each(['host', 'guest'])(
+    'accepts 60 messages an hour from a %s in one thread',
+    async role => {
+      const {host, event, eventId} = await setUpEvent(backend);
+      const user = await createGuestUser(backend);
+      const {id: guestId} = await registerGuest(user, event);
+      const sender = role === 'host' ? host : user;
+
+      const outcomes = await countOutcomes(
+        Array.from({length: 61}, () =>
+          sender.call('sendMessage', {
+            eventId,
+            guestId,
+            role,
+            requestId: createRequestId(),
+            body: 'Hello',
+          }),
+        ),
+      );
+
+      expect(outcomes).toEqual({accepted: 60, rate_limited: 1});
+    },
+  );
 
   it('limits the addresses that a host enters, across events and deletions', async () => {
     const {host, event, callAsHost} = await setUpEvent(

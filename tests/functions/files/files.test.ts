@@ -110,6 +110,19 @@ describe('an event file', () => {
     );
   });
 
+  it('is stored once when the upload is repeated after a file store outage', async () => {
+    backend.fileServer.setAvailable(false);
+    await sendUpload(host, event, PDF_BYTES, 'Menu');
+    backend.fileServer.setAvailable(true);
+
+    const file = await addFile(host, event);
+
+    expect(await backend.readCollection(collections.files(event.id))).toEqual([
+      file,
+    ]);
+    expect(listStoredKeys(backend, event)).toEqual([file.storageKey]);
+  });
+
   it('leaves no stored object when it is deleted', async () => {
     const file = await addFile(host, event);
 
