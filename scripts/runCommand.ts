@@ -13,10 +13,10 @@ export async function runCommand(
     stdio: 'inherit',
     ...options,
   });
-  const terminate = () => child.kill();
-  process.once('exit', terminate);
+  const killChild = () => child.kill();
+  process.once('exit', killChild);
   const [exitCode, signal] = await once(child, 'exit');
-  process.off('exit', terminate);
+  process.off('exit', killChild);
   if (exitCode !== 0) {
     throw new Error(`${command} exited with ${exitCode ?? signal}`);
   }

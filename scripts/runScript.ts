@@ -13,7 +13,7 @@ export function runScript(
   const cleanups: Cleanup[] = [];
   let isExiting = false;
 
-  async function exit(exitCode: number) {
+  async function exitProcess(exitCode: number) {
     if (isExiting) {
       return;
     }
@@ -25,15 +25,15 @@ export function runScript(
   }
 
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
-    process.on(signal, () => exit(128 + constants.signals[signal]));
+    process.on(signal, () => exitProcess(128 + constants.signals[signal]));
   }
   main(cleanup => cleanups.push(cleanup)).then(
-    () => exit(0),
+    () => exitProcess(0),
     (error: Error) => {
       if (!isExiting) {
         console.error(error.message);
       }
-      return exit(1);
+      return exitProcess(1);
     },
   );
 }

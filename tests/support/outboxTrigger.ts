@@ -20,7 +20,7 @@ export function createOutboxTrigger(
   const runTrigger = (outboxId: string) =>
     sendNotifications.run({params: {outboxId}} as never);
 
-  function deliver(outboxId: string) {
+  function deliverEntry(outboxId: string) {
     if (deliveries.has(outboxId)) {
       return;
     }
@@ -38,14 +38,14 @@ export function createOutboxTrigger(
     resume() {
       unsubscribe();
       unsubscribe = outbox.onSnapshot(snapshot =>
-        snapshot.docChanges().forEach(({doc}) => deliver(doc.id)),
+        snapshot.docChanges().forEach(({doc}) => deliverEntry(doc.id)),
       );
     },
     /** Notifications stay queued until `resume` or `flush`. */
     pause: () => unsubscribe(),
     /** Resolves when everything committed so far has been delivered. */
     async flush() {
-      (await outbox.get()).docs.forEach(({id}) => deliver(id));
+      (await outbox.get()).docs.forEach(({id}) => deliverEntry(id));
       await waitUntil(() => pendingIds.size === 0, 80_000);
     },
     runTrigger,

@@ -59,7 +59,7 @@ export async function renderApp(
   const storedItems = options.device?.storedItems ?? new Map<string, string>();
   let isOnline = true;
 
-  async function launch(launchOptions: RenderOptions) {
+  async function launchApp(launchOptions: RenderOptions) {
     const {user, route, params, prepareDevice} = launchOptions;
     const device = createFakeDevice({
       isOnline,
@@ -85,7 +85,7 @@ export async function renderApp(
     }
   }
 
-  async function quit() {
+  async function quitApp() {
     const {view, client} = app;
     Object.assign(app, {view: undefined, client: undefined});
     view?.unmount();
@@ -111,18 +111,18 @@ export async function renderApp(
     },
     /** Closes every open connection without telling the app. */
     dropConnections: network.dropConnections,
-    quit,
+    quit: quitApp,
     /** Relaunches with the same storage and network state. */
     async restart(launchOptions: LaunchOptions = {}) {
-      await quit();
-      await launch(launchOptions);
+      await quitApp();
+      await launchApp(launchOptions);
     },
   };
 
   cleanups.push(async () => {
-    await quit();
+    await quitApp();
     await network.stop();
   });
-  await launch(options);
+  await launchApp(options);
   return app;
 }

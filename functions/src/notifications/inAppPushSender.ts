@@ -18,19 +18,19 @@ export function createInAppPushSender(
         throw new Error('data.notificationId is required');
       }
       return new Promise(resolve => {
-        const timer = setTimeout(() => settle('failed'), timeoutMs);
+        const timer = setTimeout(() => resolveResult('failed'), timeoutMs);
         const unsubscribe = firestore
           .doc(paths.notification(notificationId))
           .onSnapshot(
             snapshot => {
               if (typeof snapshot.get('deliveredAt') === 'number') {
-                settle('sent');
+                resolveResult('sent');
               }
             },
-            () => settle('failed'),
+            () => resolveResult('failed'),
           );
 
-        function settle(result: 'sent' | 'failed') {
+        function resolveResult(result: 'sent' | 'failed') {
           clearTimeout(timer);
           unsubscribe();
           resolve(result);

@@ -27,7 +27,7 @@ type List = {
   keepsGroupsTogether?: boolean;
 };
 
-function sum(values: readonly number[]): number {
+function sumValues(values: readonly number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
@@ -41,7 +41,7 @@ export function drawList(
   const indent = hasCheckboxes ? CHECKBOX_SIZE + COLUMN_GAP : 0;
   const rowWidth = area.width - indent + COLUMN_GAP;
   const columns = columnShares.map((share, index) => ({
-    x: area.x + indent + rowWidth * sum(columnShares.slice(0, index)),
+    x: area.x + indent + rowWidth * sumValues(columnShares.slice(0, index)),
     width: rowWidth * share - COLUMN_GAP,
   }));
   let y = area.y;
@@ -95,7 +95,8 @@ export function drawList(
 
   for (const group of groups) {
     const rows = group.rows.map(layOutRow);
-    const groupHeight = HEADING_HEIGHT + sum(rows.map(({height}) => height));
+    const groupHeight =
+      HEADING_HEIGHT + sumValues(rows.map(({height}) => height));
     reserveHeight(
       keepsGroupsTogether && groupHeight <= area.height
         ? groupHeight

@@ -11,7 +11,7 @@ const backend = setUpTestBackend({
   deliversNotifications: false,
 });
 
-const repeat = (count, sendRequest) =>
+const repeatRequest = (count, sendRequest) =>
   Array.from({length: count}, (_, index) => sendRequest(index));
 
 describe('simultaneous requests to three instances', () => {
@@ -19,7 +19,7 @@ describe('simultaneous requests to three instances', () => {
     const {event} = await setUpEvent(backend, {capacity: 5});
 
     const outcomes = await countOutcomes(
-      repeat(20, index =>
+      repeatRequest(20, index =>
         registerGuest(backend, event, {email: `rush${index}@example.test`}),
       ),
     );
@@ -36,7 +36,7 @@ describe('simultaneous requests to three instances', () => {
     const {event} = await setUpEvent(backend);
 
     const outcomes = await countOutcomes(
-      repeat(12, () =>
+      repeatRequest(12, () =>
         registerGuest(backend, event, {email: 'ana@example.test'}),
       ),
     );
@@ -49,7 +49,7 @@ describe('simultaneous requests to three instances', () => {
     const request = {requestId: createRequestId(), email: 'ana@example.test'};
 
     const outcomes = await countOutcomes(
-      repeat(6, () => registerGuest(backend, event, request)),
+      repeatRequest(6, () => registerGuest(backend, event, request)),
     );
 
     expect(outcomes).toEqual({accepted: 6});
@@ -64,7 +64,7 @@ describe('simultaneous requests to three instances', () => {
     );
 
     const outcomes = await countOutcomes(
-      repeat(12, () => addGuest(host, event)),
+      repeatRequest(12, () => addGuest(host, event)),
     );
 
     expect(outcomes).toEqual({accepted: 4, guest_limit_reached: 8});
@@ -76,11 +76,13 @@ describe('simultaneous requests to three instances', () => {
       waitlistEnabled: true,
     });
     const guests = await Promise.all(
-      repeat(10, () => registerGuest(backend, event)),
+      repeatRequest(10, () => registerGuest(backend, event)),
     );
 
     const outcomes = await countOutcomes([
-      ...repeat(15, () => registerGuest(backend, event, {joinWaitlist: true})),
+      ...repeatRequest(15, () =>
+        registerGuest(backend, event, {joinWaitlist: true}),
+      ),
       ...guests.map(({id}) =>
         callAsHost('setReply', {guestId: id, replyStatus: 'notComing'}),
       ),
@@ -99,7 +101,7 @@ describe('simultaneous requests to three instances', () => {
     const {event} = await setUpEvent(backend);
 
     const outcomes = await countOutcomes(
-      repeat(300, () => registerGuest(backend, event)),
+      repeatRequest(300, () => registerGuest(backend, event)),
     );
 
     expect(outcomes).toEqual({accepted: 300});

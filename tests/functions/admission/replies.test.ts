@@ -21,22 +21,25 @@ async function setUpInvitedGuest(eventFields = {}) {
   ]);
   const user = await createGuestUser(backend);
   await user.call('linkGuestPage', {accessToken: guest.accessToken});
-  const reply = (replyStatus, input = {}) =>
+  const sendReply = (replyStatus, input = {}) =>
     user.call('setReply', {
       eventId: guest.eventId,
       guestId: guest.id,
       replyStatus,
       ...input,
     });
-  return {...context, guest, reply};
+  return {...context, guest, sendReply};
 }
 
 describe('setReply', () => {
   it('confirms with a smaller party and its answers', async () => {
-    const {eventId, guest, reply, readGuest, listEmailTypes} =
+    const {eventId, guest, sendReply, readGuest, listEmailTypes} =
       await setUpInvitedGuest({questions: [MEAL_QUESTION]});
 
-    await reply('coming', {partySize: 1, answers: {meal: ['fish', 'beef']}});
+    await sendReply('coming', {
+      partySize: 1,
+      answers: {meal: ['fish', 'beef']},
+    });
 
     expect(await readGuest(guest)).toMatchObject({
       replyStatus: 'coming',
@@ -49,11 +52,11 @@ describe('setReply', () => {
   });
 
   it('requires the answers of a guest but not of the host', async () => {
-    const {guest, reply, callAsHost, readGuest} = await setUpInvitedGuest({
+    const {guest, sendReply, callAsHost, readGuest} = await setUpInvitedGuest({
       questions: [MEAL_QUESTION],
     });
 
-    await expect(reply('coming')).rejects.toMatchObject({
+    await expect(sendReply('coming')).rejects.toMatchObject({
       reason: 'invalid_input',
     });
     await callAsHost('setReply', {guestId: guest.id, replyStatus: 'coming'});
@@ -62,19 +65,19 @@ describe('setReply', () => {
   });
 
   it('does not let a guest enlarge the party', async () => {
-    const {reply} = await setUpInvitedGuest();
+    const {sendReply} = await setUpInvitedGuest();
 
-    await expect(reply('coming', {partySize: 3})).rejects.toMatchObject({
+    await expect(sendReply('coming', {partySize: 3})).rejects.toMatchObject({
       reason: 'party_too_large',
     });
   });
 
   it('keeps a cancelled guest listed without seat, ticket or capacity, and tells the host', async () => {
-    const {host, event, guest, reply, readGuest, readCounters} =
+    const {host, event, guest, sendReply, readGuest, readCounters} =
       await setUpInvitedGuest({questions: [MEAL_QUESTION]});
     await seatGuest(host, guest, await addTable(host, event));
 
-    await reply('notComing');
+    await sendReply('notComing');
 
     const notifications = await backend.firestore
       .collection('notifications')
@@ -96,12 +99,16 @@ describe('setReply', () => {
   });
 
   it('lets a cancelled guest return only if there is room', async () => {
-    const {event, reply, readCounters} = await setUpInvitedGuest({capacity: 2});
-    await reply('notComing');
+    const {event, sendReply, readCounters} = await setUpInvitedGuest({
+      capacity: 2,
+    });
+    await sendReply('notComing');
     await registerGuest(backend, event);
 
-    await expect(reply('coming')).rejects.toMatchObject({reason: 'event_full'});
-    await reply('coming', {partySize: 1});
+    await expect(sendReply('coming')).rejects.toMatchObject({
+      reason: 'event_full',
+    });
+    await sendReply('coming', {partySize: 1});
 
     expect(await readCounters()).toMatchObject({
       headcount: 2,
@@ -110,12 +117,12 @@ describe('setReply', () => {
   });
 
   it('issues a new code to a guest who returns to an open event', async () => {
-    const {guest, reply, readGuest} = await setUpInvitedGuest({
+    const {guest, sendReply, readGuest} = await setUpInvitedGuest({
       seatingMode: 'open',
     });
 
-    await reply('notComing');
-    await reply('coming');
+    await sendReply('notComing');
+    await sendReply('coming');
 
     expect([null, guest.ticketCode]).not.toContain(
       (await readGuest(guest)).ticketCode,
@@ -123,12 +130,12 @@ describe('setReply', () => {
   });
 
   it('refuses to cancel a party that is checked in', async () => {
-    const {eventId, guest, reply} = await setUpInvitedGuest();
+    const {eventId, guest, sendReply} = await setUpInvitedGuest();
     await backend.firestore
       .doc(paths.guest(eventId, guest.id))
       .update({checkedInAt: 1});
 
-    await expect(reply('notComing')).rejects.toMatchObject({
+    await expect(sendReply('notComing')).rejects.toMatchObject({
       reason: 'guest_checked_in',
     });
   });

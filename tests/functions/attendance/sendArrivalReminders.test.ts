@@ -7,7 +7,7 @@ const backend = setUpTestBackend({deliversNotifications: false});
 
 async function createReminderEvent(rowsOrCount) {
   const {host, event, guests} = await createDoorEvent(backend, rowsOrCount);
-  const remind = (recipients = guests, requestId = createRequestId()) =>
+  const sendReminders = (recipients = guests, requestId = createRequestId()) =>
     host.call('sendArrivalReminders', {
       requestId,
       eventId: event.id,
@@ -21,33 +21,34 @@ async function createReminderEvent(rowsOrCount) {
       .filter(({eventId, type}) => eventId === event.id && type === 'reminder')
       .map(({guestId}) => guestId);
   }
-  return {host, event, guests, remind, readRemindedIds};
+  return {host, event, guests, sendReminders, readRemindedIds};
 }
 
 it('reminds only listed guests who have not arrived and can be reached', async () => {
-  const {event, guests, remind, readRemindedIds} = await createReminderEvent([
-    {},
-    {},
-    {email: null, phone: '07700900123'},
-    {},
-  ]);
+  const {event, guests, sendReminders, readRemindedIds} =
+    await createReminderEvent([
+      {},
+      {},
+      {email: null, phone: '07700900123'},
+      {},
+    ]);
   await backend.firestore
     .doc(paths.guest(event.id, guests[1].id))
     .update({checkedInAt: Date.now()});
 
   expect(
-    await remind([...guests.slice(0, 3), guests[0], {id: 'deleted'}]),
+    await sendReminders([...guests.slice(0, 3), guests[0], {id: 'deleted'}]),
   ).toEqual({recipientCount: 1});
   expect(await readRemindedIds()).toEqual([guests[0].id]);
 });
 
 it('answers a repeated request without sending again', async () => {
-  const {guests, remind, readRemindedIds} = await createReminderEvent(2);
+  const {guests, sendReminders, readRemindedIds} = await createReminderEvent(2);
   const requestId = createRequestId();
 
   const results = await Promise.all([
-    remind(guests, requestId),
-    remind(guests, requestId),
+    sendReminders(guests, requestId),
+    sendReminders(guests, requestId),
   ]);
 
   expect(results).toEqual([{recipientCount: 2}, {recipientCount: 2}]);
@@ -55,34 +56,38 @@ it('answers a repeated request without sending again', async () => {
 });
 
 it('skips a guest who was reminded in the last 15 minutes', async () => {
-  const {guests, remind} = await createReminderEvent(3);
-  await remind([guests[0]]);
+  const {guests, sendReminders} = await createReminderEvent(3);
+  await sendReminders([guests[0]]);
 
-  expect(await remind()).toEqual({recipientCount: 2});
-  await expect(remind()).rejects.toMatchObject({reason: 'already_reminded'});
+  expect(await sendReminders()).toEqual({recipientCount: 2});
+  await expect(sendReminders()).rejects.toMatchObject({
+    reason: 'already_reminded',
+  });
 });
 
 it('refuses a sixth reminder to all in one day', async () => {
-  const {remind} = await createReminderEvent(2);
+  const {sendReminders} = await createReminderEvent(2);
   for (let count = 0; count < 5; count++) {
-    await remind();
+    await sendReminders();
     backend.clock.advance(15 * MINUTE_MS);
   }
 
-  await expect(remind()).rejects.toMatchObject({reason: 'rate_limited'});
+  await expect(sendReminders()).rejects.toMatchObject({reason: 'rate_limited'});
 });
 
 it('refuses when nobody can be reached', async () => {
-  const {remind} = await createReminderEvent([
+  const {sendReminders} = await createReminderEvent([
     {email: null, phone: '07700900123'},
   ]);
 
-  await expect(remind()).rejects.toMatchObject({reason: 'no_recipients'});
+  await expect(sendReminders()).rejects.toMatchObject({
+    reason: 'no_recipients',
+  });
 });
 
 it('refuses after the event has ended', async () => {
-  const {host, event, remind} = await createReminderEvent(1);
+  const {host, event, sendReminders} = await createReminderEvent(1);
   await endEvent(host, event);
 
-  await expect(remind()).rejects.toMatchObject({reason: 'event_ended'});
+  await expect(sendReminders()).rejects.toMatchObject({reason: 'event_ended'});
 });

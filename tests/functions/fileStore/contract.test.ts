@@ -35,13 +35,13 @@ describe.each(implementations)('FileStore on %s', (_name, createFileStore) => {
   });
 
   const putText = text => fileStore.put(key, Buffer.from(text), 'text/plain');
-  const download = async () => fetch(await fileStore.signedUrl(key, 60));
+  const downloadFile = async () => fetch(await fileStore.signedUrl(key, 60));
 
   it('serves a 20 MiB file unchanged, with its type', async () => {
     const bytes = randomBytes(20 * 1024 * 1024);
     await fileStore.put(key, bytes, 'application/pdf');
 
-    const response = await download();
+    const response = await downloadFile();
 
     expect(response.headers.get('Content-Type')).toBe('application/pdf');
     expect(bytes.equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
@@ -51,21 +51,21 @@ describe.each(implementations)('FileStore on %s', (_name, createFileStore) => {
     await putText('first');
     await putText('second');
 
-    expect(await (await download()).text()).toBe('second');
+    expect(await (await downloadFile()).text()).toBe('second');
   });
 
   it('accepts a key with spaces, reserved and non-Latin characters', async () => {
     key += ' (1) +50% ?a#b 议程.txt';
     await putText('agenda');
 
-    expect(await (await download()).text()).toBe('agenda');
+    expect(await (await downloadFile()).text()).toBe('agenda');
   });
 
   it('no longer serves a deleted file', async () => {
     await putText('agenda');
     await fileStore.delete(key);
 
-    expect((await download()).status).toBe(404);
+    expect((await downloadFile()).status).toBe(404);
   });
 
   it('deletes a missing key without an error', async () => {
