@@ -24,7 +24,7 @@ const COUNT_WORDS = [
 const UNDECIDED_PATTERN =
   /\b(response|responded|reply|replied|answer|rsvp|yet|sure|idea|maybe|say|pending|awaiting|reponse|se)\b/;
 const NEGATIVE_PATTERN =
-  /^(n|0|false|nope|nein|non|nao|nee|nej|nei|nie|ei|hayir|нет|否|欠席|absent|absage|abgesagt|not invited)$|^(no|nein|non|nao|nee)([,.!:;]| -|$| (thanks|thank|sorry|i|we|asist|pued))|\b(declin|regret|cancell?ed|refunded|rejected|unable|(not|wont|cant|cannot)( be)?( able to)? (attend|com|go|make|join|there))/;
+  /^(n|0|false|nope|nein|non|nao|nee|nej|nei|nie|ei|hayir|нет|否|欠席|absent|absage|abgesagt|not invited|denied|void(ed)?)$|^(no|nein|non|nao|nee)([,.!:;]| -|$| (thanks|thank|sorry|i|we|asist|pued))|\b(declin|regret|cancell?ed|refunded|rejected|unable|(not|wont|cant|cannot)( be)?( able to)? (attend|com|go|make|join|there))/;
 const AFFIRMATIVE_PATTERN =
   /^(y|x|true|yes|yep|ja|oui|si|sim|tak|да|是|出席|attending|accept\w*|approved|confirmed|coming|going|will attend|(joyfully|happily|gladly) accept\w*)($|[\s,.!:;])/;
 

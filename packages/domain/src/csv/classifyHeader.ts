@@ -40,7 +40,7 @@ const FIELDS_BY_HEADER = new Map(
 const GUEST_PREFIX_PATTERN =
   /^(primary guest|guest 1|guest|attendee|invitee|participant|member|contact|primary|your)( s)? /;
 const PURCHASER_PREFIX_PATTERN =
-  /^(buyer|purchaser|billing|order|parent|guardian)( s)? /;
+  /^(buyer|purchaser|billing|order|parent|guardian)( s)? (?!status$)/;
 const COMPANION_PATTERN =
   /\b(partners?|plus ?ones?|plus 1|companions?|child ?\d|guest ?[2-9]|(additional|extra|other) guests?|spouse (first|last))\b/;
 // Columns about another person or thing, and columns that describe a value rather than hold it.
@@ -100,7 +100,7 @@ const KEYWORD_RULES: readonly {
     field: 'attendance',
     rank: WEAK_RANK,
     pattern:
-      /\b(attend|attending|come|coming|join|joining|make it|be there|kommst|nimmst|asistiras|viendrez)\b|^(status|response|reply|confirmed|antwort|reponse)$/,
+      /\b(attend|attending|come|coming|join|joining|make it|be there|kommst|nimmst|asistiras|viendrez)\b|^(((order|ticket|booking|void) )?status|response|reply|confirmed|antwort|reponse)$/,
     exclusion:
       /\b(before|previous|by|with|how|why|who|which|names?|list|newsletter)\b/,
   },
@@ -121,7 +121,7 @@ const KEYWORD_RULES: readonly {
     field: 'partySize',
     rank: WEAK_RANK,
     pattern:
-      /^((ticket )?quantity|qty|tickets|number of tickets|count|size|party|(number of )?adults)$/,
+      /^((ticket )?quantity|qty|tickets( purchased)?|number of tickets|count|size|party|(number of )?adults)$/,
   },
   {
     field: 'category',

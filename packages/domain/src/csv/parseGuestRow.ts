@@ -47,6 +47,7 @@ function getPartySize({
   partySizes,
   companionNames,
   unnamedCompanionCount,
+  attendanceAnswers,
 }: RowValues): number {
   const listedSize = 1 + companionNames.length + unnamedCompanionCount;
   if (partySizes.length === 0) {
@@ -56,7 +57,10 @@ function getPartySize({
     (sum, value) => sum + (parseCount(value) ?? NaN),
     0,
   );
-  return statedSize === 0 ? 0 : Math.max(statedSize, listedSize);
+  // Invitation sites count 0 people for a guest who has yet to reply.
+  return statedSize === 0 && attendanceAnswers.length === 0
+    ? 0
+    : Math.max(statedSize, listedSize);
 }
 
 function findNameProblem({

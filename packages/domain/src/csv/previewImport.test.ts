@@ -64,6 +64,31 @@ describe('previewImport', () => {
   });
 
   it.each([
+    ['Order status', 'cancelled'],
+    ['Void Status', 'voided'],
+  ])('flags a ticket whose "%s" is "%s"', (header, status) => {
+    expect(
+      listReasons([`name,email,${header}`, `Ana,a@x.test,${status}`]),
+    ).toEqual([`Not coming: marked “${status}”`]);
+  });
+
+  it('reads the tickets purchased as the party size', () => {
+    expect(
+      previewLines(['name,email,Tickets purchased', 'Ana,a@x.test,2'])
+        .readyRows,
+    ).toMatchObject([{partySize: 2}]);
+  });
+
+  it('counts one person for a guest with no reply and 0 attending', () => {
+    expect(
+      previewLines([
+        'name,email,RSVP,Number attending',
+        'Ana,a@x.test,Not yet replied,0',
+      ]).readyRows,
+    ).toMatchObject([{partySize: 1}]);
+  });
+
+  it.each([
     'No',
     'no.',
     'N',
@@ -73,6 +98,7 @@ describe('previewImport', () => {
     'Sorry, can’t make it',
     'not_going',
     'Will not attend',
+    'denied',
     'Cancelled',
     'Nein',
     'Não',
