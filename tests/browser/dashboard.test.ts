@@ -5,33 +5,19 @@ import {
   decodeQrImage,
   setUpTestBackend,
 } from '../support';
-import {createPage, launchBrowser} from '../support/browser';
 import {openApp} from '../support/browserApp';
-import {startPreviewProcess} from '../support/startPreviewProcess';
 import {getRegistrationUrl} from '../support/webPages';
 import {dragPointer} from './seating/planPointer';
-
-const START_TIMEOUT_MS = 180_000;
+import {setUpPreview} from './setUpPreview';
 
 const backend = setUpTestBackend();
-let preview;
-let browser;
-
-beforeAll(async () => {
-  preview = await startPreviewProcess();
-  browser = await launchBrowser();
-}, START_TIMEOUT_MS);
-
-afterAll(async () => {
-  await browser.close();
-  await preview.stop();
-});
+const preview = setUpPreview();
 
 async function openQrSheet() {
   const host = await createHost(backend);
   const event = await createPublishedEvent(host);
-  const page = await createPage(browser, {colorScheme: 'dark'});
-  await openApp(page, preview.url, backend.settings, {
+  const page = await preview.createPage({colorScheme: 'dark'});
+  await openApp(page, preview.getUrl(), backend.settings, {
     user: host,
     route: 'EventDashboard',
     params: {eventId: event.id},

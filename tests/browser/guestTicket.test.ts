@@ -7,31 +7,19 @@ import {
   registerGuest,
   setUpTestBackend,
 } from '../support';
-import {createPage, launchBrowser} from '../support/browser';
 import {openApp} from '../support/browserApp';
-import {startPreviewProcess} from '../support/startPreviewProcess';
+import {setUpPreview} from './setUpPreview';
 
 const backend = setUpTestBackend();
-let preview;
-let browser;
-
-beforeAll(async () => {
-  preview = await startPreviewProcess();
-  browser = await launchBrowser();
-});
-
-afterAll(async () => {
-  await browser.close();
-  await preview.stop();
-});
+const preview = setUpPreview();
 
 async function openDarkTicket() {
   const host = await createHost(backend);
   const event = await createPublishedEvent(host, {seatingMode: 'open'});
   const user = await createGuestUser(backend);
   const guest = await registerGuest(user, event);
-  const page = await createPage(browser, {colorScheme: 'dark'});
-  await openApp(page, preview.url, backend.settings, {
+  const page = await preview.createPage({colorScheme: 'dark'});
+  await openApp(page, preview.getUrl(), backend.settings, {
     user,
     route: 'GuestEvent',
     params: {eventId: event.id, guestId: guest.id},

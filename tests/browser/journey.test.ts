@@ -55,9 +55,9 @@ afterAll(async () => {
   }
 });
 
-const press = (page, name, role = 'button') =>
+const pressControl = (page, name, role = 'button') =>
   page.getByRole(role, {name, exact: true}).first().click();
-const fill = (page, label, text) =>
+const fillField = (page, label, text) =>
   page.getByLabel(label, {exact: true}).filter({visible: true}).fill(text);
 const waitForText = (page, text) =>
   page.getByText(text).filter({visible: true}).first().waitFor();
@@ -72,43 +72,43 @@ async function openPage() {
 async function signUp(roleLabel, name, email) {
   const page = await openPage();
   await openApp(page, preview.url, backend.settings);
-  await press(page, roleLabel, 'radio');
-  await fill(page, 'Name', name);
-  await fill(page, 'Email', email);
-  await fill(page, 'Password', 'correct horse');
-  await press(page, 'Create account');
+  await pressControl(page, roleLabel, 'radio');
+  await fillField(page, 'Name', name);
+  await fillField(page, 'Email', email);
+  await fillField(page, 'Password', 'correct horse');
+  await pressControl(page, 'Create account');
   await waitForText(page, 'No events yet');
   return page;
 }
 
 async function publishEvent(page) {
-  await press(page, 'Create an event');
-  await fill(page, 'Title', 'Spring Seminar');
-  await fill(page, 'Capacity (optional)', '50');
+  await pressControl(page, 'Create an event');
+  await fillField(page, 'Title', 'Spring Seminar');
+  await fillField(page, 'Capacity (optional)', '50');
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    press(page, 'Add banner'),
+    pressControl(page, 'Add banner'),
   ]);
   await fileChooser.setFiles({
     name: 'banner.png',
     mimeType: 'image/png',
     buffer: await createPngBytes(),
   });
-  await press(page, 'Publish');
-  await press(page, 'Copy link');
+  await pressControl(page, 'Publish');
+  await pressControl(page, 'Copy link');
   return page.evaluate('navigator.clipboard.readText()');
 }
 
 async function registerOnWeb(page, registrationUrl) {
   await page.goto(registrationUrl);
-  await fill(page, 'Name', 'Ana Ribeiro');
-  await fill(page, 'Email', guestEmail);
-  await press(page, 'Register');
+  await fillField(page, 'Name', 'Ana Ribeiro');
+  await fillField(page, 'Email', guestEmail);
+  await pressControl(page, 'Register');
 }
 
 async function dragGuestOntoSeatThree(page) {
-  await press(page, /^Seating,/);
-  await press(page, 'Add a round table');
+  await pressControl(page, /^Seating,/);
+  await pressControl(page, 'Add a round table');
   await waitForText(page, 'Saved');
   const gripTestId = await page
     .getByTestId(/^guest-grip-/)
@@ -122,23 +122,23 @@ async function dragGuestOntoSeatThree(page) {
     y: y + height / 2,
   });
   await waitForText(page, 'Saved · 1 of 1 seated');
-  await press(page, 'Back');
+  await pressControl(page, 'Back');
 }
 
 async function scanTicket(page) {
-  await press(page, /^Check-in,/);
+  await pressControl(page, /^Check-in,/);
   const card = page.getByTestId(/^scan-card-/);
   const result = {
     testId: await card.getAttribute('data-testid'),
     text: await card.innerText(),
   };
-  await press(page, 'Close scanner');
+  await pressControl(page, 'Close scanner');
   return result;
 }
 
 async function verifyEmail(page) {
   await page.goto(`${inboxPage.url}/?query=${guestEmail}`);
-  await press(page, 'Verify your email', 'link');
+  await pressControl(page, 'Verify your email', 'link');
   await waitForText(page, 'verified');
 }
 
@@ -172,7 +172,7 @@ it(
     const guestPage = await signUp(/I’m a guest/, 'Ana Ribeiro', guestEmail);
     await verifyEmail(webPage);
     await guestPage.reload();
-    await press(guestPage, /Spring Seminar/);
+    await pressControl(guestPage, /Spring Seminar/);
     await guestPage.getByLabel('Seat 3').waitFor();
 
     const qrImage = ticketEmail.attachments.find(
@@ -183,9 +183,9 @@ it(
       testId: 'scan-card-accepted',
       text: expect.stringContaining('Ana Ribeiro'),
     });
-    await press(hostPage, /^Attendance,/);
+    await pressControl(hostPage, /^Attendance,/);
     await waitForText(hostPage, '100%');
-    await press(hostPage, 'Back');
+    await pressControl(hostPage, 'Back');
     expect(await scanTicket(hostPage)).toEqual({
       testId: 'scan-card-refused',
       text: expect.stringMatching(/Already checked in at \d\d:\d\d/),

@@ -1,9 +1,8 @@
 import {getSeatPositions} from '@foyer/domain/seating';
 import {createSeatingEvent} from '../../functions/seating/seatingEvent';
 import {addTable, seatGuest, setUpTestBackend, waitUntil} from '../../support';
-import {createPage, launchBrowser} from '../../support/browser';
 import {openApp} from '../../support/browserApp';
-import {startPreviewProcess} from '../../support/startPreviewProcess';
+import {setUpPreview} from '../setUpPreview';
 import {
   convertToPagePoint,
   createTouchscreen,
@@ -15,28 +14,20 @@ import {
   startPointerDrag,
 } from './planPointer';
 
-const BUNDLE_TIMEOUT_MS = 180_000;
 const LONG_PRESS_MS = 500;
 
 const backend = setUpTestBackend({deliversNotifications: false});
-let preview, browser, page, fixture;
+const preview = setUpPreview();
+let page, fixture;
 
-beforeAll(async () => {
-  [preview, browser] = await Promise.all([
-    startPreviewProcess(),
-    launchBrowser(),
-  ]);
-}, BUNDLE_TIMEOUT_MS);
-afterAll(() => Promise.all([browser.close(), preview.stop()]));
 beforeEach(async () => {
   fixture = await createSeatingEvent(backend);
-  page = await createPage(browser, {hasTouch: true});
+  page = await preview.createPage({hasTouch: true});
 });
-afterEach(() => page.context().close());
 
 async function openDesigner() {
   await installCommitCounter(page);
-  await openApp(page, preview.url, backend.settings, {
+  await openApp(page, preview.getUrl(), backend.settings, {
     user: fixture.host,
     route: 'Seating',
     params: {eventId: fixture.eventId},
