@@ -26,6 +26,13 @@ export type QueuedScans = {
   isSaved: boolean;
 };
 
+export type WalkInOptions = {
+  /** Lets the server raise the event's capacity by as much as the party needs. */
+  raiseCapacity?: boolean;
+  /** Repeats a refused walk-in under its ID and arrival time. */
+  retry?: {guestId: string; scannedAt: number};
+};
+
 export type ScanResult =
   | ({type: 'accepted'} & QueuedScans)
   | {type: 'alreadyCheckedIn'; guestId: string; isPartyIncomplete: boolean}
@@ -134,10 +141,9 @@ export function createCheckInCommands(
       return documents !== null;
     },
 
-    /** `retry` repeats a refused walk-in under its ID and arrival time. */
     async addWalkIn(
       walkIn: WalkIn,
-      retry?: {guestId: string; scannedAt: number},
+      {raiseCapacity, retry}: WalkInOptions = {},
     ): Promise<ScanResult> {
       const guest = {
         id: retry?.guestId ?? createRequestId(),
@@ -147,7 +153,10 @@ export function createCheckInCommands(
         arrivedCount: walkIn.partySize,
         ...(retry && {scannedAt: retry.scannedAt}),
       });
-      return {type: 'accepted', ...(await queueScans(guest, scans, {walkIn}))};
+      return {
+        type: 'accepted',
+        ...(await queueScans(guest, scans, {walkIn, raiseCapacity})),
+      };
     },
 
     /** Scans are immutable, so a higher count adds one and a lower count replaces them, keeping the earliest time. */

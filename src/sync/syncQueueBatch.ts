@@ -134,7 +134,7 @@ async function syncWalkIn(
   entry: QueueEntry,
   details: WalkIn,
 ) {
-  const {eventId, guestId} = entry;
+  const {eventId, guestId, raiseCapacity = false} = entry;
   const arrivedAt = getEarliestScanTime([entry]);
   try {
     await callOperation(context.backend, 'addGuest', {
@@ -143,6 +143,7 @@ async function syncWalkIn(
       details,
       source: 'walkIn',
       arrivedAt,
+      raiseCapacity,
     });
   } catch (error) {
     await recordRefusal(context, 'refusedWalkIn', entry, error);

@@ -1,108 +1,21 @@
 import {buildTicketPayload} from '@foyer/domain/checkIn';
-import {
-  paths,
-  type CheckInConflict,
-  type Event,
-  type Guest,
-} from '@foyer/domain/model';
-import {MINUTE_MS} from '@foyer/domain/time';
 import {createDoorEvent, getTicketPayload} from '../door/doorFixtures';
+import {addGuest, endEvent} from '../support';
 import {
-  addGuest,
-  addTable,
-  endEvent,
-  seatGuest,
-  type TestBackend,
-} from '../support';
-import type {SceneContext, Scenes} from './runner/scene';
+  LONG_NAME,
+  openWedding,
+  storeConflict,
+  storeScans,
+} from './fixtures/doorWedding';
+import {fillStorage} from './fixtures/fillStorage';
+import {runWithFailingListeners} from './runner/firestoreFaults';
+import type {Scenes} from './runner/scene';
 
-const LONG_NAME =
-  'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff de la Cruz 王小明';
-const GUEST_ROWS = [
-  {name: 'Ana Ribeiro', category: 'Friends', partySize: 2},
-  {name: 'Chen Wei', category: 'Work'},
-  {name: 'Grace Mensah', category: 'Family', partySize: 4},
-  {name: LONG_NAME, category: 'Family', partySize: 3, phone: '07700900127'},
-  {name: 'Inés Muñoz', category: 'Friends', phone: '07700900123'},
-  {name: 'Noor Patel', category: 'Work'},
-  {name: 'Sam Keller', category: 'Friends', email: null, phone: '07700900124'},
-  {name: 'Adam Novak', category: 'Family'},
-  {name: 'Émile Laurent', category: 'Friends'},
-  {name: 'Kofi Boateng', category: 'Family'},
-];
-
-function storeScans(
-  backend: TestBackend,
-  guest: Guest,
-  arrivedCounts: number[],
-  minutesAgo: number,
-) {
-  const checkedInAt = Date.now() - minutesAgo * MINUTE_MS;
-  const scans = arrivedCounts.map((arrivedCount, index) => [
-    `scan${index}`,
-    {
-      scannedAt: checkedInAt + index * 2 * MINUTE_MS,
-      arrivedCount,
-      deviceName: index ? 'iPhone' : 'Pixel 8',
-      isUndone: false,
-    },
-  ]);
-  return backend.firestore.doc(paths.guest(guest.eventId, guest.id)).update({
-    scans: Object.fromEntries(scans),
-    checkedInAt,
-    checkedInBy: 'Pixel 8',
-    arrivedCount: arrivedCounts[0],
-  });
-}
-
-function storeConflict(
-  backend: TestBackend,
-  event: Event,
-  fields: Pick<CheckInConflict, 'type' | 'guestId' | 'guestName'> &
-    Partial<CheckInConflict>,
-) {
-  const conflict = {
-    id: fields.type,
-    email: null,
-    phone: null,
-    scannedAt: Date.now(),
-    arrivedCount: 1,
-    deviceName: 'iPhone',
-    reason: null,
-    resolvedAt: null,
-    ...fields,
-  };
-  return backend.firestore
-    .doc(paths.checkInConflict(event.id, conflict.id))
-    .set(conflict);
-}
-
-async function openWedding({backend, openApp}: SceneContext, route: string) {
-  const {
-    host,
-    event,
-    guests: addedGuests,
-  } = await createDoorEvent(backend, GUEST_ROWS, {
-    title: 'Amara & Jonas',
-    seatingMode: 'assigned',
-  });
-  const guests = [];
-  for (const [index, guest] of addedGuests.entries()) {
-    const table = await addTable(
-      host,
-      event,
-      index === 3 ? {label: 'Friends of the bride’s family'} : {},
-    );
-    guests.push(await seatGuest(host, guest, table, 2));
-  }
-  await storeScans(backend, guests[1], [1], 18);
-  await storeScans(backend, guests[2], [2], 11);
-  await storeScans(backend, guests[7], [1, 1], 25);
-  await storeScans(backend, guests[8], [1], 7);
-  await storeScans(backend, guests[9], [1], 3);
-  await openApp({user: host, route, params: {eventId: event.id}});
-  return {host, event, guests};
-}
+const ROUTES_BY_STATE_PREFIX = {
+  scanner: 'Scanner',
+  attendance: 'Attendance',
+  conflicts: 'CheckInConflicts',
+};
 
 export const scenes: Scenes = {
   async scanner(context) {
@@ -143,6 +56,13 @@ export const scenes: Scenes = {
     await press('Recent scans');
     await waitForText('latest first');
     await capture('recent');
+    await press('Close');
+    await fillStorage(context.page);
+    await captureScan(
+      getTicketPayload(guests[4]),
+      'storage is full',
+      'storage-full',
+    );
   },
 
   async manual(context) {
@@ -151,7 +71,7 @@ export const scenes: Scenes = {
     await press('Find by name');
     await waitForText('Adam Novak');
     await capture('search');
-    await page.getByPlaceholder('Name, email or phone').fill('Omar Haddad');
+    await page.getByRole('searchbox').fill('Omar Haddad');
     await waitForText('Nobody matches');
     await capture('no-match');
     await press('Add as a walk-in');
@@ -162,11 +82,47 @@ export const scenes: Scenes = {
     await capture('walk-in-accepted');
   },
 
+  async full({backend, openApp, press, waitForText, capture}) {
+    const {host, event} = await createDoorEvent(backend, 2, {capacity: 2});
+    await openApp({user: host, route: 'Scanner', params: {eventId: event.id}});
+    await press('Walk-in');
+    await waitForText('There isn’t room');
+    await capture('walk-in');
+  },
+
   async camera(context) {
     await context.blockCamera();
     await openWedding(context, 'Scanner');
     await context.waitForText('Camera access is off');
     await context.capture('blocked');
+  },
+
+  async request({
+    backend,
+    openApp,
+    navigate,
+    press,
+    waitForText,
+    capture,
+    holdServer,
+  }) {
+    const {host, event} = await createDoorEvent(backend, 1);
+    const routes = Object.entries(ROUTES_BY_STATE_PREFIX);
+    await openApp({user: host});
+    await waitForText(event.title);
+    await runWithFailingListeners(backend, async () => {
+      for (const [prefix, route] of routes) {
+        await navigate(route, {eventId: event.id});
+        await waitForText('This didn’t load');
+        await capture(`${prefix}-error`);
+        await press('Back');
+      }
+    });
+    await holdServer();
+    for (const [prefix, route] of routes) {
+      await navigate(route, {eventId: 'pending'});
+      await capture(`${prefix}-loading`);
+    }
   },
 
   async unavailable({
@@ -198,6 +154,9 @@ export const scenes: Scenes = {
     const {host, event, guests} = await openWedding(context, 'Attendance');
     await waitForText('5 not arrived');
     await capture('filled');
+    await press(/^Inés Muñoz/);
+    await capture('guest');
+    await press('Close');
     await press('Remind all not arrived');
     await waitForText('Reaches');
     await capture('reminder');
@@ -229,10 +188,14 @@ export const scenes: Scenes = {
     await setOffline();
     await waitForText('You’re offline');
     await capture('offline', {height: 1250});
-    await setOffline(false);
     await press('3 check-ins to review');
     await waitForText('Double entry');
+    await capture('conflicts-offline');
+    await setOffline(false);
     await capture('conflicts');
+    await context.navigate('Scanner', {eventId: event.id});
+    await waitForText('3 to review');
+    await capture('conflicts-in-scanner');
   },
 
   async empty({backend, openApp, navigate, waitForText, capture}) {

@@ -1,3 +1,4 @@
+import {getHeadcount} from '@foyer/domain/admission';
 import {walkInSchema, type WalkIn} from '@foyer/domain/checkIn';
 import {MAX_PARTY_SIZE} from '@foyer/domain/model';
 import {zodResolver} from '@hookform/resolvers/zod';
@@ -11,11 +12,12 @@ import {
   Stepper,
   useConfirm,
 } from '../../components';
-import type {DoorData} from './guestDetails';
+import type {WalkInOptions} from '../../sync/checkInCommands';
+import type {DoorData} from './doorData';
 
 type Props = DoorData & {
   initialValues: WalkIn;
-  onSubmit: (walkIn: WalkIn) => void;
+  onSubmit: (walkIn: WalkIn, options: WalkInOptions) => void;
   onClose: () => void;
 };
 
@@ -40,14 +42,14 @@ export function WalkInSheet({
   const {field: partySize} = useController({control, name: 'partySize'});
   const isSubmitted = useRef(false);
   const headcount = roster.guests.reduce(
-    (sum, guest) =>
-      sum + (guest.replyStatus === 'notComing' ? 0 : guest.partySize),
+    (sum, guest) => sum + getHeadcount(guest),
     0,
   );
+  const requiredCapacity = headcount + partySize.value;
   const isOverCapacity =
-    event.capacity !== null && headcount + partySize.value > event.capacity;
+    event.capacity !== null && requiredCapacity > event.capacity;
 
-  const submit = handleSubmit(walkIn => {
+  const submitWalkIn = handleSubmit(walkIn => {
     const existingGuest = roster.guests.find(
       guest => walkIn.email !== null && guest.email === walkIn.email,
     );
@@ -57,7 +59,7 @@ export function WalkInSheet({
       });
     } else if (!isSubmitted.current) {
       isSubmitted.current = true;
-      onSubmit(walkIn);
+      onSubmit(walkIn, {raiseCapacity: isOverCapacity});
     }
   });
 
@@ -81,7 +83,14 @@ export function WalkInSheet({
       title="Add a walk-in"
       subtitle="Works without signal"
       onClose={confirmClose}
-      footer={<Button label="Add and check in" onPress={submit} />}>
+      footer={
+        <Button
+          label={
+            isOverCapacity ? 'Raise capacity and check in' : 'Add and check in'
+          }
+          onPress={submitWalkIn}
+        />
+      }>
       <FormTextField
         control={control}
         name="name"
@@ -101,7 +110,7 @@ export function WalkInSheet({
       {isOverCapacity && (
         <Notice
           tone="brand"
-          message={`This goes over your capacity of ${event.capacity}. They’ll be kept for you to review until you raise it.`}
+          message={`There isn’t room, so the capacity goes up from ${event.capacity} to ${requiredCapacity}.`}
         />
       )}
       <FormTextField

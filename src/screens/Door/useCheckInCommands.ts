@@ -6,6 +6,10 @@ import {
   type CheckInCommands,
 } from '../../sync/checkInCommands';
 
+/** For a command whose result has `isSaved: false`. */
+export const STORAGE_FULL_WARNING =
+  'This phone’s storage is full. Keep Foyer open until this check-in has synced.';
+
 export function useCheckInCommands(eventId: string): CheckInCommands {
   const store = useAppStore();
   const backend = useBackend();

@@ -1,6 +1,7 @@
 import {collections, paths} from '@foyer/domain/model';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {disableNetwork} from 'firebase/firestore';
+import {Dimensions} from 'react-native';
 import {createDoorEvent} from '../../door/doorFixtures';
 import {endEvent, setUpTestBackend} from '../../support';
 import {press} from '../../support/interactions';
@@ -18,6 +19,11 @@ const GUEST_ROWS = [
   {name: 'Chen Wei', category: 'Work'},
   {name: 'Sam Keller', category: 'Friends', email: null, phone: '07700900124'},
 ];
+
+// Jest's default `fontScale` is 2, at which a row has no buttons of its own.
+beforeAll(() =>
+  Dimensions.set({window: {...Dimensions.get('window'), fontScale: 1}}),
+);
 
 async function openAttendance() {
   const {host, event, guests} = await createDoorEvent(backend, GUEST_ROWS);
@@ -43,6 +49,18 @@ it('includes this phone’s pending check-in in the ring, the people count and t
   ).toBeOnTheScreen();
 });
 
+it('warns about a check-in that full storage refused', async () => {
+  const {app} = await openAttendance();
+  jest
+    .spyOn(app.device.storage, 'setItem')
+    .mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await press(/^Ana Ribeiro/);
+  await press('Check in');
+
+  expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+});
+
 it('finds a check-in through the count query when the listener has stopped', async () => {
   const {app, event, guests} = await openAttendance();
   await disableNetwork(app.client.firestore);
@@ -59,7 +77,8 @@ it('finds a check-in through the count query when the listener has stopped', asy
 it('opens the dialer, the email app and the guest’s thread', async () => {
   const {app} = await openAttendance();
 
-  await press('Call Ana Ribeiro');
+  await press(/^Ana Ribeiro/);
+  await press('Call');
   await press('Email Ana Ribeiro');
   await press('Message Ana Ribeiro');
 

@@ -1,7 +1,7 @@
 import type {Event, Guest} from '@foyer/domain/model';
 import {act, screen, within} from '@testing-library/react-native';
-import {getTicketPayload} from '../../door/doorFixtures';
-import {waitUntil, type TestUser} from '../../support';
+import {createDoorEvent, getTicketPayload} from '../../door/doorFixtures';
+import {waitUntil, type TestBackend, type TestUser} from '../../support';
 import {renderApp} from '../../support/renderApp';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
@@ -30,13 +30,28 @@ export async function openScanner(
   return app;
 }
 
+/** Creates an event with guests and opens its scanner. */
+export async function openDoor(
+  backend: TestBackend,
+  rowsOrCount = 1,
+  overrides = {},
+) {
+  const {host, event, guests} = await createDoorEvent(
+    backend,
+    rowsOrCount,
+    overrides,
+  );
+  const app = await openScanner(host, event);
+  return {app, host, event, guests, guest: guests[0]};
+}
+
 export function waitUntilReadyOffline(app: App) {
   return waitUntil(() =>
     [...app.device.storedItems.keys()].some(key => key.endsWith('/manifest')),
   );
 }
 
-export async function scan(app: App, guestOrContent: Guest | string) {
+export async function scanCode(app: App, guestOrContent: Guest | string) {
   await waitUntil(() => app.device.viewState.scanner?.isActive);
   await act(async () =>
     app.device.scanCode(

@@ -1,4 +1,3 @@
-import {getOpenConflicts} from '@foyer/domain/checkIn';
 import {formatCount} from '@foyer/domain/model';
 import {formatRelativeDateTime} from '@foyer/domain/time';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -13,7 +12,7 @@ import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {usePendingCheckInCount} from '../../../hooks/usePendingCheckInCount';
 import {useAppNavigation} from '../../../navigation/routes';
-import type {DoorData} from '../guestDetails';
+import {listOpenConflicts, type DoorData} from '../doorData';
 
 export function AttendanceNotices({
   data: {event, roster},
@@ -26,10 +25,7 @@ export function AttendanceNotices({
   const isOnline = useIsOnline();
   const now = useCurrentTime();
   const pendingCount = usePendingCheckInCount(event.id);
-  const conflictCount = getOpenConflicts(
-    roster.checkInConflicts,
-    roster.guestsById,
-  ).length;
+  const conflictCount = listOpenConflicts(roster).length;
   return (
     <>
       {isReadOnly && <ReadOnlyNotice />}

@@ -2,68 +2,29 @@ import {computeAttendance} from '@foyer/domain/checkIn';
 import {formatSeatLocation, type Guest} from '@foyer/domain/model';
 import {FlashList} from '@shopify/flash-list';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useMemo, useState} from 'react';
 import {
   Button,
   createThemedStyles,
-  EmptyState,
   Notice,
-  OptionSheet,
   Screen,
   Stack,
   Text,
-  useToast,
 } from '../../../components';
 import {useIsEventReadOnly} from '../../../hooks/useEvent';
-import {useAppNavigation} from '../../../navigation/routes';
 import {useAppSelector} from '../../../store/hooks';
 import {selectIsRosterLive} from '../../../store/rosterSelectors';
-import {getGuestCategory, getGuestSeat, type DoorData} from '../guestDetails';
-import {useCheckInCommands} from '../useCheckInCommands';
+import {getGuestCategory, getGuestSeat, type DoorData} from '../doorData';
 import {AttendanceNotices} from './AttendanceNotices';
 import {AttendanceSummary} from './AttendanceSummary';
 import {NotArrivedRow} from './NotArrivedRow';
+import {NotArrivedSheet} from './NotArrivedSheet';
+import {NoTickets} from './NoTickets';
 import {ReminderSheet} from './ReminderSheet';
-
-const GUEST_ACTIONS = [
-  {value: 'checkIn', label: 'Check in', icon: CircleCheck},
-  {value: 'remind', label: 'Send a reminder', icon: BellRing},
-] as const;
-
-function NoTickets({data: {event}}: {data: DoorData}) {
-  const navigation = useAppNavigation();
-  const nextStep =
-    event.seatingMode === 'open'
-      ? ({
-          message: 'Attendance appears once guests are on the list.',
-          label: 'Go to guests',
-          route: 'Guests',
-        } as const)
-      : ({
-          message:
-            'Attendance counts guests with a ticket. Seat your guests to issue theirs.',
-          label: 'Go to seating',
-          route: 'Seating',
-        } as const);
-  return (
-    <EmptyState
-      illustration="ticket"
-      title="No tickets yet"
-      message={nextStep.message}
-      action={{
-        label: nextStep.label,
-        onPress: () => navigation.navigate(nextStep.route, {eventId: event.id}),
-      }}
-    />
-  );
-}
 
 export function AttendanceOverview({data}: {data: DoorData}) {
   const {event, roster} = data;
   const styles = useStyles();
-  const toast = useToast();
-  const commands = useCheckInCommands(event.id);
   const isReadOnly = useIsEventReadOnly(event.id);
   const isLive = useAppSelector(state => selectIsRosterLive(state, event.id));
   const attendance = useMemo(
@@ -74,12 +35,6 @@ export function AttendanceOverview({data}: {data: DoorData}) {
   const [selectedGuest, setSelectedGuest] = useState<Guest | null>(null);
   const [reminderGuests, setReminderGuests] = useState<Guest[] | null>(null);
 
-  async function checkInGuest(guest: Guest) {
-    if ((await commands.checkInGuest(guest)).type === 'accepted') {
-      toast.showSuccess(`${guest.name} checked in`);
-    }
-  }
-
   function renderGuest({item: guest}: {item: Guest}) {
     const seat = getGuestSeat(data, guest);
     const category = getGuestCategory(roster, guest);
@@ -88,19 +43,27 @@ export function AttendanceOverview({data}: {data: DoorData}) {
         guest={guest}
         subtitle={seat ? formatSeatLocation(seat) : (category?.name ?? null)}
         colour={category?.colour}
-        onPress={isReadOnly ? undefined : setSelectedGuest}
+        onPress={setSelectedGuest}
       />
+    );
+  }
+
+  const connectionLabel = isLive ? 'Live · updated just now' : 'Not live';
+  const subtitle = isReadOnly ? 'Event ended' : connectionLabel;
+  const notices = <AttendanceNotices data={data} isReadOnly={isReadOnly} />;
+  if (ticketCount + checkedInCount === 0) {
+    return (
+      <Screen title="Attendance" subtitle={subtitle}>
+        {notices}
+        <NoTickets event={event} />
+      </Screen>
     );
   }
 
   const header = (
     <Stack style={styles.header}>
-      <AttendanceNotices data={data} isReadOnly={isReadOnly} />
-      {ticketCount + checkedInCount === 0 ? (
-        <NoTickets data={data} />
-      ) : (
-        <AttendanceSummary attendance={attendance} />
-      )}
+      {notices}
+      <AttendanceSummary attendance={attendance} />
       {ticketCount > 0 && notArrivedGuests.length === 0 && (
         <Notice
           tone="success"
@@ -108,12 +71,9 @@ export function AttendanceOverview({data}: {data: DoorData}) {
         />
       )}
       {notArrivedGuests.length > 0 && (
-        <Text
-          role="heading"
-          variant="subheading"
-          style={
-            styles.listTitle
-          }>{`${notArrivedGuests.length} not arrived`}</Text>
+        <Text role="heading" variant="subheading" style={styles.listTitle}>
+          {`${notArrivedGuests.length} not arrived`}
+        </Text>
       )}
     </Stack>
   );
@@ -121,13 +81,7 @@ export function AttendanceOverview({data}: {data: DoorData}) {
   return (
     <Screen
       title="Attendance"
-      subtitle={
-        isReadOnly
-          ? 'Event ended'
-          : isLive
-            ? 'Live · updated just now'
-            : 'Not live'
-      }
+      subtitle={subtitle}
       layout="fixed"
       footer={
         !isReadOnly &&
@@ -148,16 +102,10 @@ export function AttendanceOverview({data}: {data: DoorData}) {
         showsVerticalScrollIndicator={false}
       />
       {selectedGuest && (
-        <OptionSheet
-          isVisible
-          title={selectedGuest.name}
-          subtitle="Not arrived"
-          options={GUEST_ACTIONS}
-          onSelect={action =>
-            action === 'checkIn'
-              ? checkInGuest(selectedGuest)
-              : setReminderGuests([selectedGuest])
-          }
+        <NotArrivedSheet
+          guest={selectedGuest}
+          isReadOnly={isReadOnly}
+          onRemind={() => setReminderGuests([selectedGuest])}
           onClose={() => setSelectedGuest(null)}
         />
       )}

@@ -15,7 +15,7 @@ import {
 } from '../../../components';
 import {AttendanceRing} from './AttendanceRing';
 
-function Figure({
+function Statistic({
   value,
   caption,
   variant,
@@ -79,12 +79,12 @@ export function AttendanceSummary({attendance}: {attendance: Attendance}) {
         <Row gap="gutter">
           <AttendanceRing percentage={getAttendancePercentage(attendance)} />
           <Stack gap="sm" isFlexible>
-            <Figure
+            <Statistic
               variant="title"
               value={`${checkedInTicketCount} of ${ticketCount}`}
               caption="guests checked in"
             />
-            <Figure
+            <Statistic
               variant="subheading"
               value={`${arrivedHeadcount} of ${expectedHeadcount}`}
               caption="people, with parties"

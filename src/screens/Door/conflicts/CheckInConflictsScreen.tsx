@@ -1,4 +1,3 @@
-import {getOpenConflicts} from '@foyer/domain/checkIn';
 import type {CheckInConflict} from '@foyer/domain/model';
 import {RefusalError} from '@foyer/domain/refusals';
 import {useState} from 'react';
@@ -8,29 +7,30 @@ import {
   OfflineNotice,
   ResourceView,
   Screen,
+  SkeletonList,
   useToast,
 } from '../../../components';
 import {useIsOnline} from '../../../hooks/useIsOnline';
-import type {ScreenProps} from '../../../navigation/routes';
+import {useAppNavigation, type ScreenProps} from '../../../navigation/routes';
 import {useBackend} from '../../../services';
-import type {DoorData} from '../guestDetails';
+import {listOpenConflicts, type DoorData} from '../doorData';
 import {useCheckInCommands} from '../useCheckInCommands';
 import {useDoorData} from '../useDoorData';
 import {WalkInSheet} from '../WalkInSheet';
 import {ConflictCard} from './ConflictCard';
 
+const CARD_SKELETON_HEIGHT = 200;
+
 function ConflictList({data}: {data: DoorData}) {
   const {event, roster} = data;
+  const navigation = useAppNavigation();
   const backend = useBackend();
   const toast = useToast();
   const isOnline = useIsOnline();
   const commands = useCheckInCommands(event.id);
   const [retriedConflict, setRetriedConflict] =
     useState<CheckInConflict | null>(null);
-  const conflicts = getOpenConflicts(
-    roster.checkInConflicts,
-    roster.guestsById,
-  );
+  const conflicts = listOpenConflicts(roster);
 
   function resolveConflict({id}: CheckInConflict) {
     if (!isOnline) {
@@ -56,7 +56,8 @@ function ConflictList({data}: {data: DoorData}) {
         <EmptyState
           illustration="success"
           title="Nothing to review"
-          message="Double entries, revoked tickets and walk-ins that couldn’t be added appear here once your phones have synced."
+          message="Double entries and other problems at the door appear here once your phones have synced."
+          action={{label: 'Done', onPress: navigation.goBack}}
         />
       )}
       {conflicts.map(conflict => (
@@ -82,9 +83,9 @@ function ConflictList({data}: {data: DoorData}) {
             phone: retriedConflict.phone,
             partySize: retriedConflict.arrivedCount,
           }}
-          onSubmit={walkIn => {
+          onSubmit={(walkIn, options) => {
             setRetriedConflict(null);
-            commands.addWalkIn(walkIn, retriedConflict);
+            commands.addWalkIn(walkIn, {...options, retry: retriedConflict});
           }}
           onClose={() => setRetriedConflict(null)}
         />
@@ -99,7 +100,11 @@ export function CheckInConflictsScreen({
   const resource = useDoorData(route.params.eventId);
   return (
     <Screen title="Check-ins to review">
-      <ResourceView resource={resource}>
+      <ResourceView
+        resource={resource}
+        skeleton={
+          <SkeletonList rowCount={3} rowHeight={CARD_SKELETON_HEIGHT} />
+        }>
         {data => <ConflictList data={data} />}
       </ResourceView>
     </Screen>

@@ -2,7 +2,8 @@ import {getActiveScans} from '@foyer/domain/checkIn';
 import {formatCount, type CheckInConflict} from '@foyer/domain/model';
 import {formatTime} from '@foyer/domain/time';
 import {Button, Card, Chip, Row, Stack, Text} from '../../../components';
-import {joinDetails, type DoorData} from '../guestDetails';
+import {joinDetails, type DoorData} from '../doorData';
+import {getWalkInRefusalMessage} from './walkInRefusals';
 
 const CONFLICT_TEXT: Record<
   CheckInConflict['type'],
@@ -34,14 +35,6 @@ const CONFLICT_TEXT: Record<
   },
 };
 
-const WALK_IN_REFUSAL_HINTS: Record<string, string> = {
-  event_full: 'The event is full. Raise its capacity, then add them again.',
-  guest_limit_reached:
-    'Your plan’s guest limit is reached. Remove a guest, then add them again.',
-  duplicate_email: 'Another guest has this email address.',
-  event_ended: 'The event had ended.',
-};
-
 type Props = {
   data: DoorData;
   conflict: CheckInConflict;
@@ -61,10 +54,7 @@ export function ConflictCard({
     conflict.type === 'doubleEntry' && guest
       ? getActiveScans(guest.scans)
       : [conflict];
-  const hint =
-    conflict.type === 'refusedWalkIn'
-      ? WALK_IN_REFUSAL_HINTS[conflict.reason ?? '']
-      : undefined;
+  const hint = getWalkInRefusalMessage(conflict);
 
   return (
     <Card>

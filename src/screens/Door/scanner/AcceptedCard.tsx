@@ -14,6 +14,7 @@ import {
   Stack,
   Text,
   Touchable,
+  useIsCompact,
   useTheme,
 } from '../../../components';
 import {
@@ -22,7 +23,8 @@ import {
   getGuestSeat,
   joinDetails,
   type DoorData,
-} from '../guestDetails';
+} from '../doorData';
+import {STORAGE_FULL_WARNING} from '../useCheckInCommands';
 import {ArrivedStepper} from './ArrivedStepper';
 import {CardSurface} from './CardSurface';
 
@@ -74,6 +76,7 @@ export function AcceptedCard({
 }: Props) {
   const {sizes} = useTheme();
   const styles = useStyles();
+  const isCompact = useIsCompact();
   const seat = getGuestSeat(data, guest);
   const isParty = guest.partySize > 1;
   const summary = joinDetails(
@@ -106,7 +109,11 @@ export function AcceptedCard({
         </Touchable>
       </Row>
       <Stack gap="none">
-        <Text role="heading" variant="title" colour="onDark" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={isCompact ? 'heading' : 'title'}
+          colour="onDark"
+          numberOfLines={2}>
           {guest.name}
         </Text>
         {detailLines.map(line => (
@@ -125,8 +132,7 @@ export function AcceptedCard({
       )}
       {!isSaved && (
         <Text role="alert" variant="label" colour="onDark">
-          This phone’s storage is full. Keep Foyer open until this check-in has
-          synced.
+          {STORAGE_FULL_WARNING}
         </Text>
       )}
     </CardSurface>

@@ -51,6 +51,5 @@ export function CameraExplanation({status, onRequest}: Props) {
 }
 
 const useStyles = createThemedStyles(({spacing}) => ({
-  // The padding keeps the last button clear of the floating shortcuts.
-  content: {flexGrow: 1, paddingBottom: spacing.xxl},
+  content: {flexGrow: 1, paddingHorizontal: spacing.gutter},
 }));

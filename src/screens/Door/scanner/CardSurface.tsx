@@ -1,16 +1,11 @@
-import type {LucideIcon} from 'lucide-react-native';
 import {useEffect, type ReactNode} from 'react';
 import {AccessibilityInfo} from 'react-native';
-import {
-  createThemedStyles,
-  Icon,
-  Stack,
-  Text,
-  useTheme,
-} from '../../../components';
+import {createThemedStyles, Stack, useTheme} from '../../../components';
+
+export type CardColour = 'accepted' | 'refused' | 'surfaceRaised';
 
 type Props = {
-  colour: 'accepted' | 'refused' | 'surfaceRaised';
+  colour: CardColour;
   /** Spoken by a screen reader when it appears or changes. */
   announcement: string;
   children: ReactNode;
@@ -30,35 +25,6 @@ export function CardSurface({colour, announcement, children}: Props) {
       style={[styles.card, {backgroundColor: colours[colour]}]}>
       {children}
     </Stack>
-  );
-}
-
-type MessageCardProps = Pick<Props, 'colour'> & {
-  icon: LucideIcon;
-  title: string;
-  detail: string;
-  children?: ReactNode;
-};
-
-export function MessageCard({
-  colour,
-  icon,
-  title,
-  detail,
-  children,
-}: MessageCardProps) {
-  const {sizes} = useTheme();
-  return (
-    <CardSurface colour={colour} announcement={`${title}. ${detail}`}>
-      <Icon icon={icon} colour="onDark" size={sizes.iconLarge} />
-      <Text role="heading" variant="title" colour="onDark">
-        {title}
-      </Text>
-      <Text colour="onDark" numberOfLines={4}>
-        {detail}
-      </Text>
-      {children}
-    </CardSurface>
   );
 }
 

@@ -11,7 +11,7 @@ import {
   getGuestSeat,
   joinDetails,
   type DoorData,
-} from '../guestDetails';
+} from '../doorData';
 
 type Props = {
   data: DoorData;

@@ -8,10 +8,11 @@ import {
   ListRow,
   Sheet,
   useConfirm,
+  useIsCompact,
 } from '../../../components';
 import {selectEventEntries} from '../../../store/checkInQueueSlice';
 import {useAppSelector} from '../../../store/hooks';
-import {getGuestCategory, joinDetails, type DoorData} from '../guestDetails';
+import {getGuestCategory, joinDetails, type DoorData} from '../doorData';
 
 const MAX_ROW_COUNT = 30;
 
@@ -40,6 +41,7 @@ export function RecentScansSheet({
   onClose,
 }: Props) {
   const confirm = useConfirm();
+  const isCompact = useIsCompact();
   const pendingEntries = useAppSelector(state =>
     selectEventEntries(state, event.id),
   );
@@ -75,10 +77,12 @@ export function RecentScansSheet({
           key={guest.id}
           variant="plain"
           leading={
-            <Avatar
-              name={guest.name}
-              colour={getGuestCategory(roster, guest)?.colour}
-            />
+            !isCompact && (
+              <Avatar
+                name={guest.name}
+                colour={getGuestCategory(roster, guest)?.colour}
+              />
+            )
           }
           title={formatPartyName(guest)}
           subtitle={joinDetails(

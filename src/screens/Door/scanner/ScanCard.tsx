@@ -9,10 +9,11 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {Row, Stack, Text} from '../../../components';
-import {getGuestSeat, joinDetails, type DoorData} from '../guestDetails';
+import {getWalkInRefusalMessage} from '../conflicts/walkInRefusals';
+import {getGuestSeat, joinDetails, type DoorData} from '../doorData';
 import {AcceptedCard} from './AcceptedCard';
 import {ArrivedStepper} from './ArrivedStepper';
-import {MessageCard} from './CardSurface';
+import {MessageCard} from './MessageCard';
 import type {ScanCardActions, ScanCardState} from './useScanCard';
 
 const NOT_VALID = 'Not valid for this event';
@@ -48,6 +49,23 @@ function getRefusalText(
   }
 }
 
+function getMissingGuestText({roster}: DoorData, guestId: string) {
+  const refusal = roster.checkInConflicts.find(
+    conflict =>
+      conflict.guestId === guestId && conflict.type === 'refusedWalkIn',
+  );
+  return refusal
+    ? {
+        title: `${refusal.guestName} wasn’t added`,
+        detail:
+          getWalkInRefusalMessage(refusal) ?? 'Open the review to try again.',
+      }
+    : {
+        title: 'Not on the guest list',
+        detail: 'This guest was removed, or couldn’t be added.',
+      };
+}
+
 function LatecomerRow({
   guest,
   actions,
@@ -77,8 +95,7 @@ function GuestCard({data, card, actions}: Props & {card: GuestCardState}) {
       <MessageCard
         colour="refused"
         icon={CircleX}
-        title="Not on the guest list"
-        detail="This guest was removed, or couldn’t be added."
+        {...getMissingGuestText(data, card.guestId)}
       />
     );
   }

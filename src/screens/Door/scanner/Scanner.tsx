@@ -4,18 +4,18 @@ import {useCallback, useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {createThemedStyles, Screen} from '../../../components';
 import {useDevice} from '../../../services';
-import type {DoorData} from '../guestDetails';
+import type {DoorData} from '../doorData';
 import {WalkInSheet} from '../WalkInSheet';
 import {CameraExplanation} from './CameraExplanation';
+import {CameraOverlay} from './CameraOverlay';
+import {ConflictsButton} from './ConflictsButton';
 import {GuestSearchSheet} from './GuestSearchSheet';
 import {RecentScansSheet} from './RecentScansSheet';
 import {ScanCard} from './ScanCard';
 import {ScannerDock} from './ScannerDock';
 import {ScannerHeader} from './ScannerHeader';
-import {ScannerShortcuts} from './ScannerShortcuts';
 import {useCamera} from './useCamera';
 import {useScanCard} from './useScanCard';
-import {Viewfinder} from './Viewfinder';
 
 type OpenSheet = {type: 'search' | 'recent'} | {type: 'walkIn'; name?: string};
 
@@ -66,23 +66,16 @@ export function Scanner({data}: {data: DoorData}) {
             : null
         }
       />
-      <View style={styles.stage}>
-        {hasCamera && (
-          <View style={styles.viewfinder}>
-            <Viewfinder />
-          </View>
-        )}
+      <View style={styles.cameraArea}>
+        {hasCamera && <CameraOverlay hasHint={card === null} />}
         {camera.status !== 'granted' && camera.status !== 'checking' && (
           <CameraExplanation
             status={camera.status}
             onRequest={camera.requestPermission}
           />
         )}
-        <ScannerShortcuts
-          data={data}
-          onOpenRecentScans={() => setSheet({type: 'recent'})}
-        />
       </View>
+      <ConflictsButton data={data} />
       <ScannerDock onOpenSheet={type => setSheet({type})}>
         {card && <ScanCard data={data} card={card} actions={actions} />}
       </ScannerDock>
@@ -111,9 +104,9 @@ export function Scanner({data}: {data: DoorData}) {
             phone: null,
             partySize: 1,
           }}
-          onSubmit={walkIn => {
+          onSubmit={(walkIn, options) => {
             closeSheet();
-            actions.addWalkIn(walkIn);
+            actions.addWalkIn(walkIn, options);
           }}
           onClose={closeSheet}
         />
@@ -122,7 +115,6 @@ export function Scanner({data}: {data: DoorData}) {
   );
 }
 
-const useStyles = createThemedStyles(({sizes, spacing}) => ({
-  stage: {flex: 1, minHeight: sizes.header},
-  viewfinder: {flex: 1, paddingTop: spacing.xl, paddingBottom: spacing.sm},
+const useStyles = createThemedStyles(({sizes}) => ({
+  cameraArea: {flex: 1, minHeight: sizes.touchTarget},
 }));

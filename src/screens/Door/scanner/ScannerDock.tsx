@@ -1,3 +1,4 @@
+import History from 'lucide-react-native/icons/history';
 import Search from 'lucide-react-native/icons/search';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type {ReactNode} from 'react';
@@ -6,13 +7,17 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   Button,
   createThemedStyles,
+  Icon,
   Row,
   Stack,
+  Touchable,
+  useIsCompact,
+  useIsLargeText,
   useTheme,
 } from '../../../components';
 
 type Props = {
-  onOpenSheet: (type: 'search' | 'walkIn') => void;
+  onOpenSheet: (type: 'search' | 'walkIn' | 'recent') => void;
   /** The scan card, if there is one. */
   children: ReactNode;
 };
@@ -21,6 +26,8 @@ export function ScannerDock({onOpenSheet, children}: Props) {
   const {spacing} = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
+  const isLargeText = useIsLargeText();
   return (
     <Stack style={[styles.dock, {paddingBottom: insets.bottom + spacing.md}]}>
       {!!children && (
@@ -28,21 +35,28 @@ export function ScannerDock({onOpenSheet, children}: Props) {
           {children}
         </ScrollView>
       )}
-      <Row align="stretch">
+      <Row gap="sm" align="stretch">
         <Button
-          label="Find by name"
-          icon={Search}
+          label={isLargeText ? 'Find' : 'Find by name'}
+          accessibilityLabel="Find by name"
+          icon={isCompact ? undefined : Search}
           variant="neutral"
           onPress={() => onOpenSheet('search')}
-          style={styles.button}
+          style={styles.searchButton}
         />
         <Button
           label="Walk-in"
-          icon={UserPlus}
+          icon={isCompact ? undefined : UserPlus}
           variant="neutral"
           onPress={() => onOpenSheet('walkIn')}
-          style={styles.button}
+          style={styles.walkInButton}
         />
+        <Touchable
+          aria-label="Recent scans"
+          onPress={() => onOpenSheet('recent')}
+          style={styles.recentScansButton}>
+          <Icon icon={History} />
+        </Touchable>
       </Row>
     </Stack>
   );
@@ -60,5 +74,13 @@ const useStyles = createThemedStyles(({colours, radii, sizes, spacing}) => ({
     backgroundColor: colours.background,
   },
   card: {flexGrow: 0},
-  button: {flexGrow: 1, flexShrink: 1},
+  searchButton: {flexGrow: 1, flexShrink: 1},
+  walkInButton: {flexGrow: 1},
+  recentScansButton: {
+    width: sizes.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.button,
+    backgroundColor: colours.surfaceMuted,
+  },
 }));

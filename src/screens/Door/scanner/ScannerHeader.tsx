@@ -13,8 +13,8 @@ import {
 } from '../../../components';
 import {useAppNavigation} from '../../../navigation/routes';
 import {getRosterCounts} from '../../../store/rosterSelectors';
-import type {DoorData} from '../guestDetails';
-import {useSyncStatus} from '../useSyncStatus';
+import type {DoorData} from '../doorData';
+import {useSyncStatus} from './useSyncStatus';
 
 const MAX_FONT_SCALE = 1.4;
 

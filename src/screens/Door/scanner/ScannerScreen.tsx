@@ -1,19 +1,12 @@
-import {isRefusal} from '@foyer/domain/refusals';
-import {
-  EmptyState,
-  ResourceView,
-  Screen,
-  SkeletonList,
-} from '../../../components';
+import {EmptyState, ResourceView, Screen} from '../../../components';
 import type {Resource} from '../../../hooks/resource';
 import {useIsEventReadOnly} from '../../../hooks/useEvent';
 import type {ScreenProps} from '../../../navigation/routes';
 import {ThemeProvider} from '../../../theme';
-import type {DoorData} from '../guestDetails';
+import type {DoorData} from '../doorData';
 import {useDoorData} from '../useDoorData';
 import {Scanner} from './Scanner';
-
-const SKELETON_HEIGHT = 280;
+import {ScannerSkeleton} from './ScannerSkeleton';
 
 function ScannerUnavailable({
   resource,
@@ -29,23 +22,8 @@ function ScannerUnavailable({
       />
     );
   }
-  if (
-    resource.status === 'error' &&
-    isRefusal(resource.error, 'event_not_found')
-  ) {
-    return (
-      <EmptyState
-        illustration="error"
-        title="This event no longer exists"
-        message="It was deleted, along with its tickets."
-        action={{label: 'Go to your events', onPress: navigation.popToTop}}
-      />
-    );
-  }
   return (
-    <ResourceView
-      resource={resource}
-      skeleton={<SkeletonList rowCount={2} rowHeight={SKELETON_HEIGHT} />}>
+    <ResourceView resource={resource} skeleton={<ScannerSkeleton />}>
       {() => (
         <EmptyState
           illustration="door"

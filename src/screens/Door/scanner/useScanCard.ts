@@ -3,7 +3,7 @@ import type {Guest} from '@foyer/domain/model';
 import {useEffect, useMemo, useState} from 'react';
 import {useDevice} from '../../../services';
 import {useAppStore} from '../../../store/hooks';
-import type {ScanResult} from '../../../sync/checkInCommands';
+import type {ScanResult, WalkInOptions} from '../../../sync/checkInCommands';
 import {useCheckInCommands} from '../useCheckInCommands';
 
 export type ScanCardState =
@@ -21,7 +21,7 @@ export function useScanCard(eventId: string) {
 
   const actions = useMemo(() => {
     const isFirstFrame = createFrameFilter();
-    let presentationCount = 0;
+    let latestRequestIndex = 0;
 
     function showResult(result: ScanResult, isConfirmed = false) {
       haptics.trigger(result.type === 'accepted' ? 'success' : 'error');
@@ -34,7 +34,7 @@ export function useScanCard(eventId: string) {
       if (!isFirstFrame(content, Date.now())) {
         return;
       }
-      const presentationIndex = ++presentationCount;
+      const requestIndex = ++latestRequestIndex;
       const result = await commands.scanTicket(content);
       if (result.type !== 'unknown' || !store.getState().network.isOnline) {
         showResult(result);
@@ -43,13 +43,13 @@ export function useScanCard(eventId: string) {
       setCard({type: 'lookingUp'});
       const isConfirmed = await commands.lookUpCode(result.ticketCode);
       // A late answer must neither cover the next guest's card nor check someone in unseen.
-      if (presentationIndex === presentationCount) {
+      if (requestIndex === latestRequestIndex) {
         showResult(await commands.scanTicket(content), isConfirmed);
       }
     }
 
     function cancelLookup() {
-      presentationCount += 1;
+      latestRequestIndex += 1;
     }
 
     async function showManualResult(result: Promise<ScanResult>) {
@@ -62,8 +62,8 @@ export function useScanCard(eventId: string) {
       cancelLookup,
       checkInGuest: (guest: Guest) =>
         showManualResult(commands.checkInGuest(guest)),
-      addWalkIn: (walkIn: WalkIn) =>
-        showManualResult(commands.addWalkIn(walkIn)),
+      addWalkIn: (walkIn: WalkIn, options: WalkInOptions) =>
+        showManualResult(commands.addWalkIn(walkIn, options)),
       undoScans: commands.undoScans,
       async setArrivedCount(guest: Guest, arrivedCount: number) {
         haptics.trigger('selection');

@@ -1,4 +1,11 @@
-import type {Category, Event, Guest, SeatLocation} from '@foyer/domain/model';
+import {getOpenConflicts} from '@foyer/domain/checkIn';
+import type {
+  Category,
+  CheckInConflict,
+  Event,
+  Guest,
+  SeatLocation,
+} from '@foyer/domain/model';
 import type {Roster} from '../../hooks/useRoster';
 
 export type DoorData = {event: Event; roster: Roster};
@@ -18,6 +25,10 @@ export function getGuestCategory(
   guest: Guest,
 ): Category | undefined {
   return roster.categories.find(category => category.id === guest.categoryId);
+}
+
+export function listOpenConflicts(roster: Roster): CheckInConflict[] {
+  return getOpenConflicts(roster.checkInConflicts, roster.guestsById);
 }
 
 /** "With Jonas, Mia", or null without named companions. */

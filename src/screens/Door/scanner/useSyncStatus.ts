@@ -4,12 +4,12 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import {useMemo} from 'react';
-import {useCurrentTime} from '../../hooks/useCurrentTime';
-import {useIsOnline} from '../../hooks/useIsOnline';
-import {usePendingCheckInCount} from '../../hooks/usePendingCheckInCount';
-import {useAppSelector} from '../../store/hooks';
-import {selectIsRosterLive} from '../../store/rosterSelectors';
-import {joinDetails, type DoorData} from './guestDetails';
+import {useCurrentTime} from '../../../hooks/useCurrentTime';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {usePendingCheckInCount} from '../../../hooks/usePendingCheckInCount';
+import {useAppSelector} from '../../../store/hooks';
+import {selectIsRosterLive} from '../../../store/rosterSelectors';
+import {joinDetails, type DoorData} from '../doorData';
 
 type SyncStatus = {
   icon: LucideIcon;
