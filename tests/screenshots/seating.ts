@@ -1,87 +1,18 @@
-import {paths} from '@foyer/domain/model';
-import {createSeatingRule, getSeatPositions} from '@foyer/domain/seating';
-import {buildPerson} from '../../dev/seed/people';
+import {getSeatPositions} from '@foyer/domain/seating';
 import {
   convertToPagePoint,
   getElementCentre,
   startPointerDrag,
 } from '../browser/seating/planPointer';
+import {createHost, createPublishedEvent, endEvent} from '../support';
+import {fillStorage} from './fixtures/fillStorage';
 import {
-  addGuests,
-  addTable,
-  createHost,
-  createPublishedEvent,
-  endEvent,
-  seatGuest,
-} from '../support';
-import type {SceneContext, Scenes} from './runner/scene';
-
-const CATEGORY_NAMES = ['Family', 'Family', 'Friends', 'Work', 'Wedding party'];
-const ROUND_SEAT_INDEXES = [1, 5, 6, 7];
-const HEAD_SEAT_INDEXES = [1, 2, 3, 4];
-const UNSEATED_ROWS = [
-  {name: 'Ana Ribeiro', category: 'Friends', partySize: 2},
-  {name: 'Émile Laurent', category: 'Wedding party'},
-  {name: 'Kofi Boateng', category: 'Work'},
-  {
-    name: 'Maximiliana Featherstonehaugh-Παπαδοπούλου de la Cruz',
-    category: 'Family',
-    partySize: 10,
-  },
-];
-
-async function createWedding({backend}: SceneContext, {isSeated = true} = {}) {
-  const host = await createHost(backend);
-  const event = await createPublishedEvent(host);
-  const tables = [
-    await addTable(host, event, {label: 'Table 1', x: 0, y: 0}),
-    await addTable(host, event, {label: 'Table 2', x: 180, y: 0}),
-    await addTable(host, event, {label: 'Table 3', x: 0, y: 160}),
-    await addTable(host, event, {label: 'Table 4', x: 180, y: 160}),
-    await addTable(host, event, {
-      label: 'Head table',
-      shape: 'long',
-      seatCount: 6,
-      x: 90,
-      y: -130,
-      isOneSided: true,
-      isReserved: true,
-    }),
-  ];
-  const rows = Array.from({length: 20}, (_, index) => ({
-    name: buildPerson(index + 7).name,
-    category: CATEGORY_NAMES[index % 5],
-    partySize: index < 2 ? 3 : 1,
-  }));
-  const guests = await addGuests(host, event, [...UNSEATED_ROWS, ...rows]);
-  for (const [index, guest] of isSeated
-    ? guests.slice(UNSEATED_ROWS.length).entries()
-    : []) {
-    await seatGuest(
-      host,
-      guest,
-      tables[index % 5],
-      (index % 5 === 4 ? HEAD_SEAT_INDEXES : ROUND_SEAT_INDEXES)[
-        Math.floor(index / 5)
-      ],
-    );
-  }
-  for (const rule of [
-    createSeatingRule('apart', guests[2].id, guests[7].id),
-    createSeatingRule('together', guests[4].id, guests[5].id),
-  ]) {
-    await backend.firestore.doc(paths.seatingRule(event.id, rule.id)).set(rule);
-  }
-  return {host, event, tables, guests};
-}
-
-function openSeating(
-  {openApp}: SceneContext,
-  {host, event},
-  route = 'Seating',
-) {
-  return openApp({user: host, route, params: {eventId: event.id}});
-}
+  createBanquet,
+  createWedding,
+  openSeating,
+} from './fixtures/seatingPlans';
+import {runWithFailingListeners} from './runner/firestoreFaults';
+import type {Scenes} from './runner/scene';
 
 export const scenes: Scenes = {
   async designer(context) {
@@ -100,6 +31,17 @@ export const scenes: Scenes = {
     await capture('table-list');
     await press('Table 3');
     await capture('choose-seat');
+  },
+
+  async banquet(context) {
+    const {press, waitForText, capture} = context;
+    await openSeating(context, await createBanquet(context));
+    await waitForText('Everyone is seated');
+    await capture('overview');
+    await press('More seating actions');
+    await press('List of tables');
+    await press('Friends of the bride’s family');
+    await capture('long-label');
   },
 
   async drag(context) {
@@ -161,6 +103,7 @@ export const scenes: Scenes = {
     await capture('added');
     await press('More seating actions');
     await press('List of tables');
+    await capture('list');
     await press('Stage');
     await capture('sheet');
   },
@@ -170,11 +113,14 @@ export const scenes: Scenes = {
     await openSeating(context, await createWedding(context, {isSeated: false}));
     await waitForText('24 to seat');
     await capture('before');
-    await press('Hold tickets');
-    await waitForText('Tickets are on hold');
     await press('Seat everyone');
     await waitForText(/^Seats for/);
     await capture('preview');
+    await press('1 guest couldn’t be seated');
+    await capture('unseated');
+    await press('Close');
+    await press('Hold tickets');
+    await waitForText('Tickets are on hold');
     await press('Apply');
     await waitForText(/^Send tickets \(\d+\)/);
     await capture('applied');
@@ -202,6 +148,10 @@ export const scenes: Scenes = {
     await openSeating(context, await createWedding(context), 'SeatingRules');
     await waitForText('Keep apart');
     await capture('filled');
+    await context.setOffline();
+    await waitForText('You’re offline');
+    await capture('offline');
+    await context.setOffline(false);
     await press('Add a rule');
     await capture('new');
     await press(/^First guest/);
@@ -216,6 +166,10 @@ export const scenes: Scenes = {
     await press('Add a row');
     await waitForText(/1 change to save/);
     await capture();
+    await fillStorage(context.page);
+    await press('Add a row');
+    await waitForText(/storage is full/);
+    await capture('storage-full');
   },
 
   async readOnly(context) {
@@ -224,6 +178,9 @@ export const scenes: Scenes = {
     await openSeating(context, wedding);
     await context.waitForText(/^Read-only/);
     await context.capture();
+    await context.navigate('SeatingRules', {eventId: wedding.event.id});
+    await context.waitForText('Keep apart');
+    await context.capture('rules');
   },
 
   async unavailable(context) {
@@ -231,14 +188,25 @@ export const scenes: Scenes = {
       context;
     const host = await createHost(backend);
     const event = await createPublishedEvent(host, {seatingMode: 'open'});
+    const {id: eventId} = await createPublishedEvent(host);
     await openApp({user: host, route: 'Seating', params: {eventId: event.id}});
     await waitForText('This event has open seating');
     await capture('open-seating');
     await navigate('Seating', {eventId: 'deleted'});
     await waitForText('This event no longer exists.');
-    await capture('error');
+    await capture('deleted');
+    await runWithFailingListeners(backend, async () => {
+      await navigate('SeatingRules', {eventId});
+      await waitForText('This didn’t load');
+      await capture('rules-error');
+      await navigate('Seating', {eventId});
+      await waitForText('This didn’t load');
+      await capture('error');
+    });
     await holdServer();
     await navigate('Seating', {eventId: 'pending'});
     await capture('loading');
+    await navigate('SeatingRules', {eventId: 'pending'});
+    await capture('rules-loading');
   },
 };

@@ -12,6 +12,7 @@ import {useState} from 'react';
 import {
   Button,
   Checkbox,
+  Field,
   Notice,
   SegmentedControl,
   Sheet,
@@ -45,14 +46,10 @@ const PAPER_OPTIONS = [
   {value: 'LETTER', label: 'US Letter'},
 ] as const;
 
-type Props = {eventId: string; isVisible: boolean; onClose: () => void};
+type Props = {eventId: string; onClose: () => void};
 
-export function PrintSheet({isVisible, ...props}: Props) {
-  // Unmounted while hidden, so that a PDF of an earlier plan is never offered again.
-  return isVisible ? <OpenPrintSheet {...props} /> : null;
-}
-
-function OpenPrintSheet({eventId, onClose}: Omit<Props, 'isVisible'>) {
+/** Open while mounted, so that a PDF of an earlier plan is never offered again. */
+export function PrintSheet({eventId, onClose}: Props) {
   const {sharing} = useDevice();
   const {run: printSeating, isPending} = useOperation('printSeating');
   const [sections, setSections] = useState<PrintSection[]>([...PRINT_SECTIONS]);
@@ -131,11 +128,13 @@ function OpenPrintSheet({eventId, onClose}: Omit<Props, 'isVisible'>) {
           onChange={isChosen => toggleSection(section, isChosen)}
         />
       ))}
-      <SegmentedControl
-        options={PAPER_OPTIONS}
-        value={paperSize}
-        onChange={setPaperSize}
-      />
+      <Field label="Paper size">
+        <SegmentedControl
+          options={PAPER_OPTIONS}
+          value={paperSize}
+          onChange={setPaperSize}
+        />
+      </Field>
     </Sheet>
   );
 }

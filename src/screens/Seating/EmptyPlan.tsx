@@ -9,13 +9,16 @@ const MIN_ILLUSTRATED_WINDOW_HEIGHT = 800;
 export function EmptyPlan({onAddTables}: {onAddTables?: () => void}) {
   const styles = useStyles();
   const {height, fontScale} = useWindowDimensions();
-  const hasRoom = height / fontScale >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
+  const hasIllustration = height / fontScale >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   return (
     <View style={[StyleSheet.absoluteFill, styles.container]}>
       <EmptyState
-        illustration={hasRoom ? 'seating' : null}
+        illustration={hasIllustration ? 'seating' : null}
         title="No tables yet"
-        message={onAddTables && 'Drag one up from below, or add many at once.'}
+        message={
+          onAddTables &&
+          'Add them all at once, or drag a shape up from the bar below.'
+        }
         action={
           onAddTables && {label: 'Add tables', icon: Plus, onPress: onAddTables}
         }
@@ -26,7 +29,7 @@ export function EmptyPlan({onAddTables}: {onAddTables?: () => void}) {
 
 const useStyles = createThemedStyles(({colours, spacing}) => ({
   container: {
-    bottom: TOOLBAR_HEIGHT,
+    paddingBottom: TOOLBAR_HEIGHT,
     // Keeps the button visible when the content is taller than the plan.
     justifyContent: 'flex-end',
     overflow: 'hidden',

@@ -1,5 +1,10 @@
 import {formatSeatLocation, type SeatLocation} from '@foyer/domain/model';
-import {getPlanBounds, type FloorPlan} from '@foyer/domain/seating';
+import {
+  getFootprint,
+  getFootprintBounds,
+  getPlanBounds,
+  type FloorPlan,
+} from '@foyer/domain/seating';
 import Scan from 'lucide-react-native/icons/scan';
 import {useCallback, useMemo} from 'react';
 import {View} from 'react-native';
@@ -8,6 +13,8 @@ import {
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
 import {createThemedStyles, IconButton, useTheme} from '../../components';
+import {fitCamera} from './canvas/camera';
+import {MIN_SEAT_TEXT_SCALE} from './canvas/PlanDrawing';
 import {PlanViewport} from './canvas/PlanViewport';
 import {
   getNumberedSeatAppearance,
@@ -16,6 +23,8 @@ import {
 import {useCamera} from './canvas/useCamera';
 
 const PLAN_MARGIN = 24;
+/** Shows the highlighted table with its neighbours, at a scale that has seat numbers. */
+const TABLE_MARGIN = 170;
 
 type Props = FloorPlan & {highlightedSeat: SeatLocation | null};
 
@@ -25,7 +34,14 @@ export function FloorPlanView({tables, landmarks, highlightedSeat}: Props) {
   const styles = useStyles();
   const plan = useMemo(() => ({tables, landmarks}), [tables, landmarks]);
   const getBounds = () => getPlanBounds(plan, PLAN_MARGIN);
-  const cameraControls = useCamera(getBounds);
+  const highlightedTable = tables.find(
+    ({id}) => id === highlightedSeat?.tableId,
+  );
+  const cameraControls = useCamera(size =>
+    highlightedTable && fitCamera(getBounds(), size).scale < MIN_SEAT_TEXT_SCALE
+      ? getFootprintBounds([getFootprint(highlightedTable)], TABLE_MARGIN)
+      : getBounds(),
+  );
   const {panBy, pinchGesture, showBounds} = cameraControls;
   const panGesture = usePanGesture({
     averageTouches: true,
@@ -40,11 +56,11 @@ export function FloorPlanView({tables, landmarks, highlightedSeat}: Props) {
     table =>
       table.seats.map((_, seatIndex) => {
         const appearance = getNumberedSeatAppearance(theme, seatIndex);
-        const {brand, brandText, brandTint, onBrand} = theme.colours;
-        if (table.id !== highlightedSeat?.tableId) {
-          return appearance;
-        }
-        return highlightedSeat.seatIndexes.includes(seatIndex)
+        const {brand, brandText, onBrand} = theme.colours;
+        const isHighlighted =
+          table.id === highlightedSeat?.tableId &&
+          highlightedSeat.seatIndexes.includes(seatIndex);
+        return isHighlighted
           ? {
               ...appearance,
               fill: brand,
@@ -52,7 +68,7 @@ export function FloorPlanView({tables, landmarks, highlightedSeat}: Props) {
               textColour: onBrand,
               isEmphasized: true,
             }
-          : {...appearance, fill: brandTint, stroke: brandText};
+          : appearance;
       }),
     [theme, highlightedSeat],
   );
@@ -62,6 +78,7 @@ export function FloorPlanView({tables, landmarks, highlightedSeat}: Props) {
       <PlanViewport
         plan={plan}
         getSeatAppearances={getSeatAppearances}
+        highlightedTableId={highlightedSeat?.tableId}
         cameraControls={cameraControls}
         gesture={gesture}
         label={

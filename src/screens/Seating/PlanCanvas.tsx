@@ -11,6 +11,7 @@ import type {
   DraggedItem,
   DragSubject,
 } from './drag/useDragController';
+import {useEdgePan} from './drag/useEdgePan';
 import {buildTableFields} from './editing/newItems';
 import {formatTableDetail} from './labels';
 
@@ -51,6 +52,7 @@ export function PlanCanvas({
     isEditable,
     onTap,
   });
+  useEdgePan(cameraControls, controller, activeSubject !== null);
   const previewedItem =
     activeSubject &&
     'itemId' in activeSubject &&

@@ -2,7 +2,7 @@ import type {Event} from '@foyer/domain/model';
 import {getPlanItems} from '@foyer/domain/seating';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {View} from 'react-native';
-import {createThemedStyles, IconButton, Screen} from '../../components';
+import {createThemedStyles, IconButton, Notice, Screen} from '../../components';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import type {Roster} from '../../hooks/useRoster';
 import {PartyChip} from './drag/PartyChip';
@@ -21,7 +21,7 @@ type Props = {event: Event; roster: Roster; initialGuestId: string | null};
 export function SeatingDesigner({event, roster, initialGuestId}: Props) {
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const designer = useDesigner(event.id, roster, initialGuestId);
+  const designer = useDesigner(event, roster, initialGuestId);
   const {
     seating,
     editQueue,
@@ -52,6 +52,7 @@ export function SeatingDesigner({event, roster, initialGuestId}: Props) {
       event={event}
       roster={roster}
       isSaving={editQueue.pendingCount > 0}
+      proposedGuestCount={proposalControls.proposedGuestIds.size}
     />
   );
 
@@ -87,6 +88,14 @@ export function SeatingDesigner({event, roster, initialGuestId}: Props) {
             }
           />
         )}
+        {editQueue.hasUnpersistedEdits && (
+          <View style={styles.storageWarning}>
+            <Notice
+              tone="danger"
+              message="This phone’s storage is full. Keep Foyer open until your changes are saved."
+            />
+          </View>
+        )}
         <Toolbar
           plan={seating.plan}
           controller={controller}
@@ -118,4 +127,14 @@ export function SeatingDesigner({event, roster, initialGuestId}: Props) {
   );
 }
 
-const useStyles = createThemedStyles(() => ({plan: {flex: 1}}));
+const useStyles = createThemedStyles(({spacing}) => ({
+  plan: {flex: 1},
+  // Floats, so that the plan does not shift under a finger.
+  storageWarning: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.md,
+    right: spacing.md,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,19 +1,11 @@
 import {useEffect} from 'react';
-import {
-  EmptyState,
-  ResourceView,
-  Screen,
-  Skeleton,
-  SkeletonList,
-  Stack,
-} from '../../components';
+import {EmptyState, ResourceView, Screen} from '../../components';
 import {combineResources} from '../../hooks/resource';
 import {useEvent} from '../../hooks/useEvent';
 import {useRoster} from '../../hooks/useRoster';
 import type {ScreenProps} from '../../navigation/routes';
 import {SeatingDesigner} from './SeatingDesigner';
-
-const PLAN_SKELETON_HEIGHT = 380;
+import {SeatingSkeleton} from './SeatingSkeleton';
 
 export function SeatingScreen({route, navigation}: ScreenProps<'Seating'>) {
   const {eventId, guestId = null} = route.params;
@@ -35,15 +27,9 @@ export function SeatingScreen({route, navigation}: ScreenProps<'Seating'>) {
       />
     );
   }
-  const skeleton = (
-    <Stack>
-      <Skeleton height={PLAN_SKELETON_HEIGHT} />
-      <SkeletonList rowCount={3} />
-    </Stack>
-  );
   return (
     <Screen title="Seating">
-      <ResourceView resource={resource} skeleton={skeleton}>
+      <ResourceView resource={resource} skeleton={<SeatingSkeleton />}>
         {() => (
           <EmptyState
             illustration="seating"

@@ -12,12 +12,12 @@ import {
   IconButton,
   Text,
   Touchable,
+  useIsCompact,
   useTheme,
 } from '../../components';
 import {DragSource} from './drag/DragSource';
 import type {DragController} from './drag/useDragController';
 import {buildTableFields, SHAPE_NAMES} from './editing/newItems';
-import {useIsCompactWidth} from './useIsCompactWidth';
 
 export const TOOLBAR_HEIGHT = 56;
 
@@ -43,7 +43,7 @@ export function Toolbar({
 }: Props) {
   const {sizes} = useTheme();
   const styles = useStyles();
-  const hasIcons = !useIsCompactWidth();
+  const hasIcons = !useIsCompact();
   return (
     <View style={styles.toolbar}>
       <IconButton icon={Scan} label="Show the whole plan" onPress={onFit} />

@@ -1,16 +1,13 @@
 import {formatCount, type SeatingTable} from '@foyer/domain/model';
 import {countFreeSeats} from '@foyer/domain/seating';
-import type {UnseatedReason} from '@foyer/domain/solver';
 
-export const UNSEATED_REASON_LABELS: Record<UnseatedReason, string> = {
-  contradictory_rules: 'Their seating rules contradict each other',
-  party_too_large: 'Their party is bigger than any table',
-  group_too_large: 'Their keep-together group is bigger than any table',
-  partner_table_unavailable:
-    'They must sit with someone whose table is full or reserved',
-  apart_rules: 'Every table with room has someone they must be apart from',
-  no_free_seats: 'No table has enough free seats',
-};
+/** 0 for the first seat of a party, 1 for the seat of its "+1", and so on. */
+export function getCompanionNumber(
+  {seats}: SeatingTable,
+  seatIndex: number,
+): number {
+  return seats.slice(0, seatIndex).filter(id => id === seats[seatIndex]).length;
+}
 
 /** "5 of 8". */
 function formatOccupancy(table: SeatingTable): string {
@@ -23,9 +20,22 @@ export function formatTableDetail(table: SeatingTable): string {
   return table.isReserved && isEmpty ? 'Reserved' : formatOccupancy(table);
 }
 
+function appendReserved(text: string, {isReserved}: SeatingTable): string {
+  return isReserved ? `${text} · Reserved` : text;
+}
+
 /** "5 of 8 seats taken · Reserved". */
 export function formatTableSummary(table: SeatingTable): string {
-  return `${formatOccupancy(table)} seats taken${table.isReserved ? ' · Reserved' : ''}`;
+  return appendReserved(`${formatOccupancy(table)} seats taken`, table);
+}
+
+/** "3 seats free · Reserved", or "Full". */
+export function formatFreeSeats(table: SeatingTable): string {
+  const freeSeatCount = countFreeSeats(table.seats);
+  return appendReserved(
+    freeSeatCount > 0 ? `${formatCount(freeSeatCount, 'seat')} free` : 'Full',
+    table,
+  );
 }
 
 export function formatSaveStatus({

@@ -1,3 +1,4 @@
+import type {Event} from '@foyer/domain/model';
 import {
   findGuestTable,
   getFootprint,
@@ -37,7 +38,7 @@ export type Designer = ReturnType<typeof useDesigner>;
 
 /** The designer's state, and what each gesture does to it. */
 export function useDesigner(
-  eventId: string,
+  {id: eventId, ticketsHeld}: Event,
   roster: Roster,
   initialGuestId: string | null,
 ) {
@@ -45,7 +46,7 @@ export function useDesigner(
   const editQueue = useEditQueue(eventId, roster);
   const {plan} = editQueue;
   const seating = useSeatingData(eventId, roster, plan);
-  const proposalControls = useProposal(seating);
+  const proposalControls = useProposal(seating, ticketsHeld);
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const [selectedGuestId, setSelectedGuestId] = useState(initialGuestId);
   const selectedGuest =
@@ -106,6 +107,16 @@ export function useDesigner(
     }
   });
 
+  function fitPlan(): void {
+    cameraControls.showBounds(getPlanBounds(plan, PLAN_MARGIN));
+  }
+
+  function requestProposal(): void {
+    setSelectedGuestId(null);
+    fitPlan();
+    proposalControls.requestProposal();
+  }
+
   function handlePlanTap(point: Point, scale: number): void {
     if (selectedGuest && isEditable) {
       const {id: guestId, partySize} = selectedGuest;
@@ -152,6 +163,7 @@ export function useDesigner(
     seatGuest,
     unseatGuests,
     handlePlanTap,
-    fitPlan: () => cameraControls.showBounds(getPlanBounds(plan, PLAN_MARGIN)),
+    fitPlan,
+    requestProposal,
   };
 }

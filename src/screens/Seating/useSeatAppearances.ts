@@ -5,6 +5,7 @@ import {
   getNumberedSeatAppearance,
   type GetSeatAppearances,
 } from './canvas/seatAppearance';
+import {getCompanionNumber} from './labels';
 import type {SeatingData} from './useSeatingData';
 
 /** A filled seat has the category colour and the guest's initials; a proposed one has its tint. */
@@ -21,9 +22,7 @@ export function useSeatAppearances(
         if (!guest) {
           return getNumberedSeatAppearance(theme, seatIndex);
         }
-        const companionNumber = table.seats
-          .slice(0, seatIndex)
-          .filter(id => id === guestId).length;
+        const companionNumber = getCompanionNumber(table, seatIndex);
         const text =
           companionNumber === 0
             ? getInitials(guest.name)

@@ -1,5 +1,5 @@
 import {getPlanBounds, getSeatPositions} from '@foyer/domain/seating';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {State} from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -14,7 +14,13 @@ const VIEWPORT = {x: 0, y: 0, width: 390, height: 520};
 
 export const DRAWER_POINT = {x: 200, y: 600};
 
-const toPointer = ({x, y}) => ({
+export function expectSeat(fixture, guest, expected) {
+  return waitFor(async () =>
+    expect(await fixture.readSeat(guest)).toBe(expected),
+  );
+}
+
+const buildPointerEvent = ({x, y}) => ({
   x,
   y,
   absoluteX: x,
@@ -26,10 +32,10 @@ const toPointer = ({x, y}) => ({
 export function fireDrag(testId, start, end) {
   return act(async () =>
     fireGestureHandler(getByGestureTestId(testId), [
-      {state: State.BEGAN, ...toPointer(start)},
-      {state: State.ACTIVE, ...toPointer(start)},
-      {state: State.ACTIVE, ...toPointer(end)},
-      {state: State.END, ...toPointer(end)},
+      {state: State.BEGAN, ...buildPointerEvent(start)},
+      {state: State.ACTIVE, ...buildPointerEvent(start)},
+      {state: State.ACTIVE, ...buildPointerEvent(end)},
+      {state: State.END, ...buildPointerEvent(end)},
     ]),
   );
 }
@@ -37,9 +43,9 @@ export function fireDrag(testId, start, end) {
 export function fireTap(point) {
   return act(async () =>
     fireGestureHandler(getByGestureTestId('plan-tap'), [
-      toPointer(point),
-      toPointer(point),
-      toPointer(point),
+      buildPointerEvent(point),
+      buildPointerEvent(point),
+      buildPointerEvent(point),
     ]),
   );
 }

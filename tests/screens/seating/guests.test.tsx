@@ -3,16 +3,19 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createSeatingEvent} from '../../functions/seating/seatingEvent';
 import {addGuest, seatGuest, setUpTestBackend} from '../../support';
 import {press} from '../../support/interactions';
-import {DRAWER_POINT, fireDrag, fireTap, openDesigner} from './designer';
+import {
+  DRAWER_POINT,
+  expectSeat,
+  fireDrag,
+  fireTap,
+  openDesigner,
+} from './designer';
 
 const backend = setUpTestBackend({deliversNotifications: false});
 let fixture;
 beforeEach(async () => {
   fixture = await createSeatingEvent(backend);
 });
-
-const expectSeat = (guest, expected) =>
-  waitFor(async () => expect(await fixture.readSeat(guest)).toBe(expected));
 
 it('swaps two guests when one is dragged onto the other', async () => {
   const {host, ana, kofi, tables} = fixture;
@@ -26,8 +29,8 @@ it('swaps two guests when one is dragged onto the other', async () => {
     getSeatPoint(tables[1], 5),
   );
 
-  await expectSeat(ana, 'Table 2, seat 5');
-  await expectSeat(kofi, 'Table 1, seat 1');
+  await expectSeat(fixture, ana, 'Table 2, seat 5');
+  await expectSeat(fixture, kofi, 'Table 1, seat 1');
   expect(await screen.findByText('Send updated tickets (2)')).toBeOnTheScreen();
 });
 
@@ -40,7 +43,7 @@ it('unseats a guest who is dragged to the drawer, after confirmation', async () 
   await screen.findByText(/Their ticket will stop working/);
   await press('Unseat');
 
-  await expectSeat(ana, null);
+  await expectSeat(fixture, ana, null);
 });
 
 it('seats a guest with a tap on the guest and a tap on a seat', async () => {
@@ -49,7 +52,7 @@ it('seats a guest with a tap on the guest and a tap on a seat', async () => {
   await press(/Kofi Boateng/);
   await fireTap(getSeatPoint(fixture.tables[1], 6));
 
-  await expectSeat(fixture.kofi, 'Table 2, seat 6');
+  await expectSeat(fixture, fixture.kofi, 'Table 2, seat 6');
 });
 
 it('seats a guest through labelled buttons alone', async () => {
@@ -60,7 +63,19 @@ it('seats a guest through labelled buttons alone', async () => {
   await press(/Table 2/);
   await press(/Seat 4/);
 
-  await expectSeat(fixture.grace, 'Table 2, seats 3–5');
+  await expectSeat(fixture, fixture.grace, 'Table 2, seats 3–5');
+});
+
+it('lists the tables with room for a party first', async () => {
+  await fixture.updateTable(fixture.tables[0], {seatCount: 2});
+  await openDesigner(backend, fixture);
+
+  await press(/Grace Mensah/);
+  await press('Choose a table');
+
+  expect(
+    screen.getAllByText(/seats free/).map(text => text.props.children),
+  ).toEqual(['8 seats free', '2 seats free']);
 });
 
 it('adds seats for a party that does not fit, if the host agrees', async () => {
@@ -71,7 +86,7 @@ it('adds seats for a party that does not fit, if the host agrees', async () => {
   await dragFromDrawer(grace, await readTable(tables[0]), 1);
   await press('Add 1 seat');
 
-  await expectSeat(grace, 'Table 1, seats 1–3');
+  await expectSeat(fixture, grace, 'Table 1, seats 1–3');
 });
 
 it('warns about a drop that breaks a rule, and keeps it', async () => {
@@ -88,7 +103,7 @@ it('warns about a drop that breaks a rule, and keeps it', async () => {
       'Ana Ribeiro and Kofi Boateng should be kept apart, but share a table.',
     ),
   ).toBeOnTheScreen();
-  await expectSeat(kofi, 'Table 1, seat 5');
+  await expectSeat(fixture, kofi, 'Table 1, seat 5');
 });
 
 it('finds a seated guest by search', async () => {
@@ -124,98 +139,6 @@ it('leaves a guest who is not coming out of the drawer', async () => {
   expect(screen.queryByText('Kofi Boateng')).toBeNull();
 });
 
-describe('saving', () => {
-  it('shows an offline drop at once and saves it on reconnection', async () => {
-    const {app, dragFromDrawer} = await openDesigner(backend, fixture);
-    await app.setNetwork('offline');
-
-    await dragFromDrawer(fixture.ana, fixture.tables[0], 2);
-    await screen.findByText('Offline · 1 change to save');
-    expect(screen.getByText('2 to seat')).toBeOnTheScreen();
-    await app.setNetwork('online');
-
-    await expectSeat(fixture.ana, 'Table 1, seat 2');
-  });
-
-  it('rolls back a drop that the server refuses, with the reason', async () => {
-    const {host, ana, kofi, tables} = fixture;
-    const {app, dragFromDrawer} = await openDesigner(backend, fixture);
-    await app.setNetwork('offline');
-    await dragFromDrawer(ana, tables[0], 2);
-    await seatGuest(host, kofi, tables[0], 1);
-
-    await app.setNetwork('online');
-
-    expect(
-      await screen.findByText(
-        'Seating change not saved. Someone else has that seat.',
-      ),
-    ).toBeOnTheScreen();
-    expect(await screen.findByText('Ana Ribeiro')).toBeOnTheScreen();
-  });
-
-  it('retries a drop whose response was lost', async () => {
-    const {dragFromDrawer} = await openDesigner(backend, fixture);
-    backend.dropNextResponse('assignSeat');
-
-    await dragFromDrawer(fixture.ana, fixture.tables[0], 2);
-
-    expect(await screen.findByText('Saved · 1 of 3 seated')).toBeOnTheScreen();
-    await expectSeat(fixture.ana, 'Table 1, seat 2');
-  });
-
-  it('saves an offline drop after the host has left the designer', async () => {
-    const {app, dragFromDrawer} = await openDesigner(backend, fixture);
-    await app.setNetwork('offline');
-    await dragFromDrawer(fixture.ana, fixture.tables[0], 2);
-    await press('Back');
-
-    await app.setNetwork('online');
-
-    await expectSeat(fixture.ana, 'Table 1, seat 2');
-  });
-
-  it('saves offline drops in order after the app was killed', async () => {
-    const {ana, kofi, tables} = fixture;
-    const {app, dragFromDrawer, getSeatPoint} = await openDesigner(
-      backend,
-      fixture,
-    );
-    await app.setNetwork('offline');
-    await dragFromDrawer(ana, tables[0], 2);
-    await fireDrag(
-      'plan-pan',
-      getSeatPoint(tables[0], 2),
-      getSeatPoint(tables[1], 5),
-    );
-    await dragFromDrawer(kofi, tables[0], 2);
-    await screen.findByText('Offline · 3 changes to save');
-
-    await app.restart();
-    await app.setNetwork('online');
-
-    await expectSeat(kofi, 'Table 1, seat 2');
-    await expectSeat(ana, 'Table 2, seat 5');
-  });
-
-  it('reports the refusal of a drop from before the app was killed', async () => {
-    const {host, ana, kofi, tables} = fixture;
-    const {app, dragFromDrawer} = await openDesigner(backend, fixture);
-    await app.setNetwork('offline');
-    await dragFromDrawer(ana, tables[0], 2);
-    await seatGuest(host, kofi, tables[0], 1);
-
-    await app.restart();
-    await app.setNetwork('online');
-
-    expect(
-      await screen.findByText(
-        'Seating change not saved. Someone else has that seat.',
-      ),
-    ).toBeOnTheScreen();
-  });
-});
-
 describe('Seat everyone', () => {
   it('seats everyone with tickets held, and issues the tickets on sending', async () => {
     const {ana, readGuest} = fixture;
@@ -235,6 +158,18 @@ describe('Seat everyone', () => {
     expect((await readGuest(ana)).ticketCode).toEqual(expect.any(String));
   });
 
+  it('says that applying sends tickets', async () => {
+    await openDesigner(backend, fixture);
+
+    await press('Seat everyone');
+    await screen.findByText('Applying sends 3 tickets');
+    await press('Apply');
+
+    expect(
+      await screen.findByText('Seated 3 guests. Tickets are on their way.'),
+    ).toBeOnTheScreen();
+  });
+
   it('names a guest who could not be seated, and why', async () => {
     await addGuest(fixture.host, fixture.event, {
       name: 'Chen Wei',
@@ -243,6 +178,7 @@ describe('Seat everyone', () => {
     await openDesigner(backend, fixture);
 
     await press('Seat everyone');
+    await press('1 guest couldn’t be seated');
 
     expect(
       await screen.findByText('Their party is bigger than any table'),

@@ -18,13 +18,14 @@ import {SurfaceLabel, TableText} from './PlanText';
 import type {GetSeatAppearances} from './seatAppearance';
 
 // Below these scales the text would be too small to read.
-const MIN_LABEL_SCALE = 0.35;
-const MIN_SEAT_TEXT_SCALE = 0.6;
+const MIN_LABEL_SCALE = 0.24;
+export const MIN_SEAT_TEXT_SCALE = 0.6;
 
 export type PlanContent = {
   plan: FloorPlan;
   getSeatAppearances: GetSeatAppearances;
   getTableDetail?: (table: SeatingTable) => string;
+  highlightedTableId?: string;
 };
 
 /** All seats of one appearance share a path, so the element count does not grow with the plan. */
@@ -44,6 +45,9 @@ function buildSeatPaths({plan, getSeatAppearances}: PlanContent) {
 const PlanShapes = memo(function PlanShapesView(content: PlanContent) {
   const {colours} = useTheme();
   const {tables, landmarks} = content.plan;
+  const highlightedTable = tables.find(
+    ({id}) => id === content.highlightedTableId,
+  );
   const outline = {stroke: colours.canvasLine, strokeWidth: 1.5};
   return (
     <>
@@ -60,6 +64,14 @@ const PlanShapes = memo(function PlanShapesView(content: PlanContent) {
         fill={colours.surface}
         {...outline}
       />
+      {highlightedTable && (
+        <Path
+          d={buildOutlinePath(getTableTop(highlightedTable))}
+          fill={colours.brandTint}
+          stroke={colours.brandText}
+          strokeWidth={2}
+        />
+      )}
       {buildSeatPaths(content).map(([key, path]) => (
         <Path key={key} {...path} strokeWidth={outline.strokeWidth} />
       ))}
@@ -72,9 +84,11 @@ export function PlanDrawing({
   plan,
   getSeatAppearances,
   getTableDetail,
+  highlightedTableId,
   renderWindow,
 }: PlanContent & {renderWindow: RenderWindow}) {
   const windowFootprint = convertToFootprint(renderWindow);
+  const isOverview = renderWindow.scale < MIN_SEAT_TEXT_SCALE;
   const labelledTables =
     renderWindow.scale < MIN_LABEL_SCALE
       ? []
@@ -83,19 +97,24 @@ export function PlanDrawing({
         );
   return (
     <>
-      <PlanShapes plan={plan} getSeatAppearances={getSeatAppearances} />
+      <PlanShapes
+        highlightedTableId={highlightedTableId}
+        plan={plan}
+        getSeatAppearances={getSeatAppearances}
+      />
       {plan.landmarks.map(landmark => (
         <SurfaceLabel
           key={landmark.id}
           surface={getFootprint(landmark)}
           label={landmark.label}
+          isOverview={isOverview}
         />
       ))}
       {labelledTables.map(table => (
         <TableText
           key={table.id}
           table={table}
-          hasSeatText={renderWindow.scale >= MIN_SEAT_TEXT_SCALE}
+          isOverview={isOverview}
           getSeatAppearances={getSeatAppearances}
           getDetail={getTableDetail}
         />

@@ -4,14 +4,14 @@ import {
   type Footprint,
   type Point,
 } from '@foyer/domain/seating';
-import type {SeatingTable} from '@foyer/domain/model';
+import {splitTableLabel, type SeatingTable} from '@foyer/domain/model';
 import {memo} from 'react';
 import {G, Text} from 'react-native-svg';
 import {useTheme} from '../../../theme';
 import type {GetSeatAppearances} from './seatAppearance';
 
-const MAX_LABEL_FONT_SIZE = 14;
-const MIN_LABEL_FONT_SIZE = 10;
+const LABEL_FONT_SIZES = {min: 10, max: 14};
+const OVERVIEW_FONT_SIZES = {min: 17, max: 34};
 const DETAIL_FONT_SIZE = 11;
 /** Average glyph width and baseline offset, as shares of the font size. SVG text cannot be measured before it is drawn. */
 const GLYPH_WIDTH_RATIO = 0.6;
@@ -42,45 +42,54 @@ function CentredText({x, y, text, fontSize, fill, isBold}: CentredTextProps) {
 function fitLabel(
   label: string,
   width: number,
+  fontSizes: {min: number; max: number},
 ): {text: string; fontSize: number} {
   const characters = Array.from(label);
   const fittingFontSize = width / (characters.length * GLYPH_WIDTH_RATIO);
-  if (fittingFontSize >= MIN_LABEL_FONT_SIZE) {
+  if (fittingFontSize >= fontSizes.min) {
     return {
       text: label,
-      fontSize: Math.min(MAX_LABEL_FONT_SIZE, fittingFontSize),
+      fontSize: Math.min(fontSizes.max, fittingFontSize),
     };
   }
   const characterCount = Math.floor(
-    width / (MIN_LABEL_FONT_SIZE * GLYPH_WIDTH_RATIO),
+    width / (fontSizes.min * GLYPH_WIDTH_RATIO),
   );
   return {
     text: `${characters
       .slice(0, characterCount - 1)
       .join('')
       .trim()}…`,
-    fontSize: MIN_LABEL_FONT_SIZE,
+    fontSize: fontSizes.min,
   };
 }
 
-/** A label along `surface`, never upside down. */
+/** A label along `surface`, never upside down. In an overview it grows to fill the surface. */
 export function SurfaceLabel({
   surface,
   label,
   detail,
+  isOverview,
 }: {
   surface: Footprint;
   label: string;
   detail?: string;
+  isOverview: boolean;
 }) {
   const {colours} = useTheme();
   const rotation = surface.isRound ? 0 : ((surface.rotation + 90) % 180) - 90;
+  const fontSizes = isOverview
+    ? {
+        ...OVERVIEW_FONT_SIZES,
+        max: Math.min(OVERVIEW_FONT_SIZES.max, surface.height - LABEL_PADDING),
+      }
+    : LABEL_FONT_SIZES;
   return (
     <G transform={`translate(${surface.x} ${surface.y}) rotate(${rotation})`}>
       <CentredText
         x={0}
         y={detail ? -7 : 0}
-        {...fitLabel(label, surface.width - LABEL_PADDING)}
+        {...fitLabel(label, surface.width - LABEL_PADDING, fontSizes)}
         fill={colours.text}
         isBold
       />
@@ -99,28 +108,30 @@ export function SurfaceLabel({
 
 type TableTextProps = {
   table: SeatingTable;
-  hasSeatText: boolean;
+  /** Omits the seats' text and shortens "Table 12" to "12". */
+  isOverview: boolean;
   getSeatAppearances: GetSeatAppearances;
   getDetail?: (table: SeatingTable) => string;
 };
 
 export const TableText = memo(function TableTextView({
   table,
-  hasSeatText,
+  isOverview,
   getSeatAppearances,
   getDetail,
 }: TableTextProps) {
   const positions = getSeatPositions(table);
   const detail =
-    hasSeatText && table.shape !== 'row' ? getDetail?.(table) : undefined;
+    isOverview || table.shape === 'row' ? undefined : getDetail?.(table);
   return (
     <>
       <SurfaceLabel
         surface={getTableTop(table)}
-        label={table.label}
+        label={isOverview ? splitTableLabel(table.label).value : table.label}
+        isOverview={isOverview}
         detail={detail}
       />
-      {hasSeatText &&
+      {!isOverview &&
         getSeatAppearances(table).map(
           ({text, textColour, isEmphasized}, index) => (
             <CentredText

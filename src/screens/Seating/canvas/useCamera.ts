@@ -7,30 +7,60 @@ import useLatestCallback from 'use-latest-callback';
 import {durationsMs} from '../../../theme';
 import {convertToPlanPoint, fitCamera, zoomCamera, type Camera} from './camera';
 
+/** A smaller change of the viewport's height, such as a bar that closes after a drop, leaves the plan still. */
+const MIN_REFIT_HEIGHT_CHANGE = 56;
+
 export type CameraControls = ReturnType<typeof useCamera>;
 
-/** `bottomInset` is the height of controls that float over the viewport; a fitted plan stays above them. */
-export function useCamera(getInitialBounds: () => Bounds, bottomInset = 0) {
+/**
+ * Keeps the last shown bounds in view as the viewport resizes, until the user pans or zooms.
+ * `bottomInset` is the height of controls that float over the viewport; fitted bounds stay above them.
+ */
+export function useCamera(
+  getInitialBounds: (visibleSize: Size) => Bounds,
+  bottomInset = 0,
+) {
   const camera = useSharedValue<Camera>({x: 0, y: 0, scale: 1});
   const viewport = useSharedValue<Size>({width: 0, height: 0});
   /** The viewport's top left corner in the root view, for drags that start outside it. */
   const viewportOrigin = useSharedValue<Point>({x: 0, y: 0});
+  const isMovedByUser = useSharedValue(false);
   const viewportRef = useRef<View>(null);
   const visibleSizeRef = useRef<Size | null>(null);
+  const lastFitRef = useRef<{bounds: Bounds; size: Size} | null>(null);
+
+  const showBounds = useLatestCallback(
+    (bounds: Bounds, isAnimated: boolean = true) => {
+      const size = visibleSizeRef.current;
+      if (size) {
+        const target = fitCamera(bounds, size);
+        lastFitRef.current = {bounds, size};
+        isMovedByUser.set(false);
+        camera.set(
+          isAnimated
+            ? withTiming(target, {duration: durationsMs.medium})
+            : target,
+        );
+      }
+    },
+  );
 
   const handleLayout = useLatestCallback(
     ({nativeEvent: {layout}}: LayoutChangeEvent) => {
       if (layout.height === 0) {
         return;
       }
-      const visibleSize = {
-        width: layout.width,
-        height: layout.height - bottomInset,
-      };
-      if (visibleSizeRef.current?.width !== layout.width) {
-        camera.set(fitCamera(getInitialBounds(), visibleSize));
+      const size = {width: layout.width, height: layout.height - bottomInset};
+      const lastFit = lastFitRef.current;
+      visibleSizeRef.current = size;
+      if (lastFit?.size.width !== size.width) {
+        showBounds(getInitialBounds(size), false);
+      } else if (
+        !isMovedByUser.get() &&
+        Math.abs(size.height - lastFit.size.height) >= MIN_REFIT_HEIGHT_CHANGE
+      ) {
+        showBounds(lastFit.bounds);
       }
-      visibleSizeRef.current = visibleSize;
       viewport.set({width: layout.width, height: layout.height});
       viewportRef.current?.measure((_x, _y, _width, _height, x, y) =>
         viewportOrigin.set({x, y}),
@@ -42,6 +72,7 @@ export function useCamera(getInitialBounds: () => Bounds, bottomInset = 0) {
     testID: 'plan-pinch',
     onUpdate: event => {
       'worklet';
+      isMovedByUser.set(true);
       camera.set(
         zoomCamera(camera.get(), event.scaleChange, {
           x: event.focalX,
@@ -61,17 +92,10 @@ export function useCamera(getInitialBounds: () => Bounds, bottomInset = 0) {
       panBy: (x: number, y: number) => {
         'worklet';
         const current = camera.get();
+        isMovedByUser.set(true);
         camera.set({x: current.x + x, y: current.y + y, scale: current.scale});
       },
-      showBounds(bounds: Bounds) {
-        if (visibleSizeRef.current) {
-          camera.set(
-            withTiming(fitCamera(bounds, visibleSizeRef.current), {
-              duration: durationsMs.medium,
-            }),
-          );
-        }
-      },
+      showBounds,
       getVisibleBounds(): Bounds {
         const {width = 0, height = 0} = visibleSizeRef.current ?? {};
         const current = camera.get();
@@ -82,7 +106,7 @@ export function useCamera(getInitialBounds: () => Bounds, bottomInset = 0) {
         };
       },
     }),
-    [camera, viewport, viewportOrigin, handleLayout],
+    [camera, viewport, viewportOrigin, isMovedByUser, handleLayout, showBounds],
   );
   return {...controls, pinchGesture};
 }

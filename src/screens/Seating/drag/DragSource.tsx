@@ -56,7 +56,8 @@ export function DragSource({
     testID,
     enabled: isEnabled,
     maxPointers: 1,
-    activateAfterLongPress: needsLongPress ? LONG_PRESS_DURATION_MS : 0,
+    // On iOS, 0 would activate on touch-down instead of disabling the long press.
+    activateAfterLongPress: needsLongPress ? LONG_PRESS_DURATION_MS : undefined,
     minDistance: needsLongPress ? undefined : ACTIVATION_DISTANCE,
     onBegin: () => {
       'worklet';

@@ -75,9 +75,10 @@ export function findItemAt(
   let nearestDistance = TOUCH_TOLERANCE / scale;
   for (const item of scene.items) {
     const {x, y, width, height} = item.footprint;
-    const maxReach = (width + height) / 2 + nearestDistance;
+    const maxDistance = (width + height) / 2 + nearestDistance;
     const isNearby =
-      Math.abs(point.x - x) < maxReach && Math.abs(point.y - y) < maxReach;
+      Math.abs(point.x - x) < maxDistance &&
+      Math.abs(point.y - y) < maxDistance;
     const distance = isNearby
       ? getDistanceToFootprint(point, item.footprint)
       : Infinity;

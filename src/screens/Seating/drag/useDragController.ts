@@ -1,17 +1,7 @@
 import type {TableShape} from '@foyer/domain/model';
-import {
-  MAX_COORDINATE,
-  snapToGrid,
-  type Footprint,
-  type Point,
-} from '@foyer/domain/seating';
-import {useCallback, useEffect, useMemo, useState} from 'react';
-import {
-  useFrameCallback,
-  useSharedValue,
-  withSpring,
-  type FrameInfo,
-} from 'react-native-reanimated';
+import {snapToGrid, type Footprint, type Point} from '@foyer/domain/seating';
+import {useEffect, useMemo, useState} from 'react';
+import {useSharedValue, withSpring} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 import {useDevice} from '../../../services';
@@ -26,16 +16,6 @@ import {
   type Scene,
   type SeatTarget,
 } from './dropTargets';
-import {getEdgePanVelocity} from './edgePan';
-
-/** A drag from the drawer crosses the bottom edge, which must not pan. */
-const EDGE_PAN_DELAY_MS = 200;
-const UNLIMITED_BOUNDS = {
-  x: -MAX_COORDINATE,
-  y: -MAX_COORDINATE,
-  width: 2 * MAX_COORDINATE,
-  height: 2 * MAX_COORDINATE,
-};
 
 /** An existing table or landmark or, with `newShape`, a table from the palette. */
 export type DraggedItem = {
@@ -57,10 +37,9 @@ type DropHandlers = {
 /** Tracks a drag in shared values. React hears of its start and its end only. Pointers are in viewport coordinates. */
 export function useDragController(
   planScene: Scene,
-  cameraControls: CameraControls,
+  {camera, viewport, viewportOrigin}: CameraControls,
   handlers: DropHandlers,
 ) {
-  const {camera, viewport, viewportOrigin, panBy} = cameraControls;
   const {haptics} = useDevice();
   const [activeSubject, setActiveSubject] = useState<DragSubject | null>(null);
   const scene = useSharedValue(planScene);
@@ -69,7 +48,6 @@ export function useDragController(
   const seatTarget = useSharedValue<SeatTarget | null>(null);
   const itemPosition = useSharedValue<Point>({x: 0, y: 0});
   const isColliding = useSharedValue(false);
-  const edgeDurationMs = useSharedValue(0);
   useEffect(() => scene.set(planScene), [scene, planScene]);
 
   const handleStart = useLatestCallback((startedSubject: DragSubject) => {
@@ -197,47 +175,6 @@ export function useDragController(
     handlePartyEnd,
     handleItemEnd,
   ]);
-
-  const {moveDrag} = controller;
-  const panAtEdge = useCallback(
-    ({timeSincePreviousFrame}: FrameInfo) => {
-      'worklet';
-      const current = subject.get();
-      const elapsedMs = timeSincePreviousFrame ?? 0;
-      const bounds =
-        current && 'itemId' in current ? UNLIMITED_BOUNDS : scene.get().bounds;
-      const velocity = getEdgePanVelocity(
-        pointer.get(),
-        viewport.get(),
-        camera.get(),
-        bounds,
-      );
-      edgeDurationMs.set(
-        current && (velocity.x || velocity.y)
-          ? edgeDurationMs.get() + elapsedMs
-          : 0,
-      );
-      if (edgeDurationMs.get() > EDGE_PAN_DELAY_MS) {
-        panBy(velocity.x * elapsedMs, velocity.y * elapsedMs);
-        moveDrag(pointer.get());
-      }
-    },
-    [
-      subject,
-      scene,
-      pointer,
-      viewport,
-      camera,
-      edgeDurationMs,
-      panBy,
-      moveDrag,
-    ],
-  );
-  const edgePanCallback = useFrameCallback(panAtEdge, false);
-  useEffect(
-    () => edgePanCallback.setActive(activeSubject !== null),
-    [edgePanCallback, activeSubject],
-  );
 
   return {controller, activeSubject};
 }

@@ -45,5 +45,9 @@ export function DrawerFilters({categories, filter, onChange}: Props) {
 
 const useStyles = createThemedStyles(({spacing}) => ({
   scroller: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter},
-  chips: {gap: spacing.sm, paddingHorizontal: spacing.gutter},
+  chips: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+  },
 }));

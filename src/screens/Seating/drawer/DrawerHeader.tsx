@@ -11,9 +11,10 @@ import {
   Row,
   Stack,
   Text,
+  useIsCompact,
 } from '../../../components';
+import {useAppNavigation} from '../../../navigation/routes';
 import type {Designer} from '../useDesigner';
-import {useIsCompactWidth} from '../useIsCompactWidth';
 
 const SWIPE_DISTANCE = 12;
 
@@ -34,7 +35,8 @@ function getTitle({seating}: Designer): string {
 
 export function DrawerHeader({designer, isExpanded, onExpandedChange}: Props) {
   const styles = useStyles();
-  const isCompactWidth = useIsCompactWidth();
+  const isCompact = useIsCompact();
+  const navigation = useAppNavigation();
   const {seating, proposalControls, editQueue, isEditable, activeSubject} =
     designer;
   const canPropose =
@@ -73,18 +75,25 @@ export function DrawerHeader({designer, isExpanded, onExpandedChange}: Props) {
               onPress={() => onExpandedChange(!isExpanded)}
             />
           )}
+          {isEditable && seating.seatableGuests.length === 0 && (
+            <Button
+              label="Add guests"
+              variant="tinted"
+              size="small"
+              onPress={() =>
+                navigation.navigate('Guests', {eventId: seating.eventId})
+              }
+            />
+          )}
           {canPropose && !isUnseating && (
             <Button
               label="Seat everyone"
-              icon={isCompactWidth ? undefined : WandSparkles}
+              icon={isCompact ? undefined : WandSparkles}
               variant="tinted"
               size="small"
               isLoading={proposalControls.isRequesting}
               isDisabled={editQueue.pendingCount > 0}
-              onPress={() => {
-                designer.clearSelection();
-                proposalControls.requestProposal();
-              }}
+              onPress={designer.requestProposal}
             />
           )}
         </Row>

@@ -27,7 +27,7 @@ function getEmptyMessage(
   {seatableGuests}: SeatingData,
 ): string {
   if (seatableGuests.length === 0) {
-    return 'Guests appear here once they register or you add them.';
+    return 'They appear here as they register.';
   }
   if (query !== '') {
     return 'No guests found. Check the spelling or the category.';

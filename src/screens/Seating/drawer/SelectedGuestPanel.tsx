@@ -4,14 +4,13 @@ import {
   type Guest,
 } from '@foyer/domain/model';
 import X from 'lucide-react-native/icons/x';
+import {ScrollView} from 'react-native';
 import {
   Avatar,
-  Button,
+  ButtonRow,
   createThemedStyles,
   IconButton,
   ListRow,
-  Row,
-  Stack,
   Text,
 } from '../../../components';
 import type {Designer} from '../useDesigner';
@@ -28,7 +27,9 @@ export function SelectedGuestPanel({
   const {seating, isEditable} = designer;
   const seat = seating.seatsByGuestId.get(guest.id);
   return (
-    <Stack gap="sm" style={styles.panel}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.panel}>
       <ListRow
         variant="plain"
         leading={
@@ -51,31 +52,28 @@ export function SelectedGuestPanel({
               ? 'Tap a seat to move, or a guest to swap.'
               : 'Tap a seat on the plan.'}
           </Text>
-          <Row gap="sm">
-            <Button
-              label="Choose a table"
-              variant="tinted"
-              size="small"
-              style={styles.button}
-              onPress={() => designer.setOpenSheet({type: 'tableList'})}
-            />
-            {seat && (
-              <Button
-                label="Unseat"
-                variant="neutral"
-                size="small"
-                style={styles.button}
-                onPress={() => designer.unseatGuests([guest.id])}
-              />
-            )}
-          </Row>
+          <ButtonRow
+            buttons={[
+              {
+                label: 'Choose a table',
+                variant: 'tinted',
+                size: 'small',
+                onPress: () => designer.setOpenSheet({type: 'tableList'}),
+              },
+              !!seat && {
+                label: 'Unseat',
+                variant: 'neutral',
+                size: 'small',
+                onPress: () => designer.unseatGuests([guest.id]),
+              },
+            ]}
+          />
         </>
       )}
-    </Stack>
+    </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({spacing}) => ({
-  panel: {paddingVertical: spacing.md},
-  button: {flexGrow: 1},
+  panel: {gap: spacing.sm, paddingVertical: spacing.md},
 }));

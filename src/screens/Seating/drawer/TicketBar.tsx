@@ -4,10 +4,21 @@ import {Button, Row, Stack, Text} from '../../../components';
 import type {Roster} from '../../../hooks/useRoster';
 import {useTicketActions} from '../editing/useTicketActions';
 
-type Props = {event: Event; roster: Roster; isSaving: boolean};
+type Props = {
+  event: Event;
+  roster: Roster;
+  isSaving: boolean;
+  /** The guests that the previewed proposal would seat. */
+  proposedGuestCount: number;
+};
 
-/** Offers to hold tickets before the first seat is assigned, and to send those that are held or out of date. */
-export function TicketBar({event, roster, isSaving}: Props) {
+/** Offers to hold tickets before the first seat or a proposal is saved, and to send those that are held or out of date. */
+export function TicketBar({
+  event,
+  roster,
+  isSaving,
+  proposedGuestCount,
+}: Props) {
   const {holdTickets, sendTickets, isPending} = useTicketActions(event.id);
   // Without a hold, a seated guest lacks a ticket only between the table's snapshot and the guest's.
   const unsentCount = listUnsentTickets(
@@ -27,6 +38,13 @@ export function TicketBar({event, roster, isSaving}: Props) {
         action: unsentCount > 0 ? action : null,
       };
     }
+    const holdAction = {label: 'Hold tickets', onPress: holdTickets};
+    if (proposedGuestCount > 0) {
+      return {
+        message: `Applying sends ${formatCount(proposedGuestCount, 'ticket')}`,
+        action: holdAction,
+      };
+    }
     if (unsentCount > 0) {
       const action = {
         label: `Send updated tickets (${unsentCount})`,
@@ -40,7 +58,7 @@ export function TicketBar({event, roster, isSaving}: Props) {
     return isFirstSeatNext
       ? {
           message: 'Seating a guest sends their ticket',
-          action: {label: 'Hold tickets', onPress: holdTickets},
+          action: holdAction,
         }
       : null;
   }

@@ -36,6 +36,9 @@ export function useEditQueue(
     shallowEqual,
   );
   const isRetrying = useAppSelector(state => state.seatingSync.isRetrying);
+  const hasWriteFailed = useAppSelector(
+    state => !!state.storage.hasWriteFailed.seatingQueue,
+  );
   const context = useMemo(
     () => ({eventId, guests: guestsById}),
     [eventId, guestsById],
@@ -94,5 +97,7 @@ export function useEditQueue(
     discardEdits,
     pendingCount: pendingEdits.length,
     isRetrying,
+    /** True while pending edits exist only in memory, so that killing the app would lose them. */
+    hasUnpersistedEdits: hasWriteFailed && pendingEdits.length > 0,
   };
 }

@@ -69,10 +69,13 @@ export function useLayoutActions(
     return nextPlan;
   }
 
-  /** Adds an item at the free position nearest to `near`, and moves the camera if that is out of view. */
-  function addItem(fields: TableFields | LandmarkFields, near?: Point): void {
+  /** Adds an item at the free position nearest to `preferredPosition`, and moves the camera if that is out of view. */
+  function addItem(
+    fields: TableFields | LandmarkFields,
+    preferredPosition?: Point,
+  ): void {
     const visible = getVisibleBounds();
-    const centre = near ?? convertToFootprint(visible);
+    const centre = preferredPosition ?? convertToFootprint(visible);
     const position = findFreePosition(
       plan,
       getFootprint({...fields, x: centre.x, y: centre.y}),

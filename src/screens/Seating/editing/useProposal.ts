@@ -13,7 +13,10 @@ import type {SeatingData} from '../useSeatingData';
 export type ProposalControls = ReturnType<typeof useProposal>;
 
 /** Requests, previews and applies a proposal of "Seat everyone". */
-export function useProposal({eventId, plan, guestsById}: SeatingData) {
+export function useProposal(
+  {eventId, plan, guestsById}: SeatingData,
+  areTicketsHeld: boolean,
+) {
   const toast = useToast();
   const propose = useOperation('proposeSeating');
   const apply = useOperation('applySeatingProposal');
@@ -56,7 +59,10 @@ export function useProposal({eventId, plan, guestsById}: SeatingData) {
     try {
       await apply.run({eventId, fingerprint, placements});
       setProposal(null);
-      toast.showSuccess(`Seated ${formatCount(placements.length, 'guest')}`);
+      const summary = `Seated ${formatCount(placements.length, 'guest')}`;
+      toast.showSuccess(
+        areTicketsHeld ? summary : `${summary}. Tickets are on their way.`,
+      );
     } catch (error) {
       if (isRefusal(error, 'proposal_stale')) {
         setIsRefusedAsStale(true);

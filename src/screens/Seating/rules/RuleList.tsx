@@ -1,18 +1,8 @@
 import type {SeatingRule} from '@foyer/domain/model';
-import {isRuleBroken} from '@foyer/domain/seating';
 import {FlashList} from '@shopify/flash-list';
-import Link2 from 'lucide-react-native/icons/link-2';
-import Trash from 'lucide-react-native/icons/trash';
-import Unlink from 'lucide-react-native/icons/unlink';
-import {View} from 'react-native';
-import {
-  createThemedStyles,
-  IconButton,
-  ListRow,
-  Text,
-} from '../../../components';
+import {createThemedStyles, Text} from '../../../components';
 import type {Roster} from '../../../hooks/useRoster';
-import {formatRuleGuests, RULE_TYPE_LABELS} from './ruleLabels';
+import {RuleCard} from './RuleCard';
 
 type Props = {
   rules: SeatingRule[];
@@ -20,40 +10,17 @@ type Props = {
   onDelete?: (rule: SeatingRule) => void;
 };
 
-export function RuleList({rules, roster, onDelete}: Props) {
+export function RuleList({rules, ...cardProps}: Props) {
   const styles = useStyles();
-  const renderRule = ({item: rule}: {item: SeatingRule}) => {
-    const guestNames = formatRuleGuests(rule, roster.guestsById);
-    const isBroken = isRuleBroken(rule, roster.seatsByGuestId);
-    return (
-      <View style={styles.row}>
-        <ListRow
-          icon={rule.type === 'together' ? Link2 : Unlink}
-          title={guestNames}
-          subtitle={`${RULE_TYPE_LABELS[rule.type]}${isBroken ? ' · Not met' : ''}`}
-          isDestructive={isBroken}
-          actions={
-            onDelete && (
-              <IconButton
-                variant="plain"
-                icon={Trash}
-                label={`Delete the rule for ${guestNames}`}
-                onPress={() => onDelete(rule)}
-              />
-            )
-          }
-        />
-      </View>
-    );
-  };
   return (
     <FlashList
       data={rules}
       keyExtractor={rule => rule.id}
-      renderItem={renderRule}
+      renderItem={({item}) => <RuleCard rule={item} {...cardProps} />}
       ListFooterComponent={
-        <Text variant="small" colour="textSecondary">
-          “Seat everyone” never breaks a rule. You get a warning if you do.
+        <Text variant="small" colour="textSecondary" style={styles.note}>
+          “Seat everyone” follows every rule. Foyer warns you if a seat that you
+          choose breaks one.
         </Text>
       }
     />
@@ -61,5 +28,5 @@ export function RuleList({rules, roster, onDelete}: Props) {
 }
 
 const useStyles = createThemedStyles(({spacing}) => ({
-  row: {paddingBottom: spacing.sm},
+  note: {paddingVertical: spacing.sm},
 }));

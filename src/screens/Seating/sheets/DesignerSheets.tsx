@@ -1,9 +1,5 @@
 import {LANDMARK_TYPES, type Event} from '@foyer/domain/model';
 import {getPlanItems} from '@foyer/domain/seating';
-import DoorOpen from 'lucide-react-native/icons/door-open';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Mic from 'lucide-react-native/icons/mic';
-import Music from 'lucide-react-native/icons/music';
 import {OptionSheet} from '../../../components';
 import {PrintSheet} from '../../Print/PrintSheet';
 import {LANDMARK_PRESETS} from '../editing/newItems';
@@ -11,14 +7,9 @@ import type {Designer} from '../useDesigner';
 import {AddTablesSheet} from './AddTablesSheet';
 import {DesignerMenu} from './DesignerMenu';
 import {ItemSheet} from './ItemSheet';
+import {LANDMARK_ICONS} from './landmarkIcons';
 import {TableListSheet} from './TableListSheet';
 
-const LANDMARK_ICONS = {
-  stage: Mic,
-  entrance: DoorOpen,
-  danceFloor: Music,
-  other: MapPin,
-};
 const LANDMARK_OPTIONS = LANDMARK_TYPES.map(value => ({
   value,
   label: LANDMARK_PRESETS[value].label,
@@ -62,11 +53,9 @@ export function DesignerSheets({
       {openSheet?.type === 'tableList' && (
         <TableListSheet designer={designer} />
       )}
-      <PrintSheet
-        eventId={event.id}
-        isVisible={openSheet?.type === 'print'}
-        onClose={closeSheet}
-      />
+      {openSheet?.type === 'print' && (
+        <PrintSheet eventId={event.id} onClose={closeSheet} />
+      )}
       {item && <ItemSheet key={item.id} item={item} designer={designer} />}
     </>
   );

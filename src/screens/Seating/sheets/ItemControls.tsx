@@ -76,6 +76,7 @@ function LandmarkControls({
     <Stepper
       key={dimension}
       label={dimension === 'width' ? 'Width' : 'Depth'}
+      description="In grid squares"
       value={Math.round(landmark[dimension] / GRID_SIZE)}
       min={MIN_LANDMARK_SIZE / GRID_SIZE}
       max={MAX_LANDMARK_SIZE / GRID_SIZE}

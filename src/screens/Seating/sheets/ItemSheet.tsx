@@ -9,9 +9,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {
-  Button,
+  ButtonRow,
   createThemedStyles,
-  Row,
   SegmentedControl,
   Sheet,
   TextField,
@@ -81,22 +80,22 @@ export function ItemSheet({
   }
 
   const footer = isEditingLayout && (
-    <Row gap="sm">
-      <Button
-        label="Duplicate"
-        icon={Copy}
-        variant="neutral"
-        style={styles.button}
-        onPress={duplicateItem}
-      />
-      <Button
-        label="Delete"
-        icon={Trash}
-        variant="dangerText"
-        style={styles.button}
-        onPress={deleteItem}
-      />
-    </Row>
+    <ButtonRow
+      buttons={[
+        {
+          label: 'Duplicate',
+          icon: Copy,
+          variant: 'neutral',
+          onPress: duplicateItem,
+        },
+        {
+          label: 'Delete',
+          icon: Trash,
+          variant: 'dangerText',
+          onPress: deleteItem,
+        },
+      ]}
+    />
   );
   const previewWidth =
     Math.min(width, sizes.maxContentWidth) - 2 * (spacing.gutter + spacing.md);
@@ -152,5 +151,4 @@ const useStyles = createThemedStyles(({colours, radii}) => ({
     borderRadius: radii.card,
     backgroundColor: colours.canvas,
   },
-  button: {flexGrow: 1},
 }));

@@ -1,9 +1,11 @@
-import {formatPartyName, type SeatingTable} from '@foyer/domain/model';
+import type {SeatingTable} from '@foyer/domain/model';
 import {getSeatedGuestIds} from '@foyer/domain/seating';
 import {useState} from 'react';
-import {Avatar, Button, ListRow, Stack} from '../../../components';
+import {Button, Stack} from '../../../components';
+import {getCompanionNumber} from '../labels';
 import type {Designer} from '../useDesigner';
 import {GuestPickerSheet} from './GuestPickerSheet';
+import {SeatRow} from './SeatRow';
 
 /** Who sits at `table`. A row does what a tap on that seat of the plan does. */
 export function SeatList({
@@ -51,30 +53,13 @@ export function SeatList({
     <Stack gap="none">
       {table.seats.map((guestId, seatIndex) => {
         const guest = seating.guestsById.get(guestId ?? '');
-        const personIndex = table.seats
-          .slice(0, seatIndex)
-          .filter(id => id === guestId).length;
-        const companionName =
-          guest &&
-          personIndex > 0 &&
-          (guest.companionNames[personIndex - 1] || `Guest of ${guest.name}`);
-        const title = guest ? companionName || formatPartyName(guest) : 'Free';
         return (
-          <ListRow
+          <SeatRow
             key={seatIndex}
-            variant="plain"
-            title={title}
-            subtitle={`Seat ${seatIndex + 1}`}
-            leading={
-              <Avatar
-                name={
-                  guest
-                    ? guest.companionNames[personIndex - 1] || guest.name
-                    : '–'
-                }
-                colour={guest && seating.getGuestColour(guest)}
-              />
-            }
+            seatNumber={seatIndex + 1}
+            guest={guest}
+            companionNumber={getCompanionNumber(table, seatIndex)}
+            colour={guest ? seating.getGuestColour(guest) : null}
             onPress={isEditable ? getSeatAction(seatIndex, guestId) : undefined}
           />
         );
