@@ -83,7 +83,7 @@ export function GuestHomeScreen() {
   );
   const headerProps =
     profile?.role === 'host'
-      ? {title: 'Events you’re attending'}
+      ? {title: 'Attending'}
       : ({header: homeHeader, statusBarStyle: 'dark-content'} as const);
 
   return (

@@ -56,7 +56,7 @@ export function GuestSeatScreen({route}: ScreenProps<'GuestSeat'>) {
         ) : (
           <Screen title="Find my seat">
             <EmptyState
-              illustration="seating"
+              illustration="ticket"
               title="The plan is changing"
               message="Your seat appears here once the host has finished."
             />

@@ -38,7 +38,7 @@ function LinkScanner({
   const footer = hasForeignCode ? (
     <Notice tone="danger" message="That isn’t a Foyer registration code." />
   ) : (
-    <Notice tone="neutral" message="Point the camera at the event’s code." />
+    <Notice tone="neutral" message="Point the camera at the code." />
   );
   return (
     <Screen title={TITLE} layout="bleed" footer={footer}>

@@ -64,27 +64,19 @@ export const homeScenes: Scenes = {
     await capture();
   },
 
-  async homeError({backend, openApp, waitForText, capture}) {
+  async homeStates(context) {
+    const {backend, openApp, waitForText, press, capture} = context;
     const user = await createGuestUser(backend);
     await runWithFailingListeners(backend, async () => {
       await openApp({user});
       await waitForText('Try again');
-      await capture();
+      await capture('error');
+      await context.holdServer();
+      await press('Try again');
+      await capture('loading');
+      await context.setOffline();
+      await capture('offline');
     });
-  },
-
-  async homeLoading({backend, openApp, page, capture, setOffline}) {
-    // Only the target that loads the registrations stays unanswered, so sign-in completes.
-    await page.route('**/Listen/channel?*', route =>
-      route.request().postData()?.includes('guestAccounts')
-        ? undefined
-        : route.continue(),
-    );
-    await openApp({user: await createGuestUser(backend)});
-    await page.getByLabel('Loading').first().waitFor();
-    await capture();
-    await setOffline();
-    await capture('offline');
   },
 
   async homeOfHost({backend, openApp, waitForText, capture}) {

@@ -26,14 +26,15 @@ export const invitationScenes: Scenes = {
     await press('Add to my events');
     await waitForText('I’m coming');
     await capture();
+    await press('I’m coming');
+    await capture('reply');
+    await press('Send reply');
+    await capture('reply-invalid');
+    await press('Back');
     await press('I can’t make it');
     await press('Decline');
     await waitForText('I can come after all');
     await capture('declined');
-    await press('I can come after all');
-    await capture('reply');
-    await press('Send reply');
-    await capture('reply-invalid');
   },
 
   async invitationWithTicket({backend, openApp, press, waitForText, capture}) {

@@ -79,6 +79,7 @@ export const registrationScenes: Scenes = {
     });
     await addGuest(host, event);
     await context.openApp({user});
+    await waitForText('No events yet');
     await captureState('full', event, 'Event is full');
     await captureState('closed', closedEvent, 'Registration is closed');
     await endEvent(host, event);

@@ -18,7 +18,7 @@ export const guestPageStyles = `
 .actions:has(a:nth-child(4)) a{display:flex;flex-basis:max(40%,8.5rem);align-items:center;gap:8px;min-height:52px;padding:8px 0 8px min(16px,3vw);font-size:.8125rem;text-align:start}
 .actions svg,.file>svg:first-child{color:var(--brandText)}
 .actions a:hover,.actions a:active,.file:hover,.file:active{background:var(--brandTint)}
-.unread-count{position:absolute;top:-6px;right:-4px;min-width:20px;padding:0 5px;background:var(--refused);border-radius:10px;color:var(--onDark);font-size:12px;line-height:20px}
+.unread-count{position:absolute;top:-6px;right:-4px;min-width:20px;padding:0 5px;background:var(--refused);border-radius:10px;color:var(--onDark);font-size:12px;line-height:20px;text-align:center}
 button.link{align-self:start;margin-block:-8px;padding:0 4px;background:none;border:0;font-family:inherit}
 .danger-link{color:var(--dangerText)}
 .card>details.divided:last-child{margin-top:0;padding-top:8px;border-top:1px solid var(--border)}

@@ -6,17 +6,15 @@ const COLLAPSED_LINE_COUNT = 4;
 
 /** A long description starts collapsed, so that the form below it stays in reach. */
 export function Description({text}: {text: string}) {
-  const [isCollapsed, setIsCollapsed] = useState(
-    text.length > MAX_UNCOLLAPSED_LENGTH,
-  );
-  return isCollapsed ? (
+  const [isExpanded, setIsExpanded] = useState(false);
+  return !isExpanded && text.length > MAX_UNCOLLAPSED_LENGTH ? (
     <Stack gap="none" align="flex-start">
       <Text numberOfLines={COLLAPSED_LINE_COUNT}>{text}</Text>
       <Button
         label="Read more"
         variant="text"
         size="small"
-        onPress={() => setIsCollapsed(false)}
+        onPress={() => setIsExpanded(true)}
       />
     </Stack>
   ) : (

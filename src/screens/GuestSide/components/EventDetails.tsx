@@ -12,6 +12,7 @@ import {
   Text,
   Tile,
   Touchable,
+  useIsLargeText,
   useTheme,
   useToast,
 } from '../../../components';
@@ -29,10 +30,11 @@ type DetailRowProps = {
 };
 
 function DetailRow({tile, title, subtitle, titleIcon}: DetailRowProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <Row>
-      {tile}
-      <Stack gap="none" isFlexible>
+    <Row align="flex-start">
+      {!isLargeText && tile}
+      <Stack gap="none" justify="center" isFlexible style={styles.lines}>
         <Row gap="xs">
           <Text variant="bodyStrong" style={styles.title}>
             {title}
@@ -111,5 +113,6 @@ export function EventDetails({event, chip}: Props) {
 
 const styles = StyleSheet.create({
   venue: {flexGrow: 1, flexShrink: 1},
+  lines: {alignSelf: 'stretch'},
   title: {flexShrink: 1},
 });

@@ -17,7 +17,7 @@ export function Outcome({icon: Glyph, tone, title, message, children}: Props) {
   const {tones, sizes} = useTheme();
   const styles = useStyles();
   return (
-    <Stack gap="sm" align="center" style={styles.container}>
+    <Stack gap="sm" style={styles.container}>
       <View
         aria-hidden
         style={[styles.badge, {backgroundColor: tones[tone].tint}]}>
@@ -29,12 +29,12 @@ export function Outcome({icon: Glyph, tone, title, message, children}: Props) {
       <Text variant="small" colour="textSecondary" align="center">
         {message}
       </Text>
-      {children}
+      {!!children && <Stack align="center">{children}</Stack>}
     </Stack>
   );
 }
 
 const useStyles = createThemedStyles(({radii, spacing}) => ({
-  container: {paddingVertical: spacing.sm},
-  badge: {padding: spacing.lg, borderRadius: radii.full},
+  container: {alignSelf: 'stretch', paddingVertical: spacing.sm},
+  badge: {alignSelf: 'center', padding: spacing.lg, borderRadius: radii.full},
 }));

@@ -5,9 +5,8 @@ import {
   type TicketField,
 } from '@foyer/domain/guestView';
 import {formatPartyName} from '@foyer/domain/model';
-import type {ReactNode} from 'react';
+import type {ComponentProps, ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
-import Svg, {Line} from 'react-native-svg';
 import {
   createThemedStyles,
   EventCover,
@@ -16,13 +15,14 @@ import {
   Stack,
   Text,
   useIsCompact,
-  useTheme,
 } from '../../../components';
 import type {Registration} from '../../../store/ticketsSlice';
+import {Perforation} from './Perforation';
 
-const COVER_HEIGHT = 132;
+const TICKET_COVER_HEIGHT = 132;
+/** Keeps the QR code on the first screen at the largest text size. */
+const MAX_FONT_SCALE = 1.5;
 const MIN_NAME_WIDTH = 110;
-const NOTCH_SIZE = 24;
 
 type Props = Registration & {
   now: number;
@@ -31,6 +31,10 @@ type Props = Registration & {
   /** Shown below the perforation. */
   children: ReactNode;
 };
+
+function CardText(props: ComponentProps<typeof Text>) {
+  return <Text maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
+}
 
 function CaptionedValue({caption, value}: TicketField) {
   const styles = useStyles();
@@ -42,35 +46,11 @@ function CaptionedValue({caption, value}: TicketField) {
       aria-label={`${caption} ${value}`}
       role="group"
       style={styles.shrinking}>
-      <Text variant="overline" colour="textSecondary">
+      <CardText variant="overline" colour="textSecondary">
         {caption}
-      </Text>
-      <Text variant={isLarge ? 'display' : 'subheading'}>{value}</Text>
+      </CardText>
+      <CardText variant={isLarge ? 'display' : 'subheading'}>{value}</CardText>
     </Stack>
-  );
-}
-
-function Perforation() {
-  const {colours} = useTheme();
-  const styles = useStyles();
-  return (
-    <Row gap="xs" aria-hidden style={styles.perforation}>
-      <View style={styles.notch} />
-      <Stack isFlexible>
-        <Svg width="100%" height={2}>
-          <Line
-            x1="0"
-            x2="100%"
-            y1={1}
-            y2={1}
-            stroke={colours.canvasLine}
-            strokeWidth={2}
-            strokeDasharray="6 5"
-          />
-        </Svg>
-      </Stack>
-      <View style={styles.notch} />
-    </Row>
   );
 }
 
@@ -78,34 +58,42 @@ export function TicketCard({event, registrant, now, fields, children}: Props) {
   const styles = useStyles();
   const isCompact = useIsCompact();
   const {fontScale} = useWindowDimensions();
+  const hasTicket = fields.length > 0;
   // A taller cover would move the QR code off a small screen.
-  const maxLineCount = fields.length === 0 ? undefined : 2;
-  const guestFieldStyle = {flexGrow: 1, flexBasis: MIN_NAME_WIDTH * fontScale};
+  const maxLineCount = hasTicket ? 2 : undefined;
+  const guestFieldStyle = {
+    flexGrow: 1,
+    flexBasis: MIN_NAME_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
+  };
   return (
     <View style={styles.card}>
-      <EventCover event={event} minHeight={COVER_HEIGHT}>
-        {fields.length === 0 && (
-          <Text variant="overline" colour="onDark">
+      <EventCover
+        event={event}
+        minHeight={hasTicket ? TICKET_COVER_HEIGHT : undefined}>
+        {!hasTicket && (
+          <CardText variant="overline" colour="onDark">
             {formatEventByline(event)}
-          </Text>
+          </CardText>
         )}
-        <Text
+        <CardText
           role="heading"
           variant={isLongTitle(event.title) ? 'subheading' : 'title'}
           colour="onDark"
           numberOfLines={maxLineCount}>
           {event.title}
-        </Text>
-        <Text variant="small" colour="onDark" numberOfLines={maxLineCount}>
+        </CardText>
+        <CardText variant="small" colour="onDark" numberOfLines={maxLineCount}>
           {formatEventSummary(event, now)}
-        </Text>
+        </CardText>
       </EventCover>
       <Row align="flex-start" canWrap style={styles.fields}>
         <Stack gap="xs" accessible style={guestFieldStyle}>
-          <Text variant="overline" colour="textSecondary">
+          <CardText variant="overline" colour="textSecondary">
             Guest
-          </Text>
-          <Text variant="subheading">{formatPartyName(registrant)}</Text>
+          </CardText>
+          <CardText variant="subheading">
+            {formatPartyName(registrant)}
+          </CardText>
         </Stack>
         <Row
           gap={isCompact ? 'lg' : 'xxl'}
@@ -125,27 +113,18 @@ export function TicketCard({event, registrant, now, fields, children}: Props) {
   );
 }
 
-const useStyles = createThemedStyles(
-  ({colours, isDark, radii, shadows, spacing}) => ({
-    card: {
-      borderRadius: radii.sheet,
-      backgroundColor: colours.surface,
-      overflow: 'hidden',
-      boxShadow: shadows.card,
-    },
-    fields: {
-      paddingHorizontal: spacing.lg,
-      paddingTop: spacing.lg,
-    },
-    shrinking: {flexShrink: 1},
-    values: {flexShrink: 1, rowGap: spacing.sm},
-    perforation: {marginHorizontal: -NOTCH_SIZE / 2},
-    notch: {
-      width: NOTCH_SIZE,
-      height: NOTCH_SIZE,
-      borderRadius: radii.full,
-      backgroundColor: isDark ? colours.background : colours.surfaceMuted,
-    },
-    body: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
-  }),
-);
+const useStyles = createThemedStyles(({colours, radii, shadows, spacing}) => ({
+  card: {
+    borderRadius: radii.sheet,
+    backgroundColor: colours.surface,
+    overflow: 'hidden',
+    boxShadow: shadows.card,
+  },
+  fields: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+  },
+  shrinking: {flexShrink: 1},
+  values: {flexShrink: 1, rowGap: spacing.sm},
+  body: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+}));
