@@ -16,6 +16,8 @@ const MESSAGES = {
     'A quotation mark (") is opened but not closed properly. Close or remove it, then try again.',
   no_header:
     'This file has no header row. Add a first row that names the columns, such as Name, Email and Phone.',
+  late_header:
+    'The header row is too far down. Remove the rows above it, then try again.',
   no_rows:
     'This file has no guests in it. It needs a header row, then one row for each guest.',
   too_many_rows:

@@ -30,7 +30,7 @@ function buildHeaderCandidate(row: CsvRow): HeaderCandidate {
 }
 
 // One known word is not enough: a guest's row may hold "Mobile" or "Attending".
-function isRecognized(candidate: HeaderCandidate): boolean {
+export function isRecognized(candidate: HeaderCandidate): boolean {
   return candidate.fieldCount >= 2;
 }
 

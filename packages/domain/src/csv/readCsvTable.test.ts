@@ -110,6 +110,11 @@ describe('readCsvTable', () => {
       Buffer.from('Ana,a@x.test\nBo,b@x.test'),
       /no header row/,
     ],
+    [
+      'a header below 25 rows of notes',
+      Buffer.from(`${'A note\n'.repeat(25)}name,email\nAna,a@x.test`),
+      /^Row 26: The header row is too far down/,
+    ],
     ['a header alone', Buffer.from('name,email\n'), /no guests/],
     ['an empty file', Buffer.alloc(0), /no guests/],
   ])('refuses %s', (_description, bytes, expectedMessage) => {

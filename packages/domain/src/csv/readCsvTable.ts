@@ -7,11 +7,16 @@ import {
   MAX_CSV_ROW_COUNT,
   MAX_CSV_SIZE_BYTES,
 } from './CsvFileError';
-import {compareHeaderCandidates, findHeaderRow} from './findHeaderRow';
+import {
+  compareHeaderCandidates,
+  findHeaderRow,
+  isRecognized,
+} from './findHeaderRow';
 import type {CsvRow, CsvTable} from './types';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 25;
+const LATE_HEADER_SEARCH_ROW_COUNT = 200;
 const HEADER_SEARCH_LENGTH = 200_000;
 /** Bounds the time spent on a file of empty rows. */
 const MAX_ROW_NUMBER = 20_000;
@@ -89,14 +94,22 @@ function parseRows(text: string, delimiter: string, maxRowCount: number) {
 }
 
 // Papa Parse guesses the delimiter from row widths, which a title or "Berg, Ola" misleads.
-function findLayout(text: string) {
+function findLayout(text: string, searchRowCount: number) {
   const layouts = DELIMITERS.flatMap(delimiter => {
     const header = findHeaderRow(
-      parseRows(text, delimiter, HEADER_SEARCH_ROW_COUNT).rows,
+      parseRows(text, delimiter, searchRowCount).rows,
     );
     return header ? [{...header, delimiter}] : [];
   });
   return layouts.sort(compareHeaderCandidates)[0];
+}
+
+/** Without this check, the first line of a long preamble would be taken for the header. */
+function assertNoLateHeader(text: string): void {
+  const layout = findLayout(text, LATE_HEADER_SEARCH_ROW_COUNT);
+  if (layout && isRecognized(layout)) {
+    throw new CsvFileError('late_header', layout.row.rowNumber);
+  }
 }
 
 /** Parses a guest list file. Throws `CsvFileError` when the file cannot be read faithfully. */
@@ -119,7 +132,11 @@ export function readCsvTable(bytes: Uint8Array): CsvTable {
     throw new CsvFileError('vcard');
   }
 
-  const layout = findLayout(text.slice(0, HEADER_SEARCH_LENGTH));
+  const leadingText = text.slice(0, HEADER_SEARCH_LENGTH);
+  const layout = findLayout(leadingText, HEADER_SEARCH_ROW_COUNT);
+  if (layout?.fieldCount === 0) {
+    assertNoLateHeader(leadingText);
+  }
   const parsed = parseRows(
     text,
     layout?.delimiter ?? ',',
