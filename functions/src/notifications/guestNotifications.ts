@@ -11,25 +11,25 @@ export async function findGuestNotifications(
   eventId: string,
   guestIds: readonly string[],
 ): Promise<QueryDocumentSnapshot[]> {
-  const requests = [];
-  for (
-    let start = 0;
-    start < guestIds.length;
-    start += MAX_FILTER_VALUE_COUNT
-  ) {
-    requests.push(
-      firestore
-        .collection(collections.notifications())
-        .where('eventId', '==', eventId)
-        .where(
-          'guestId',
-          'in',
-          guestIds.slice(start, start + MAX_FILTER_VALUE_COUNT),
-        )
-        .get(),
-    );
+  if (guestIds.length === 0) {
+    return [];
   }
-  return (await Promise.all(requests)).flatMap(snapshot => snapshot.docs);
+  if (guestIds.length <= MAX_FILTER_VALUE_COUNT) {
+    const snapshot = await firestore
+      .collection(collections.notifications())
+      .where('eventId', '==', eventId)
+      .where('guestId', 'in', guestIds)
+      .get();
+    return snapshot.docs;
+  }
+  const selectedIds = new Set(guestIds);
+  const snapshot = await firestore
+    .collection(collections.notifications())
+    .where('eventId', '==', eventId)
+    .get();
+  return snapshot.docs.filter(document =>
+    selectedIds.has(document.get('guestId')),
+  );
 }
 
 export async function deleteGuestNotifications(

@@ -3,6 +3,7 @@ import {uploadFile} from '../../../dev/uploadFile';
 import {
   addTicketedGuest,
   createDraftEvent,
+  addGuests,
   createGuestUser,
   createHost,
   createRequestId,
@@ -71,6 +72,18 @@ it('emails the tickets of a draft only when it is published', async () => {
   expect(await readEmails(backend, email)).toMatchObject([
     {subject: 'Your ticket for Spring Seminar'},
   ]);
+});
+
+it('deletes only the selected guests’ notifications when more than 30 are deleted', async () => {
+  const {host, event, eventId, callAsHost} = await setUpEvent(backend);
+  const [keptGuest, ...deletedGuests] = await addGuests(host, event, 32);
+  await callAsHost('sendInvitations', {});
+
+  await callAsHost('deleteGuests', {guestIds: deletedGuests.map(({id}) => id)});
+
+  expect(
+    await listNotifications(notification => notification.eventId === eventId),
+  ).toMatchObject([{guestId: keptGuest.id}]);
 });
 
 it('deletes the notifications that hold a deleted guest’s name and messages', async () => {
