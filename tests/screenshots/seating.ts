@@ -1,4 +1,5 @@
 import {getSeatPositions} from '@foyer/domain/seating';
+import {DAY_MS} from '@foyer/domain/time';
 import {
   convertToPagePoint,
   getElementCentre,
@@ -188,7 +189,10 @@ export const scenes: Scenes = {
       context;
     const host = await createHost(backend);
     const event = await createPublishedEvent(host, {seatingMode: 'open'});
-    const {id: eventId} = await createPublishedEvent(host);
+    // The roster of an event that starts soon is prefetched, and would not fail.
+    const {id: eventId} = await createPublishedEvent(host, {
+      startAt: Date.now() + 30 * DAY_MS,
+    });
     await openApp({user: host, route: 'Seating', params: {eventId: event.id}});
     await waitForText('This event has open seating');
     await capture('open-seating');

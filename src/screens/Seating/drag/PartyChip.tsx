@@ -16,6 +16,8 @@ import type {SeatTarget} from './dropTargets';
 import type {DragController} from './useDragController';
 
 const CHIP_WIDTH = 204;
+/** Larger text would not fit `CHIP_WIDTH`. */
+const MAX_FONT_SCALE = 1.15;
 /** Keeps the chip above the finger and the highlighted seats. */
 const CHIP_OFFSET_Y = 100;
 /** The caption is React state, so it follows only a target that the finger rests on. */
@@ -71,7 +73,11 @@ function DropCaption({seating, controller}: Omit<Props, 'guest'>) {
     },
   );
   return (
-    <Text variant="caption" colour="textSecondary" numberOfLines={1}>
+    <Text
+      variant="caption"
+      colour="textSecondary"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}>
       {formatCaption(target, seating)}
     </Text>
   );
@@ -100,7 +106,10 @@ export function PartyChip({guest, seating, controller}: Props) {
     <Animated.View style={[styles.chip, positionStyle]}>
       <Avatar name={guest.name} colour={seating.getGuestColour(guest)} />
       <Stack gap="none" isFlexible>
-        <Text variant="label" numberOfLines={1}>
+        <Text
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {formatPartyName(guest)}
         </Text>
         <DropCaption seating={seating} controller={controller} />

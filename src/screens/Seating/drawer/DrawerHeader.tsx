@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import {useAppNavigation} from '../../../navigation/routes';
 import type {Designer} from '../useDesigner';
+import {MAX_DRAWER_FONT_SCALE} from './fontScale';
 
 const SWIPE_DISTANCE = 12;
 
@@ -63,7 +64,7 @@ export function DrawerHeader({designer, isExpanded, onExpandedChange}: Props) {
               variant="subheading"
               colour={isUnseating ? 'dangerText' : 'text'}
               numberOfLines={2}
-              maxFontSizeMultiplier={1.3}>
+              maxFontSizeMultiplier={MAX_DRAWER_FONT_SCALE}>
               {isUnseating ? 'Drop here to unseat' : getTitle(designer)}
             </Text>
           </Stack>

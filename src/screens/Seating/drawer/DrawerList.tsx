@@ -7,6 +7,7 @@ import type {Designer} from '../useDesigner';
 import {useGuestMatches} from '../useGuestMatches';
 import type {SeatingData} from '../useSeatingData';
 import {DrawerRow} from './DrawerRow';
+import {MAX_DRAWER_FONT_SCALE} from './fontScale';
 
 export type DrawerFilter = {query: string; categoryId: string | null};
 
@@ -68,7 +69,10 @@ export function DrawerList({
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{disabled: true}}
       ListEmptyComponent={
-        <Text variant="small" colour="textSecondary">
+        <Text
+          variant="small"
+          colour="textSecondary"
+          maxFontSizeMultiplier={MAX_DRAWER_FONT_SCALE}>
           {getEmptyMessage(filter, seating)}
         </Text>
       }

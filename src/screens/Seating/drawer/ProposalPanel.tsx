@@ -16,6 +16,7 @@ import {
 import type {ProposalControls} from '../editing/useProposal';
 import type {SeatingData} from '../useSeatingData';
 import {BottomPanel} from './BottomPanel';
+import {MAX_DRAWER_FONT_SCALE} from './fontScale';
 import {UnseatedGuests} from './UnseatedGuests';
 
 type Props = {
@@ -47,8 +48,11 @@ export function ProposalPanel({proposal, controls, seating, ticketBar}: Props) {
   return (
     <BottomPanel>
       <Row style={styles.header}>
-        <Stack gap="none" isFlexible>
-          <Text role="heading" variant="subheading">
+        <Stack isFlexible>
+          <Text
+            role="heading"
+            variant="subheading"
+            maxFontSizeMultiplier={MAX_DRAWER_FONT_SCALE}>
             {placements.length > 0
               ? `Seats for ${formatCount(placements.length, 'guest')}`
               : 'No seats found'}

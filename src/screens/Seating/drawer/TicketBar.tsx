@@ -3,6 +3,7 @@ import {formatCount, type Event} from '@foyer/domain/model';
 import {Button, Row, Stack, Text} from '../../../components';
 import type {Roster} from '../../../hooks/useRoster';
 import {useTicketActions} from '../editing/useTicketActions';
+import {MAX_DRAWER_FONT_SCALE} from './fontScale';
 
 type Props = {
   event: Event;
@@ -72,7 +73,7 @@ export function TicketBar({
             variant="small"
             colour="textSecondary"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}>
+            maxFontSizeMultiplier={MAX_DRAWER_FONT_SCALE}>
             {content.message}
           </Text>
         </Stack>
