@@ -21,4 +21,4 @@ export function ButtonRow({
   );
 }
 
-const styles = StyleSheet.create({button: {flexGrow: 1}});
+const styles = StyleSheet.create({button: {flexGrow: 1, maxWidth: '100%'}});

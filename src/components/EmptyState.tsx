@@ -37,11 +37,11 @@ export function EmptyState({
         {illustration && (
           <Illustration name={illustration} width={isShortWindow ? 120 : 180} />
         )}
-        <Text role="heading" variant="title" align="center">
+        <Text role="heading" variant="title" align="center" style={styles.text}>
           {title}
         </Text>
         {!!message && (
-          <Text colour="textSecondary" align="center">
+          <Text colour="textSecondary" align="center" style={styles.text}>
             {message}
           </Text>
         )}
@@ -57,6 +57,8 @@ export function EmptyState({
 }
 
 const useStyles = createThemedStyles(({spacing}) => ({
+  // Without it, an unbroken word such as an email address widens the text past the screen.
+  text: {alignSelf: 'stretch'},
   container: {
     flexGrow: 1,
     width: '100%',

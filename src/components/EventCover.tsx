@@ -1,3 +1,4 @@
+import {isLongTitle} from '@foyer/domain/guestView';
 import {buildBannerUrl} from '@foyer/domain/links';
 import type {Event} from '@foyer/domain/model';
 import type {ReactNode} from 'react';
@@ -13,11 +14,12 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackend} from '../services';
 import {createThemedStyles, useTheme} from '../theme';
 import {CoverArt, CoverScrim} from './CoverArt';
+import {useIsLargeText} from './useIsLargeText';
 
 const HERO_HEIGHT = 210;
 
 type Props = {
-  event: Pick<Event, 'occasionType' | 'bannerKey'>;
+  event: Pick<Event, 'occasionType' | 'bannerKey'> & {title?: string};
   /** A picked image to show instead of the stored banner. */
   previewUri?: string;
   minHeight?: number;
@@ -43,6 +45,10 @@ export function EventCover({
   const insets = useSafeAreaInsets();
   const {publicBaseUrl} = useBackend();
   const bannerUri = previewUri ?? buildBannerUrl(publicBaseUrl, event);
+  const isLargeText = useIsLargeText();
+  // Tall text reaches the light top of a generated cover.
+  const needsDarkTop =
+    bannerUri !== null || isLargeText || isLongTitle(event.title ?? '');
   const heroStyle = [
     styles.hero,
     {
@@ -66,9 +72,7 @@ export function EventCover({
           style={StyleSheet.absoluteFill}
         />
       )}
-      {!!children && (
-        <CoverScrim topOpacity={bannerUri === null ? 0.08 : 0.3} />
-      )}
+      {!!children && <CoverScrim topOpacity={needsDarkTop ? 0.3 : 0.08} />}
       {children}
     </View>
   );

@@ -28,6 +28,21 @@ type Props<Value> = {
   onSelect: (value: Value) => void;
 };
 
+/** Every option of a list with colours has a marker, so that the labels align. */
+function OptionMarker({
+  icon,
+  colour,
+}: Pick<Option<unknown>, 'icon' | 'colour'>) {
+  const styles = useStyles();
+  return icon ? (
+    <Icon icon={icon} colour="brandText" />
+  ) : (
+    <View
+      style={[styles.dot, colour ? {backgroundColor: colour} : styles.emptyDot]}
+    />
+  );
+}
+
 /** A single-choice picker or a menu of actions. */
 export function OptionSheet<Value>({
   options,
@@ -47,7 +62,7 @@ export function OptionSheet<Value>({
               variant="plain"
               title={label}
               subtitle={description}
-              icon={icon}
+              icon={hasColours ? undefined : icon}
               isDestructive={isDestructive}
               accessibilityLabel={
                 value === selectedValue
@@ -55,15 +70,7 @@ export function OptionSheet<Value>({
                   : undefined
               }
               leading={
-                hasColours &&
-                !icon && (
-                  <View
-                    style={[
-                      styles.dot,
-                      colour ? {backgroundColor: colour} : styles.emptyDot,
-                    ]}
-                  />
-                )
+                hasColours && <OptionMarker icon={icon} colour={colour} />
               }
               trailing={
                 value === selectedValue && (

@@ -111,7 +111,10 @@ function SheetPanel({
                     {title}
                   </Text>
                   {!!subtitle && (
-                    <Text variant="small" colour="textSecondary">
+                    <Text
+                      variant="small"
+                      colour="textSecondary"
+                      maxFontSizeMultiplier={1.4}>
                       {subtitle}
                     </Text>
                   )}

@@ -3,6 +3,8 @@ import {View} from 'react-native';
 import {createThemedStyles, useTheme} from '../theme';
 import {Stack} from './Stack';
 
+const ROW_HEIGHT = 68;
+
 type Props = {height: number; width?: DimensionValue; radius?: number};
 
 /** A placeholder block. */
@@ -20,11 +22,17 @@ export function Skeleton({height, width, radius}: Props) {
   );
 }
 
-/** A card with placeholders for a title and a subtitle at its bottom. */
+/** A card with placeholders for a title and a subtitle, and for a picture if `height` has room. */
 export function SkeletonCard({height}: {height: number}) {
-  const {spacing} = useTheme();
+  const {radii, spacing} = useTheme();
   return (
     <Stack gap="sm" justify="flex-end" style={[useStyles().card, {height}]}>
+      {height > 2 * ROW_HEIGHT && (
+        <Skeleton
+          height={height - ROW_HEIGHT - spacing.sm}
+          radius={radii.tile}
+        />
+      )}
       <Skeleton height={spacing.lg} width="55%" />
       <Skeleton height={spacing.md} width="35%" />
     </Stack>
@@ -34,7 +42,7 @@ export function SkeletonCard({height}: {height: number}) {
 /** Placeholder rows that fade towards the bottom, announced as "Loading". */
 export function SkeletonList({
   rowCount = 6,
-  rowHeight = 68,
+  rowHeight = ROW_HEIGHT,
 }: {
   rowCount?: number;
   rowHeight?: number;

@@ -113,7 +113,7 @@ export function CredentialsForm({onSubmit}: {onSubmit: (mode: Mode) => void}) {
         label="Password"
         kind="password"
         autoComplete={isSignUp ? 'new-password' : 'current-password'}
-        placeholder={isSignUp ? 'At least 8 characters' : undefined}
+        placeholder={isSignUp ? '8+ characters' : undefined}
         enterKeyHint="go"
         onSubmitEditing={() => submitForm()}
       />

@@ -14,12 +14,14 @@ import {
   Card,
   FormTextField,
   ListRow,
+  OfflineNotice,
   Screen,
   Text,
   useToast,
 } from '../../components';
 import {getResourceData} from '../../hooks/resource';
 import {useHostEvents} from '../../hooks/useHostEvents';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import {useOperationCaller} from '../../hooks/useOperation';
 import {useBackend} from '../../services';
 import {useAppStore} from '../../store/hooks';
@@ -30,6 +32,7 @@ const passwordSchema = signInSchema.pick({password: true});
 export function DeleteAccountScreen() {
   const backend = useBackend();
   const store = useAppStore();
+  const isOnline = useIsOnline();
   const toast = useToast();
   const callOperation = useOperationCaller();
   const eventCount = getResourceData(useHostEvents())?.length ?? 0;
@@ -70,10 +73,14 @@ export function DeleteAccountScreen() {
             label="Delete my account"
             variant="danger"
             isLoading={formState.isSubmitting}
+            isDisabled={!isOnline}
             onPress={submitForm}
           />
         </>
       }>
+      {!isOnline && (
+        <OfflineNotice message="You’re offline. Connect to delete your account." />
+      )}
       <Text role="heading" variant="title">
         This can’t be undone
       </Text>

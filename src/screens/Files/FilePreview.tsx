@@ -2,7 +2,7 @@ import {getFileType} from '@foyer/domain/files';
 import type {EventFile} from '@foyer/domain/model';
 import {RefusalError} from '@foyer/domain/refusals';
 import {useEffect, useState} from 'react';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
 import {createThemedStyles, ResourceView, useTheme} from '../../components';
 import type {Resource} from '../../hooks/resource';
 import {useOperationCaller} from '../../hooks/useOperation';
@@ -57,24 +57,30 @@ export function FilePreview({file}: {file: EventFile}) {
       />
     </View>
   );
+  if (link.status !== 'ready') {
+    return (
+      <ScrollView contentContainerStyle={styles.status}>
+        <ResourceView resource={link} skeleton={spinner}>
+          {() => null}
+        </ResourceView>
+      </ScrollView>
+    );
+  }
   return (
-    <ResourceView resource={link} skeleton={spinner}>
-      {url => (
-        <View style={styles.document}>
-          <DocumentView
-            url={url}
-            style={styles.document}
-            onLoad={() => setIsLoaded(true)}
-            onError={handleLoadError}
-          />
-          {!isLoaded && spinner}
-        </View>
-      )}
-    </ResourceView>
+    <View style={styles.document}>
+      <DocumentView
+        url={link.data}
+        style={styles.document}
+        onLoad={() => setIsLoaded(true)}
+        onError={handleLoadError}
+      />
+      {!isLoaded && spinner}
+    </View>
   );
 }
 
-const useStyles = createThemedStyles(({colours}) => ({
+const useStyles = createThemedStyles(({colours, spacing}) => ({
+  status: {flexGrow: 1, paddingHorizontal: spacing.gutter},
   document: {flex: 1, backgroundColor: colours.surfaceMuted},
   spinner: {
     ...StyleSheet.absoluteFill,

@@ -17,7 +17,10 @@ import {useDevice} from '../../services';
 import {FilePreview} from './FilePreview';
 import {useFileDownload} from './useFileDownload';
 
-export function FileViewerScreen({route}: ScreenProps<'FileViewer'>) {
+export function FileViewerScreen({
+  navigation,
+  route,
+}: ScreenProps<'FileViewer'>) {
   const {views} = useDevice();
   const resource = useDocument(
     paths.file(route.params.eventId, route.params.fileId),
@@ -36,6 +39,7 @@ export function FileViewerScreen({route}: ScreenProps<'FileViewer'>) {
           illustration="files"
           title="File not found"
           message={getRefusalMessage('file_not_found')}
+          action={{label: 'Go back', onPress: navigation.goBack}}
         />
       );
     }

@@ -91,13 +91,19 @@ export function AnnouncementScreen({
       footer={
         resource.status === 'ready' &&
         !isReadOnly && (
-          <Button
-            label={`Send to ${recipientLabel}`}
-            icon={Megaphone}
-            isLoading={isPending}
-            isDisabled={recipientCount === 0 || !isOnline}
-            onPress={submitForm}
-          />
+          <>
+            {' '}
+            {!!failureMessage && (
+              <Notice tone="danger" message={failureMessage} />
+            )}
+            <Button
+              label={`Send to ${recipientLabel}`}
+              icon={Megaphone}
+              isLoading={isPending}
+              isDisabled={recipientCount === 0 || !isOnline}
+              onPress={submitForm}
+            />
+          </>
         )
       }>
       <ResourceView resource={resource}>
@@ -106,9 +112,6 @@ export function AnnouncementScreen({
             {isReadOnly && <ReadOnlyNotice />}
             {!isOnline && (
               <OfflineNotice message="You’re offline. You can send this when you’re back." />
-            )}
-            {!!failureMessage && (
-              <Notice tone="danger" message={failureMessage} />
             )}
             <AudiencePicker
               roster={roster}

@@ -74,7 +74,11 @@ export function MessageComposer({onSend}: {onSend: (body: string) => void}) {
   );
 }
 
-const useStyles = createThemedStyles(({radii, spacing}) => ({
-  box: {flex: 1, borderRadius: radii.sheet},
-  input: {maxHeight: MAX_INPUT_HEIGHT, paddingHorizontal: spacing.lg},
+const useStyles = createThemedStyles(({radii, sizes, spacing}) => ({
+  box: {flex: 1, minHeight: sizes.touchTarget, borderRadius: radii.sheet},
+  input: {
+    maxHeight: MAX_INPUT_HEIGHT,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm + 2,
+  },
 }));

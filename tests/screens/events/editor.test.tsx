@@ -266,8 +266,6 @@ it('asks before discarding edits', async () => {
 it('has no form for an ended event', async () => {
   await openEditor(await endEvent(host, await createPublishedEvent(host)));
 
-  expect(
-    await screen.findByText('This event has ended, so it is read-only.'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('This event has ended')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Title')).toBeNull();
 });

@@ -1,10 +1,8 @@
 import {getEventStatus} from '@foyer/domain/events';
+import {isLongTitle} from '@foyer/domain/guestView';
 import type {Event} from '@foyer/domain/model';
 import {EventCover, formatEventSummary, Row, Text} from '../../../components';
 import {EventStatusChip} from '../EventStatusChip';
-
-/** A longer title is set smaller, so that it shows whole. */
-const MAX_DISPLAY_TITLE_LENGTH = 40;
 
 export function DashboardHero({event, now}: {event: Event; now: number}) {
   return (
@@ -14,9 +12,7 @@ export function DashboardHero({event, now}: {event: Event; now: number}) {
       </Row>
       <Text
         role="heading"
-        variant={
-          event.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'heading' : 'display'
-        }
+        variant={isLongTitle(event.title) ? 'heading' : 'display'}
         colour="onDark">
         {event.title}
       </Text>

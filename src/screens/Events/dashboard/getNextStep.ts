@@ -33,7 +33,7 @@ export function getNextStep(
     };
   }
   // Seating emails a ticket, which should not be the first that a guest hears of the event.
-  if (!isDraft && uninvitedCount > 0 && counters.seatedGuestCount === 0) {
+  if (uninvitedCount > 0 && counters.seatedGuestCount === 0) {
     return {
       title: `Invite ${formatCount(uninvitedCount, 'guest')}`,
       description: 'Each gets an email to confirm or decline.',

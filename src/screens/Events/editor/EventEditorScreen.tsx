@@ -2,8 +2,8 @@ import {isEventEnded} from '@foyer/domain/events';
 import type {Event} from '@foyer/domain/model';
 import {getRefusalMessage} from '@foyer/domain/refusals';
 import {
+  EmptyState,
   OfflineNotice,
-  ReadOnlyNotice,
   ResourceView,
   Screen,
   UpgradeNotice,
@@ -31,6 +31,7 @@ export function EventEditorScreen({route}: ScreenProps<'EventEditor'>) {
 }
 
 function StoredEventEditor({eventId}: {eventId: string}) {
+  const navigation = useAppNavigation();
   const resource = useEvent(eventId);
   const now = useCurrentTime();
   if (resource.status === 'ready' && !isEventEnded(resource.data, now)) {
@@ -39,7 +40,14 @@ function StoredEventEditor({eventId}: {eventId: string}) {
   return (
     <Screen title="Edit event">
       <ResourceView resource={resource}>
-        {() => <ReadOnlyNotice />}
+        {() => (
+          <EmptyState
+            illustration="door"
+            title="This event has ended"
+            message="It is read-only. To hold it again, duplicate it from its menu."
+            action={{label: 'Go back', onPress: navigation.goBack}}
+          />
+        )}
       </ResourceView>
     </Screen>
   );

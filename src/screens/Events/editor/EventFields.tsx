@@ -33,7 +33,7 @@ export function EventFields({form}: {form: EventForm}) {
         control={control}
         name="title"
         label="Title"
-        placeholder="What’s the occasion called?"
+        placeholder="Name your event"
         autoCapitalize="words"
         maxLength={MAX_TITLE_LENGTH}
       />
