@@ -1,3 +1,4 @@
+import {paths} from '@foyer/domain/model';
 import {
   createGuestUser,
   createHost,
@@ -31,6 +32,40 @@ export const scenes: Scenes = {
     await capture('offline');
   },
 
+  async signingIn({page, openApp, press, holdServer, capture}) {
+    await openApp();
+    await press('Sign in');
+    await page.getByLabel('Email').fill('maya@example.test');
+    await page.getByLabel('Password', {exact: true}).fill('orangery-2027');
+    await holdServer();
+    await press('Sign in');
+    await capture();
+  },
+
+  async crash({backend, page, openApp, press, waitForText, capture}) {
+    // React logs each error that a boundary catches.
+    page.removeAllListeners('console');
+    const host = await createHost(backend);
+    const event = await createPublishedEvent(host);
+    const profile = backend.firestore.doc(paths.user(host.userId));
+    await openApp({user: host});
+    await waitForText(event.title);
+    // The navigator has no home route for an unknown role.
+    await profile.update({role: 'unknown'});
+    await waitForText('Something went wrong');
+    await capture('app');
+    await profile.update({role: 'host'});
+    await page.waitForTimeout(1000);
+    await press('Try again');
+    await press(event.title);
+    // The dashboard reads the length of `questions`.
+    await backend.firestore
+      .doc(paths.event(event.id))
+      .update({questions: null});
+    await waitForText('Something went wrong');
+    await capture('screen');
+  },
+
   async resumedSignUp({backend, openApp, waitForText, capture}) {
     await openApp({user: await createUser(backend, null)});
     await waitForText('Finish setting up');
@@ -39,6 +74,7 @@ export const scenes: Scenes = {
 
   async hostSettings({
     backend,
+    page,
     openApp,
     press,
     waitForText,
@@ -52,6 +88,10 @@ export const scenes: Scenes = {
     await capture('filled', {height: 1000});
     await press('Maya Okafor');
     await capture('profile');
+    await page.getByLabel('Name').fill('');
+    await press('Save profile');
+    await capture('profile-invalid');
+    await page.getByLabel('Name').fill('Maya Okafor');
     await press('Close');
     await press('Sign out');
     await capture('sign-out');
@@ -81,13 +121,14 @@ export const scenes: Scenes = {
     await capture('done');
   },
 
-  async guestSettings({backend, openApp, waitForText, capture}) {
+  async guestSettings({backend, page, openApp, waitForText, capture}) {
+    await page.context().clearPermissions();
     const name = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff';
     await openApp({
       user: await createGuestUser(backend, {name, isEmailVerified: false}),
       route: 'Settings',
     });
     await waitForText('Become a host');
-    await capture('unverified', {height: 1100});
+    await capture('unverified', {height: 1250});
   },
 };

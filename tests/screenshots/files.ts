@@ -88,6 +88,34 @@ export const scenes: Scenes = {
     await capture('offline');
   },
 
+  async viewer({
+    backend,
+    page,
+    openApp,
+    navigate,
+    press,
+    waitForText,
+    holdServer,
+    capture,
+  }) {
+    const host = await createHost(backend);
+    const event = await createPublishedEvent(host);
+    await addFile(host, event, 'Map', await createPngBytes());
+    await openApp({user: host, route: 'Files', params: {eventId: event.id}});
+    await waitForText('Map');
+    await navigate('FileViewer', {eventId: event.id, fileId: 'deleted'});
+    await waitForText('File not found');
+    await capture('deleted');
+    await press('Back');
+    await page.route(/handleOperation/, route => route.abort());
+    await press('Map');
+    await waitForText('This didn’t load');
+    await capture('error');
+    await holdServer();
+    await press('Try again');
+    await capture('loading');
+  },
+
   async ended({backend, openApp, press, waitForText, capture}) {
     const host = await createHost(backend);
     const event = await createPublishedEvent(host);

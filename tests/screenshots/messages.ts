@@ -7,8 +7,11 @@ import {
   endEvent,
   registerGuest,
 } from '../support';
-import {runWithFailingListeners} from './runner/firestoreFaults';
+import {captureErrorAndLoading} from './runner/firestoreFaults';
 import type {Scenes} from './runner/scene';
+
+const LONG_MESSAGE =
+  'The shuttle leaves the hotel at 16:15 and returns every half hour from 23:00. If you drive, park behind the orangery and follow the lanterns. 接驳车16:15从酒店出发。';
 
 async function createConversation(backend) {
   const host = await createHost(backend);
@@ -53,47 +56,21 @@ async function createConversation(backend) {
 }
 
 export const scenes: Scenes = {
-  async threadsUnavailable({
-    backend,
-    openApp,
-    navigate,
-    press,
-    waitForText,
-    holdServer,
-    capture,
-  }) {
-    const host = await createHost(backend);
-    const event = await createPublishedEvent(host);
-    const params = {eventId: event.id};
-    await openApp({user: host});
-    await waitForText(event.title);
-    await runWithFailingListeners(backend, async () => {
-      await navigate('Threads', params);
-      await waitForText('This didn’t load');
-      await capture('error');
-      await holdServer();
-      await press('Try again');
-      await capture('loading');
-    });
+  async threadsUnavailable(context) {
+    const user = await createHost(context.backend);
+    const event = await createPublishedEvent(user);
+    await context.openApp({user});
+    await context.waitForText(event.title);
+    await captureErrorAndLoading(context, () =>
+      context.navigate('Threads', {eventId: event.id}),
+    );
   },
 
-  async notificationsUnavailable({
-    backend,
-    openApp,
-    press,
-    waitForText,
-    holdServer,
-    capture,
-  }) {
-    const user = await createHost(backend);
-    await runWithFailingListeners(backend, async () => {
-      await openApp({user, route: 'Notifications'});
-      await waitForText('This didn’t load');
-      await capture('error');
-      await holdServer();
-      await press('Try again');
-      await capture('loading');
-    });
+  async notificationsUnavailable(context) {
+    const user = await createHost(context.backend);
+    await captureErrorAndLoading(context, () =>
+      context.openApp({user, route: 'Notifications'}),
+    );
   },
 
   async empty({backend, openApp, navigate, waitForText, capture}) {
@@ -102,6 +79,16 @@ export const scenes: Scenes = {
     await openApp({user: host, route: 'Threads', params: {eventId: event.id}});
     await waitForText('No messages yet');
     await capture('threads');
+    const [guest] = await addGuests(host, event, [
+      {name: 'Grace Mensah', email: null},
+    ]);
+    await navigate('Thread', {
+      eventId: event.id,
+      guestId: guest.id,
+      role: 'host',
+    });
+    await waitForText('This guest has no email');
+    await capture('thread');
     await navigate('Notifications');
     await waitForText('Nothing new');
     await capture('notifications');
@@ -126,6 +113,44 @@ export const scenes: Scenes = {
     await navigate('Thread', {...target, role: 'host'});
     await waitForText('read-only');
     await capture('read-only');
+    await navigate('Threads', {eventId: event.id});
+    await capture('threads-read-only');
+  },
+
+  async hostOffline({
+    backend,
+    page,
+    openApp,
+    press,
+    waitForText,
+    setOffline,
+    failServer,
+    capture,
+  }) {
+    const {host, event} = await createConversation(backend);
+    await openApp({user: host, route: 'Threads', params: {eventId: event.id}});
+    await press('Send an announcement');
+    await press('Send to 3 guests');
+    await capture('announcement-invalid');
+    await page.getByLabel('Message', {exact: true}).fill(LONG_MESSAGE);
+    await failServer();
+    await press('Send to 3 guests');
+    await press('Send');
+    await waitForText(/can’t be reached/);
+    await capture('announcement-failed');
+    await setOffline();
+    await press('Back');
+    await press('Discard');
+    await capture('threads');
+  },
+
+  async threadUnavailable(context) {
+    const {host, event, target} = await createConversation(context.backend);
+    await context.openApp({user: host});
+    await context.waitForText(event.title);
+    await captureErrorAndLoading(context, () =>
+      context.navigate('Thread', {...target, role: 'host'}),
+    );
   },
 
   async guest({
@@ -137,15 +162,18 @@ export const scenes: Scenes = {
     setOffline,
     capture,
   }) {
-    const {user, target} = await createConversation(backend);
+    const {host, event, user, target} = await createConversation(backend);
     await openApp({user, route: 'Thread', params: {...target, role: 'guest'}});
     await waitForText('Perfect, thank you!');
     await capture('thread');
     await setOffline();
-    await page
-      .getByLabel('Message', {exact: true})
-      .fill('We’re ten minutes away.');
+    await page.getByLabel('Message', {exact: true}).fill(LONG_MESSAGE);
+    await capture('long-draft');
     await press('Send');
     await capture('offline');
+    await endEvent(host, event);
+    await setOffline(false);
+    await waitForText('Not sent');
+    await capture('refused');
   },
 };

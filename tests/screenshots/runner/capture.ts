@@ -51,9 +51,18 @@ async function applyVariant(page: Page, {colorScheme, viewport}: Variant) {
   await page.setViewportSize(viewport);
 }
 
+/** Chromium resets the font size setting during a capture that extends beyond the viewport. */
+async function fitViewportToPage(page: Page) {
+  await page.setViewportSize(
+    await page.evaluate<Variant['viewport']>(
+      '({width: innerWidth, height: document.documentElement.scrollHeight})',
+    ),
+  );
+}
+
 async function findAxeViolations(page: Page): Promise<string[]> {
   await page.evaluate(axe.source);
-  // A phone scrolls a ScrollView without keyboard focus.
+  // Only a browser reads `tabIndex` on a ScrollView, so the app cannot satisfy this rule for a phone.
   const isApp = page.url().includes('/app.html');
   const options: axe.RunOptions = {
     runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
@@ -88,7 +97,10 @@ export async function capturePage(
       },
     });
     await page.waitForTimeout(SETTLE_MS);
-    await page.screenshot({path: filePath, fullPage});
+    if (fullPage) {
+      await fitViewportToPage(page);
+    }
+    await page.screenshot({path: filePath});
     screenshots.push({name, variantName, filePath});
     for (const violation of runsAxe ? await findAxeViolations(page) : []) {
       violations.add(violation);

@@ -1,6 +1,7 @@
 import {readFile} from 'node:fs/promises';
 import {requestJson} from '../../../dev/fetchOrThrow';
 import type {TestBackend} from '../../support/startTestBackend';
+import type {SceneContext} from './scene';
 
 function setRules({settings}: TestBackend, content: string) {
   return requestJson(
@@ -27,4 +28,19 @@ export async function runWithFailingListeners(
   } finally {
     await setRules(backend, await readFile('firestore.rules', 'utf8'));
   }
+}
+
+/** Captures the error state of the screen that `openScreen` opens, then its loading state. */
+export function captureErrorAndLoading(
+  {backend, waitForText, capture, holdServer, press}: SceneContext,
+  openScreen: () => Promise<void>,
+) {
+  return runWithFailingListeners(backend, async () => {
+    await openScreen();
+    await waitForText('This didn’t load');
+    await capture('error');
+    await holdServer();
+    await press('Try again');
+    await capture('loading');
+  });
 }

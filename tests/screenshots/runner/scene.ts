@@ -54,6 +54,16 @@ export function createSceneControls(
     holdServer: () => interceptServer(() => undefined),
     /** Fails new requests while the device stays online, for error states. */
     failServer: () => interceptServer(route => route.abort()),
+    /** Reloads the app with its storage, as a phone without a network launches it. */
+    async relaunchOffline() {
+      await interceptServer(route => route.abort());
+      // An offline context could not load the preview itself.
+      await page.addInitScript(
+        "Object.defineProperty(navigator, 'onLine', {value: false})",
+      );
+      await page.reload();
+      await page.waitForFunction('window.previewControls');
+    },
     showQrCode: (text: string) => showQrCode(page, text),
     async blockCamera() {
       await page.context().clearPermissions();
