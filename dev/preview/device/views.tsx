@@ -1,3 +1,4 @@
+import {parseLink} from '@foyer/domain/links';
 import {getOffsetMs, getTimeFromZonedFields} from '@foyer/domain/time';
 import {useState} from 'react';
 import {Modal, View} from 'react-native';
@@ -57,6 +58,7 @@ function DateTimePicker(props: DateTimePickerProps) {
 }
 
 const FRAME_STYLE = {flex: 1, border: 0};
+const LINK_STYLE = {margin: 'auto', padding: 24};
 
 function DocumentView({url, onLoad, style}: DocumentViewProps) {
   return (
@@ -66,9 +68,26 @@ function DocumentView({url, onLoad, style}: DocumentViewProps) {
   );
 }
 
+/** Foyer's pages send `frame-ancestors 'none'`, which blocks an iframe but not a phone's web view. */
+function PageLink({url}: DocumentViewProps) {
+  return (
+    <a href={url} target="_blank" rel="noreferrer" style={LINK_STYLE}>
+      A phone shows this page here. Open it in a new tab.
+    </a>
+  );
+}
+
+function WebView(props: DocumentViewProps) {
+  return parseLink(props.url) ? (
+    <PageLink {...props} />
+  ) : (
+    <DocumentView {...props} />
+  );
+}
+
 export const views: Views = {
   DateTimePicker,
   PdfView: DocumentView,
-  WebView: DocumentView,
+  WebView,
   canWebViewDisplay: mimeType => mimeType.startsWith('image/'),
 };
