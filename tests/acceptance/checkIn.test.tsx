@@ -93,10 +93,7 @@ it('10. Camera permission denied: explains why the camera is needed and offers m
   ).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Open settings'})).toBeOnTheScreen();
   await press('Find by name');
-  fireEvent.changeText(
-    await screen.findByPlaceholderText('Name, email or phone'),
-    'chen',
-  );
+  fireEvent.changeText(await screen.findByLabelText('Search'), 'chen');
   await press(/Chen Wei/);
 
   expect((await findGreenCard()).getByText('Chen Wei')).toBeOnTheScreen();
