@@ -1,25 +1,22 @@
-import {buildFileName} from '@foyer/domain/files';
 import {
   getGuestStatus,
   getTicketFields,
   GUEST_STATUS_TONES,
   isGuest,
+  isLongTitle,
   isReplyPending,
 } from '@foyer/domain/guestView';
 import Share from 'lucide-react-native/icons/share';
-import {useRef} from 'react';
 import {
   Button,
   IconButton,
   Notice,
   Screen,
   Section,
-  useToast,
-  type QrCodeHandle,
+  Text,
 } from '../../components';
 import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useAppNavigation, type ScreenProps} from '../../navigation/routes';
-import {useDevice} from '../../services';
 import type {Registration} from '../../store/ticketsSlice';
 import {EventDetails} from './components/EventDetails';
 import {FileSection} from './components/FileSection';
@@ -33,13 +30,12 @@ import {TicketCard} from './components/TicketCard';
 import {TicketCode} from './components/TicketCode';
 import {WaitlistPosition} from './components/WaitlistPosition';
 import {useCancelRegistration} from './useCancelRegistration';
+import {useShareTicket} from './useShareTicket';
 
 function GuestEvent({event, registrant}: Registration) {
   const navigation = useAppNavigation();
-  const {sharing} = useDevice();
-  const toast = useToast();
   const now = useCurrentTime();
-  const qrCodeRef = useRef<QrCodeHandle>(null);
+  const {qrCodeRef, shareTicket} = useShareTicket(event.title);
   const cancelButtonProps = useCancelRegistration(registrant);
   const status = getGuestStatus(event, registrant, now);
   const {state} = status;
@@ -51,24 +47,11 @@ function GuestEvent({event, registrant}: Registration) {
   const params = {eventId: event.id, guestId: registrant.id};
   const openReply = () => navigation.navigate('GuestReply', params);
 
-  async function shareTicket() {
-    const base64 = (await qrCodeRef.current?.exportPng()) ?? '';
-    await sharing.shareFile({
-      name: buildFileName(`${event.title} ticket`, 'png'),
-      mimeType: 'image/png',
-      content: {base64},
-    });
-  }
-
   const ticketHeader = {
     title: 'Your ticket',
     subtitle: 'Works without signal',
     actions: (
-      <IconButton
-        icon={Share}
-        label="Share ticket"
-        onPress={() => shareTicket().catch(toast.showError)}
-      />
+      <IconButton icon={Share} label="Share ticket" onPress={shareTicket} />
     ),
   };
   const replyButtons = (needsReply || state === 'notComing') && (
@@ -117,6 +100,10 @@ function GuestEvent({event, registrant}: Registration) {
         </>
       )}
       <Section title="About">
+        {/* The ticket truncates a long title. */}
+        {ticketCode !== null && isLongTitle(event.title) && (
+          <Text variant="bodyStrong">{event.title}</Text>
+        )}
         <EventDetails event={event} />
       </Section>
       <PartySection

@@ -55,7 +55,7 @@ export function GuestLinkScreen({route, navigation}: ScreenProps<'GuestLink'>) {
       ) : (
         <EmptyState
           illustration="ticket"
-          title="Keep this event with you"
+          title="Keep this event handy"
           message="With an account, your ticket works without signal and the host’s messages reach you here."
           action={{label: 'Sign in or sign up', onPress: navigation.popToTop}}
           secondaryAction={{

@@ -8,7 +8,7 @@ import {
 } from '../../support';
 import {press} from '../../support/interactions';
 import {renderApp} from '../../support/renderApp';
-import {createEventAndUser, MEAL_QUESTION} from './support';
+import {createEventAndUser, PARTY_MEAL_QUESTION} from './support';
 
 const backend = setUpTestBackend();
 
@@ -26,7 +26,7 @@ function readGuests({event}) {
 
 it('registers a party with its companion and answer under the account', async () => {
   const context = await createEventAndUser(backend, {
-    questions: [MEAL_QUESTION],
+    questions: [PARTY_MEAL_QUESTION],
   });
   await openRegistration(context);
 
@@ -61,7 +61,7 @@ it('leads to the ticket after registering for open seating', async () => {
 
 it('asks for a missing required answer', async () => {
   const context = await createEventAndUser(backend, {
-    questions: [MEAL_QUESTION],
+    questions: [PARTY_MEAL_QUESTION],
   });
   await openRegistration(context);
 

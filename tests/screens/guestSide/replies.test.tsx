@@ -4,7 +4,7 @@ import {addGuest, registerGuest, setUpTestBackend} from '../../support';
 import {press} from '../../support/interactions';
 import {renderApp} from '../../support/renderApp';
 import {getGuestPageUrl, requestPage} from '../../support/webPages';
-import {createEventAndUser, MEAL_QUESTION} from './support';
+import {createEventAndUser, PARTY_MEAL_QUESTION} from './support';
 
 const backend = setUpTestBackend();
 
@@ -47,7 +47,10 @@ it('confirms a lone guest with one press', async () => {
 });
 
 it('stores a reply with a smaller party and an answer', async () => {
-  const {readGuest} = await openInvitation({questions: [MEAL_QUESTION]}, 3);
+  const {readGuest} = await openInvitation(
+    {questions: [PARTY_MEAL_QUESTION]},
+    3,
+  );
 
   await press('I’m coming');
   await press('Decrease party size');

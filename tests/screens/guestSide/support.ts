@@ -6,19 +6,9 @@ import {
   registerGuest,
 } from '../../support';
 import {renderApp} from '../../support/renderApp';
+import {MEAL_QUESTION} from '../../support/weddingFixtures';
 
-export const MEAL_QUESTION = {
-  id: 'meal',
-  label: 'Main course',
-  type: 'choice',
-  choices: [
-    {id: 'fish', label: 'Fish', isArchived: false},
-    {id: 'beef', label: 'Beef', isArchived: false},
-  ],
-  isRequired: true,
-  scope: 'party',
-  isArchived: false,
-};
+export const PARTY_MEAL_QUESTION = {...MEAL_QUESTION, scope: 'party'};
 
 export async function createEventAndUser(backend, eventFields = {}) {
   const host = await createHost(backend);

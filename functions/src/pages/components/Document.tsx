@@ -51,7 +51,7 @@ export function Document({
           </span>
           {appUrl && (
             <a class="link" href={appUrl}>
-              Have the app? Open it there
+              Open in the app
             </a>
           )}
         </footer>

@@ -45,7 +45,7 @@ p,h1{text-wrap:pretty}
 .row{display:flex;align-items:center;gap:12px}
 .heading-row{flex-wrap:wrap;justify-content:space-between;row-gap:4px}
 .grow{flex:1}
-.tile{display:grid;flex:none;place-content:center;width:48px;height:48px;background:var(--surface);border:1px solid var(--border);border-radius:12px;color:var(--brandText);line-height:1.15;text-align:center}
+.tile{display:grid;flex:none;align-self:start;place-content:center;width:48px;height:48px;background:var(--surface);border:1px solid var(--border);border-radius:12px;color:var(--brandText);line-height:1.15;text-align:center}
 .tile .caption{font-size:12px}
 .tile b{color:var(--text);font-size:18px;font-weight:700}
 .venue{display:flex;align-items:center;gap:4px}
