@@ -24,7 +24,7 @@ export function SeatingSkeleton() {
           </Row>
         ))}
       </Stack>
-      <SkeletonList rowCount={2} rowHeight={48} />
+      <SkeletonList rowCount={2} />
     </>
   );
 }
