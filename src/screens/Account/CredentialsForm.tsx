@@ -4,7 +4,8 @@ import {useNavigationState} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {z} from 'zod';
-import {createAuthUser, getAuthErrorMessage, signIn} from '../../api/auth';
+import {createAuthUser, signIn} from '../../api/auth';
+import {getAuthErrorMessage} from '../../api/authErrors';
 import {
   Button,
   FormTextField,

@@ -4,11 +4,11 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import TicketX from 'lucide-react-native/icons/ticket-x';
 import UserX from 'lucide-react-native/icons/user-x';
 import {useForm} from 'react-hook-form';
+import {reauthenticate} from '../../api/auth';
 import {
   getAuthErrorMessage,
   isInvalidCredentialError,
-  reauthenticate,
-} from '../../api/auth';
+} from '../../api/authErrors';
 import {
   Button,
   Card,

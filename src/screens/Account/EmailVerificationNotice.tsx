@@ -1,10 +1,7 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import {useEffect} from 'react';
-import {
-  getAuthErrorMessage,
-  refreshEmailVerification,
-  sendVerificationEmail,
-} from '../../api/auth';
+import {refreshEmailVerification, sendVerificationEmail} from '../../api/auth';
+import {getAuthErrorMessage} from '../../api/authErrors';
 import {Notice, useToast} from '../../components';
 import {useProfile, useSession} from '../../hooks/useSession';
 import {useBackend, useDevice} from '../../services';

@@ -1,7 +1,8 @@
 import {signInSchema} from '@foyer/domain/accounts';
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm} from 'react-hook-form';
-import {getAuthErrorMessage, requestPasswordReset} from '../../api/auth';
+import {requestPasswordReset} from '../../api/auth';
+import {getAuthErrorMessage} from '../../api/authErrors';
 import {Button, FormTextField, Notice, Sheet, Text} from '../../components';
 import {useBackend} from '../../services';
 
