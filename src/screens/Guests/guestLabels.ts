@@ -59,13 +59,21 @@ export function formatGuestSubtitle(
   return summary || (guest.email ?? guest.phone);
 }
 
-/** "148 guests · 171 people". Guests who are not coming add no people. */
+/** "148 guests · 171 people · 2 not coming". As on the dashboard, the first two exclude the third. */
 export function formatGuestCounts(guests: readonly Guest[]): string {
   const headcount = guests.reduce((sum, guest) => sum + getHeadcount(guest), 0);
-  const guestCountLabel = formatCount(guests.length, 'guest');
-  return headcount === guests.length
-    ? guestCountLabel
-    : `${guestCountLabel} · ${formatCount(headcount, 'person', 'people')}`;
+  const notComingCount = guests.filter(
+    ({replyStatus}) => replyStatus === 'notComing',
+  ).length;
+  const guestCount = guests.length - notComingCount;
+  return [
+    formatCount(guestCount, 'guest'),
+    headcount !== guestCount && formatCount(headcount, 'person', 'people'),
+    notComingCount > 0 &&
+      formatCount(notComingCount, 'not coming', 'not coming'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export const REPLY_OPTIONS = (['coming', 'notComing', 'noReply'] as const).map(
