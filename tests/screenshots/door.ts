@@ -11,6 +11,7 @@ import {fillStorage} from './fixtures/fillStorage';
 import {runWithFailingListeners} from './runner/firestoreFaults';
 import type {Scenes} from './runner/scene';
 
+const SYNC_FAILURE_TIMEOUT_MS = 60_000;
 const ROUTES_BY_STATE_PREFIX = {
   scanner: 'Scanner',
   attendance: 'Attendance',
@@ -63,6 +64,17 @@ export const scenes: Scenes = {
       'storage is full',
       'storage-full',
     );
+  },
+
+  async syncFailure(context) {
+    const {guests} = await openWedding(context, 'Scanner');
+    await context.waitForText('Up to date');
+    await context.failServer();
+    await context.showQrCode(getTicketPayload(guests[0]));
+    await context.page
+      .getByText('Check-ins couldn’t sync')
+      .waitFor({timeout: SYNC_FAILURE_TIMEOUT_MS});
+    await context.capture();
   },
 
   async manual(context) {

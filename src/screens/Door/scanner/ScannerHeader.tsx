@@ -42,14 +42,16 @@ export function ScannerHeader({data, torch}: Props) {
 
   return (
     <View style={[styles.header, {paddingTop: insets.top}]}>
-      <Row gap="sm" style={styles.bar}>
-        <IconButton
-          icon={X}
-          label="Close scanner"
-          variant="onDark"
-          onPress={navigation.goBack}
-        />
-        <Stack gap="none" isFlexible>
+      <Row gap="sm" align="flex-start" style={styles.bar}>
+        <View style={styles.slot}>
+          <IconButton
+            icon={X}
+            label="Close scanner"
+            variant="onDark"
+            onPress={navigation.goBack}
+          />
+        </View>
+        <Stack gap="none" justify="center" isFlexible style={styles.lines}>
           <Text
             role="heading"
             variant="subheading"
@@ -73,7 +75,7 @@ export function ScannerHeader({data, torch}: Props) {
           </Row>
           {lastSyncLabel && <Text {...captionProps}>{lastSyncLabel}</Text>}
         </Stack>
-        <View style={styles.torch}>
+        <View style={styles.slot}>
           {torch && (
             <IconButton
               icon={Flashlight}
@@ -91,12 +93,13 @@ export function ScannerHeader({data, torch}: Props) {
 const useStyles = createThemedStyles(({colours, sizes, spacing}) => ({
   // The scrim keeps white text readable over a bright camera image.
   header: {backgroundColor: colours.scrim},
-  // Tall enough for the last sync line, so the camera overlay does not shift when the signal drops.
-  bar: {
-    minHeight: sizes.header + spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.xs,
+  // A toast starts at `sizes.header`. That height holds three lines, and the buttons stay inside it when there are more.
+  bar: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm},
+  slot: {
+    width: sizes.touchTarget,
+    height: sizes.header,
+    justifyContent: 'center',
   },
+  lines: {minHeight: sizes.header},
   status: {flexShrink: 1},
-  torch: {width: sizes.touchTarget},
 }));
