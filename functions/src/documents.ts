@@ -5,7 +5,11 @@ import {
   type Event,
 } from '@foyer/domain/model';
 import {RefusalError} from '@foyer/domain/refusals';
-import type {DocumentReference, Firestore} from 'firebase-admin/firestore';
+import {
+  FieldPath,
+  type DocumentReference,
+  type Firestore,
+} from 'firebase-admin/firestore';
 
 const DELETE_BATCH_SIZE = 500;
 
@@ -35,6 +39,19 @@ export async function readEvent(
     throw new RefusalError('event_not_found');
   }
   return event;
+}
+
+/** The messages below the documents from `firstPath` to `lastPath`, inclusive, in path order. */
+export function queryMessagesBetween(
+  firestore: Firestore,
+  firstPath: string,
+  lastPath: string,
+) {
+  return firestore
+    .collectionGroup('messages')
+    .orderBy(FieldPath.documentId())
+    .startAt(firstPath)
+    .endAt(`${lastPath}/\uf8ff/\uf8ff`);
 }
 
 /** Uses batches, because a BulkWriter is throttled to 500 writes a second. */

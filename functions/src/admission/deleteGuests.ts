@@ -12,26 +12,30 @@ import {countGuest, setGuestNote} from './guestRecords';
 import {readGuests} from './readGuests';
 import {admitFromWaitlist} from './waitlist';
 
+/** Above this, one query for a range of threads is faster than one per thread. */
+const MAX_THREAD_QUERY_COUNT = 30;
+
 async function deleteThreads(
   draft: EventDraft,
   guestIds: readonly string[],
 ): Promise<void> {
   const {eventId} = draft;
-  const threads = await draft.getAll(
-    guestIds.map(guestId => paths.thread(eventId, guestId)),
-  );
+  const threads = (
+    await draft.getAll(guestIds.map(guestId => paths.thread(eventId, guestId)))
+  ).filter(thread => thread !== null);
+  if (threads.length > MAX_THREAD_QUERY_COUNT) {
+    await draft.prefetchMessages(threads.map(({id}) => id));
+  }
   await Promise.all(
-    threads
-      .filter(thread => thread !== null)
-      .map(async thread => {
-        const messages = await draft.list(
-          collections.messages(eventId, thread.id),
-        );
-        messages.forEach(message =>
-          draft.delete(paths.message(eventId, thread.id, message.id)),
-        );
-        draft.delete(paths.thread(eventId, thread.id));
-      }),
+    threads.map(async thread => {
+      const messages = await draft.list(
+        collections.messages(eventId, thread.id),
+      );
+      messages.forEach(message =>
+        draft.delete(paths.message(eventId, thread.id, message.id)),
+      );
+      draft.delete(paths.thread(eventId, thread.id));
+    }),
   );
 }
 
@@ -86,7 +90,8 @@ export async function deleteGuests(
   context: OperationContext,
 ): Promise<null> {
   await commitJob(context, eventId, guestDeletionJob, async () => ({
-    guestIds,
+    // Each chunk's threads then form one range.
+    guestIds: [...guestIds].sort(),
     input: null,
   }));
   await deleteGuestNotifications(context.firestore, eventId, guestIds);

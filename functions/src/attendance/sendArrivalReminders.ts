@@ -16,6 +16,7 @@ type ReminderRecord = {id: string; guestIds: string[]; sentAt: number};
 
 export const arrivalReminderJob: Job = {
   name: 'arrivalReminders',
+  dependsOnCheckIns: true,
   chunkSize: DEFAULT_CHUNK_SIZE,
   async applyChunk(draft, guestIds) {
     (await readGuests(draft, guestIds))

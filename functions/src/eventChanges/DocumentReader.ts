@@ -1,9 +1,11 @@
+import {collections, paths} from '@foyer/domain/model';
 import type {
   DocumentData,
   DocumentSnapshot,
   Firestore,
   Timestamp,
 } from 'firebase-admin/firestore';
+import {queryMessagesBetween} from '../documents';
 
 type StoredDocument = {data: DocumentData; updateTime: Timestamp} | null;
 
@@ -18,6 +20,10 @@ export class DocumentReader {
   /** Null if the document is missing; undefined if it has not been read. */
   getCached(path: string): StoredDocument | undefined {
     return this.documents.get(path);
+  }
+
+  hasListing(collectionPath: string): boolean {
+    return this.listings.has(collectionPath);
   }
 
   async loadDocuments(documentPaths: readonly string[]): Promise<void> {
@@ -43,6 +49,28 @@ export class DocumentReader {
       this.listings.set(collectionPath, documentPaths);
     }
     return documentPaths;
+  }
+
+  /** Uses one query, which also reads the threads whose IDs lie between those of `guestIds`. */
+  async loadMessages(
+    eventId: string,
+    guestIds: readonly string[],
+  ): Promise<void> {
+    const threadPaths = guestIds.map(id => paths.thread(eventId, id)).sort();
+    this.requestCount += 1;
+    const {docs} = await queryMessagesBetween(
+      this.firestore,
+      threadPaths[0]!,
+      threadPaths.at(-1)!,
+    ).get();
+    this.cacheSnapshots(docs);
+    const listings = new Map<string, string[]>(
+      guestIds.map(id => [collections.messages(eventId, id), []]),
+    );
+    docs.forEach(({ref}) => listings.get(ref.parent.path)?.push(ref.path));
+    listings.forEach((messagePaths, path) =>
+      this.listings.set(path, messagePaths),
+    );
   }
 
   private cacheSnapshots(snapshots: DocumentSnapshot[]): void {

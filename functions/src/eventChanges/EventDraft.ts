@@ -1,4 +1,5 @@
 import {
+  collections,
   paths,
   type CollectionPath,
   type DocumentPath,
@@ -8,6 +9,7 @@ import {
 } from '@foyer/domain/model';
 import {RefusalError} from '@foyer/domain/refusals';
 import type {DocumentData} from 'firebase-admin/firestore';
+import {posix} from 'node:path';
 import type {DocumentReader} from './DocumentReader';
 import {
   applyWrite,
@@ -15,6 +17,12 @@ import {
   type StagedWrite,
   type StagedWrites,
 } from './stagedWrites';
+
+/** The event's guests, tables and seating rules at one `revision`, by collection path, then document path. */
+export type Listings = {
+  revision: number;
+  documents: Map<string, Map<string, DocumentData>>;
+};
 
 /**
  * One change's view of an event: the stored documents, then the writes of earlier changes in its
@@ -24,6 +32,7 @@ export class EventDraft {
   /** Merged into the batch only if the change returns. */
   readonly writes: StagedWrites = new Map();
   readonly notifications: Notification[] = [];
+  private reusedDocuments: Listings['documents'] = new Map();
 
   constructor(
     readonly eventId: string,
@@ -50,24 +59,46 @@ export class EventDraft {
     documentPaths: readonly DocumentPath<T>[],
   ): Promise<(T | null)[]> {
     await this.reader.loadDocuments(
-      documentPaths.filter(path => !this.isOverwritten(path)),
+      documentPaths.filter(
+        path => !this.isOverwritten(path) && !this.getReusedDocument(path),
+      ),
     );
     return documentPaths.map(path => this.resolve(path));
   }
 
   async list<T>(collectionPath: CollectionPath<T>): Promise<T[]> {
-    const documentPaths = new Set(
-      await this.reader.loadCollection(collectionPath),
-    );
-    const prefix = `${collectionPath}/`;
-    for (const path of [...this.batchWrites.keys(), ...this.writes.keys()]) {
-      if (path.startsWith(prefix) && !path.includes('/', prefix.length)) {
-        documentPaths.add(path);
+    return [...(await this.listByPath(collectionPath)).values()];
+  }
+
+  /** Loads the messages of `guestIds` for later `list` calls. */
+  prefetchMessages(guestIds: readonly string[]): Promise<void> {
+    return this.reader.loadMessages(this.eventId, guestIds);
+  }
+
+  /** Must follow the change's last write. Includes only the collections that are already in memory. */
+  async saveListings(): Promise<Listings> {
+    const documents: Listings['documents'] = new Map();
+    for (const path of [
+      collections.guests(this.eventId),
+      collections.tables(this.eventId),
+      collections.seatingRules(this.eventId),
+    ]) {
+      if (this.reusedDocuments.has(path) || this.reader.hasListing(path)) {
+        documents.set(path, await this.listByPath<DocumentData>(path));
       }
     }
-    return [...documentPaths]
-      .map(path => this.resolve<T>(path))
-      .filter(document => document !== null);
+    const revision = this.counters.revision + (this.writes.size > 0 ? 1 : 0);
+    return {revision, documents};
+  }
+
+  /**
+   * Reads from the `listings` of a committed change, unless another change has followed it.
+   * They lack later check-ins and email statuses, whose writers keep the revision.
+   */
+  reuseListings({revision, documents}: Listings): void {
+    if (revision === this.counters.revision) {
+      this.reusedDocuments = documents;
+    }
   }
 
   set<T extends DocumentData>(
@@ -105,6 +136,33 @@ export class EventDraft {
     this.notifications.push(notification);
   }
 
+  private async listByPath<T>(
+    collectionPath: CollectionPath<T>,
+  ): Promise<Map<string, T>> {
+    const documentPaths = new Set(
+      this.reusedDocuments.get(collectionPath)?.keys() ??
+        (await this.reader.loadCollection(collectionPath)),
+    );
+    const prefix = `${collectionPath}/`;
+    for (const path of [...this.batchWrites.keys(), ...this.writes.keys()]) {
+      if (path.startsWith(prefix) && !path.includes('/', prefix.length)) {
+        documentPaths.add(path);
+      }
+    }
+    const documents = new Map<string, T>();
+    for (const path of documentPaths) {
+      const document = this.resolve<T>(path);
+      if (document !== null) {
+        documents.set(path, document);
+      }
+    }
+    return documents;
+  }
+
+  private getReusedDocument(path: string): DocumentData | undefined {
+    return this.reusedDocuments.get(posix.dirname(path))?.get(path);
+  }
+
   private stageWrite(path: string, write: StagedWrite): void {
     this.writes.set(path, mergeWrites(this.writes.get(path), write));
   }
@@ -116,7 +174,8 @@ export class EventDraft {
   }
 
   private resolve<T>(path: DocumentPath<T>): T | null {
-    const storedData = this.reader.getCached(path)?.data ?? null;
+    const storedData =
+      this.reader.getCached(path)?.data ?? this.getReusedDocument(path) ?? null;
     const batchData = applyWrite(storedData, this.batchWrites.get(path));
     return applyWrite(batchData, this.writes.get(path)) as T | null;
   }

@@ -1,2 +1,2 @@
 export {commitEventChange, type ChangeOptions} from './commitEventChange';
-export type {EventDraft} from './EventDraft';
+export type {EventDraft, Listings} from './EventDraft';

@@ -4,21 +4,15 @@ import {
   type Event,
   type OutboxEntry,
 } from '@foyer/domain/model';
-import {
-  FieldPath,
-  type DocumentReference,
-  type Firestore,
-} from 'firebase-admin/firestore';
+import type {DocumentReference, Firestore} from 'firebase-admin/firestore';
+import {queryMessagesBetween} from '../documents';
 
 export async function findChildDocuments(
   eventReference: DocumentReference,
 ): Promise<DocumentReference[]> {
-  // Messages are the only second-level collection. Their paths sort within this range.
-  const messages = eventReference.firestore
-    .collectionGroup('messages')
-    .orderBy(FieldPath.documentId())
-    .startAt(eventReference.path)
-    .endAt(`${eventReference.path}/\uf8ff/\uf8ff`);
+  const {firestore, path} = eventReference;
+  // Messages are the only second-level collection.
+  const messages = queryMessagesBetween(firestore, path, path);
   const queries = [messages, ...(await eventReference.listCollections())];
   const snapshots = await Promise.all(
     queries.map(query => query.select().get()),

@@ -12,6 +12,8 @@ export type Job<Input = null> = {
   chunkSize: number;
   /** Any other job stops once its event has ended or is marked for deletion. */
   isPartOfDeletion?: boolean;
+  /** Each chunk then reads its guests again. Otherwise it reuses the previous chunk's while the event is unchanged. */
+  dependsOnCheckIns?: boolean;
   /** Commits once per chunk. Other changes run between chunks, so a guest may have changed or be missing. */
   applyChunk(
     draft: EventDraft,

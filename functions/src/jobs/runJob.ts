@@ -4,6 +4,7 @@ import {
   commitEventChange,
   type ChangeOptions,
   type EventDraft,
+  type Listings,
 } from '../eventChanges';
 import {createId} from '../identifiers';
 import type {Services} from '../services';
@@ -41,14 +42,22 @@ export async function runJob<Input>(
   services: Services,
   job: Job<Input>,
   {eventId, jobId}: {eventId: string; jobId: string},
+  initialListings?: Listings,
 ): Promise<void> {
   const path = getJobPath<Input>(eventId, jobId);
 
-  /** Resolves whether another chunk remains. */
-  async function applyNextChunk(draft: EventDraft): Promise<boolean> {
+  let listings = initialListings;
+
+  /** Resolves with the listings for the next chunk, if one remains. */
+  async function applyNextChunk(
+    draft: EventDraft,
+  ): Promise<Listings | undefined> {
     const record = await draft.get(path);
     if (record === null) {
-      return false;
+      return undefined;
+    }
+    if (listings && !job.dependsOnCheckIns) {
+      draft.reuseListings(listings);
     }
     const nextIndex = record.nextIndex + job.chunkSize;
     await job.applyChunk(
@@ -58,26 +67,20 @@ export async function runJob<Input>(
     );
     if (nextIndex >= record.guestIds.length) {
       draft.delete(path);
-      return false;
+      return undefined;
     }
     draft.update(path, {nextIndex});
-    return true;
+    return draft.saveListings();
   }
 
   try {
-    let hasNextChunk = true;
-    while (hasNextChunk) {
-      hasNextChunk = await commitEventChange(
-        services,
-        eventId,
-        applyNextChunk,
-        {
-          prefetch: [path],
-          allowEnded: job.isPartOfDeletion,
-          allowDeleted: job.isPartOfDeletion,
-        },
-      );
-    }
+    do {
+      listings = await commitEventChange(services, eventId, applyNextChunk, {
+        prefetch: [path],
+        allowEnded: job.isPartOfDeletion,
+        allowDeleted: job.isPartOfDeletion,
+      });
+    } while (listings);
   } catch (error) {
     // The record stays until the event's deletion removes it.
     if (!isRefusal(error, 'event_not_found', 'event_ended')) {
@@ -91,13 +94,14 @@ export async function finishJobs<Input>(
   services: Services,
   eventId: string,
   job: Job<Input>,
+  listings?: Listings,
 ): Promise<void> {
   const records = await readCollection(
     services.firestore,
     getJobsPath(eventId),
   );
   for (const {id} of records.filter(({name}) => name === job.name)) {
-    await runJob(services, job, {eventId, jobId: id});
+    await runJob(services, job, {eventId, jobId: id}, listings);
   }
 }
 
@@ -109,18 +113,22 @@ export async function commitJob<Input, T extends Selection<Input>>(
   selectGuests: (draft: EventDraft) => Promise<T>,
   options?: ChangeOptions,
 ): Promise<T> {
-  const selection = await commitEventChange(
+  const {selection, listings} = await commitEventChange(
     services,
     eventId,
     async draft => {
       const draftSelection = await selectGuests(draft);
       await startJob(draft, job, draftSelection);
-      return draftSelection;
+      const hasNextChunk = draftSelection.guestIds.length > job.chunkSize;
+      return {
+        selection: draftSelection,
+        listings: hasNextChunk ? await draft.saveListings() : null,
+      };
     },
     options,
   );
-  if (selection.guestIds.length > job.chunkSize) {
-    await finishJobs(services, eventId, job);
+  if (listings) {
+    await finishJobs(services, eventId, job, listings);
   }
   return selection;
 }

@@ -4,8 +4,9 @@ import {deleteDocuments} from '../documents';
 
 /** Firestore's limit for an `in` filter. */
 const MAX_FILTER_VALUE_COUNT = 30;
+const RECIPIENT_FIELDS = ['guestId', 'userId', 'recipientRole'];
 
-/** Returns the notifications to and about `guestIds`, which hold their names and messages. */
+/** Returns the `RECIPIENT_FIELDS` of the notifications to and about `guestIds`, which hold their names and messages. */
 export async function findGuestNotifications(
   firestore: Firestore,
   eventId: string,
@@ -19,6 +20,7 @@ export async function findGuestNotifications(
       .collection(collections.notifications())
       .where('eventId', '==', eventId)
       .where('guestId', 'in', guestIds)
+      .select(...RECIPIENT_FIELDS)
       .get();
     return snapshot.docs;
   }
@@ -26,6 +28,7 @@ export async function findGuestNotifications(
   const snapshot = await firestore
     .collection(collections.notifications())
     .where('eventId', '==', eventId)
+    .select(...RECIPIENT_FIELDS)
     .get();
   return snapshot.docs.filter(document =>
     selectedIds.has(document.get('guestId')),

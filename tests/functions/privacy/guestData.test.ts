@@ -86,6 +86,30 @@ it('deletes only the selected guests’ notifications when more than 30 are dele
   ).toMatchObject([{guestId: keptGuest.id}]);
 });
 
+it('keeps a thread whose ID lies between those of more than 30 deleted guests', async () => {
+  const {host, event, eventId, callAsHost} = await setUpEvent(backend);
+  const guestIds = (await addGuests(host, event, 32)).map(({id}) => id).sort();
+  const keptId = guestIds[15];
+  await callAsHost('sendAnnouncement', {
+    requestId: createRequestId(),
+    audience: {type: 'everyone'},
+    body: 'Doors open at six',
+  });
+
+  await callAsHost('deleteGuests', {
+    guestIds: guestIds.filter(id => id !== keptId),
+  });
+
+  const threads = await Promise.all(
+    guestIds.map(id =>
+      backend.readCollection(collections.messages(eventId, id)),
+    ),
+  );
+  expect(guestIds.filter((_, index) => threads[index].length > 0)).toEqual([
+    keptId,
+  ]);
+});
+
 it('deletes the notifications that hold a deleted guest’s name and messages', async () => {
   const {event, eventId, callAsHost} = await setUpEvent(backend);
   const user = await createGuestUser(backend);
