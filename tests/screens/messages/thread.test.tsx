@@ -57,6 +57,35 @@ it('sends a message written offline once, after a restart', async () => {
   expect(await readMessages()).toMatchObject([{body: 'Running late'}]);
 });
 
+describe('a message written offline with full storage', () => {
+  async function submitWithFullStorage() {
+    const app = await renderApp(backend, {user, ...getThreadRoute('guest')});
+    await app.setNetwork('offline');
+    jest
+      .spyOn(app.device.storage, 'setItem')
+      .mockRejectedValue(new Error('Storage is full'));
+    await submitMessage('Running late');
+    return app;
+  }
+
+  it('warns that closing the app would lose it', async () => {
+    await submitWithFullStorage();
+
+    expect(
+      await screen.findByText('Keep Foyer open until this is sent'),
+    ).toBeOnTheScreen();
+  });
+
+  it('is sent from memory after reconnecting', async () => {
+    const app = await submitWithFullStorage();
+
+    await app.setNetwork('online');
+
+    await screen.findByText(/· Sent$/);
+    expect(await readMessages()).toMatchObject([{body: 'Running late'}]);
+  });
+});
+
 it('stores a message once when its response is lost', async () => {
   const app = await renderApp(backend, {user, ...getThreadRoute('guest')});
   backend.dropNextResponse('sendMessage');
