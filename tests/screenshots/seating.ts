@@ -58,7 +58,7 @@ export const scenes: Scenes = {
       seat,
     );
     await waitForText('Table 3, seats 3–4');
-    await capture('guest');
+    await capture('guest', {isDragging: true});
   },
 
   async collision(context) {
@@ -70,7 +70,7 @@ export const scenes: Scenes = {
       await convertToPagePoint(page, {x: 0, y: 160}),
       await convertToPagePoint(page, {x: 100, y: 100}),
     );
-    await capture();
+    await capture('table', {isDragging: true});
   },
 
   async sheets(context) {

@@ -31,6 +31,8 @@ export interface CaptureOptions {
   width?: number;
   /** Captures the whole of a web page or an email. */
   fullPage?: boolean;
+  /** Skips the variants of another size, because resizing would move the content under the pointer. */
+  isDragging?: boolean;
 }
 
 export interface CaptureSettings {
@@ -82,11 +84,14 @@ export async function capturePage(
   page: Page,
   name: string,
   {outputDirectory, variants, fontScale, runsAxe}: CaptureSettings,
-  {fullPage, width, height}: CaptureOptions,
+  {fullPage, width, height, isDragging}: CaptureOptions,
 ) {
   const screenshots: Screenshot[] = [];
   const violations = new Set<string>();
   for (const {colorScheme, viewport} of variants) {
+    if (isDragging && viewport !== PHONE_VIEWPORT) {
+      continue;
+    }
     const variantName = `${viewport.width}-${colorScheme}`;
     const filePath = path.join(outputDirectory, `${name}.${variantName}.png`);
     await applyVariant(page, {
