@@ -59,21 +59,16 @@ export function formatGuestSubtitle(
   return summary || (guest.email ?? guest.phone);
 }
 
-/** "148 guests · 171 people · 2 not coming". As on the dashboard, the first two exclude the third. */
+/** "148 guests · 171 people". As on the dashboard, both exclude guests who are not coming. */
 export function formatGuestCounts(guests: readonly Guest[]): string {
   const headcount = guests.reduce((sum, guest) => sum + getHeadcount(guest), 0);
-  const notComingCount = guests.filter(
-    ({replyStatus}) => replyStatus === 'notComing',
+  const guestCount = guests.filter(
+    ({replyStatus}) => replyStatus !== 'notComing',
   ).length;
-  const guestCount = guests.length - notComingCount;
-  return [
-    formatCount(guestCount, 'guest'),
-    headcount !== guestCount && formatCount(headcount, 'person', 'people'),
-    notComingCount > 0 &&
-      formatCount(notComingCount, 'not coming', 'not coming'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const guestCountLabel = formatCount(guestCount, 'guest');
+  return headcount === guestCount
+    ? guestCountLabel
+    : `${guestCountLabel} · ${formatCount(headcount, 'person', 'people')}`;
 }
 
 export const REPLY_OPTIONS = (['coming', 'notComing', 'noReply'] as const).map(
