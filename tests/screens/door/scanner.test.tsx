@@ -33,7 +33,7 @@ it('shows red for another event’s code, then green, each with its own haptic',
   expect(app.device.hapticFeedbacks).toEqual(['error', 'success']);
 });
 
-it('treats ten frames of one code as one scanCode, and the code 10 s later as a repeat', async () => {
+it('treats ten frames of one code as one scan, and the code 10 s later as a repeat', async () => {
   const {app, guest} = await openDoor(backend);
   await waitUntil(() => app.device.viewState.scanner);
 
